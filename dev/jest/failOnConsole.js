@@ -1,0 +1,1 @@
+require('jest-fail-on-console')();
