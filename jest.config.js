@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-error-boundary',
   'react-native',
   'supercluster',
+  'uuid',
 ];
 
 const sharedConfig = {
