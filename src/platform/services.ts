@@ -30,6 +30,7 @@ import type {
   NotificationPresenter,
   PushChannel,
 } from './notifications';
+import type { ServerTransport } from './transport';
 
 /** Everything the app needs from the phone. The entry point passes it to `App`. */
 export interface Services {
@@ -39,6 +40,7 @@ export interface Services {
   secureStorage: SecureStorage;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  serverTransport: ServerTransport;
   fileSystem: FileSystem;
   fileTransfer: FileTransfer;
   photoLibrary: PhotoLibrary;
