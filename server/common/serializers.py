@@ -1,0 +1,78 @@
+import math
+import re
+from datetime import UTC, datetime
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.fields import Field
+from rest_framework.request import Request
+
+from common.errors import ErrorCode
+
+UNPAIRED_SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Fields are snake_case in Python, including `validated_data`, and camelCase in JSON."""
+
+    def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = re.sub(r"_(\w)", lambda match: match[1].upper(), name)
+            if json_name != name and field.source is None:
+                field.source = name
+            fields[json_name] = field
+        return fields
+
+
+class TextField(serializers.CharField):
+    """Typed or pasted text. `max_length` counts code points.
+
+    PostgreSQL stores neither NUL nor an unpaired surrogate (half of a truncated emoji). They are
+    dropped and replaced, because a refusal would strand a write that was made offline.
+    """
+
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        if isinstance(data, str):
+            data = UNPAIRED_SURROGATE_PATTERN.sub("\ufffd", data.replace("\0", ""))
+        return super().run_validation(data)
+
+
+class FiniteFloatField(serializers.FloatField):
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class InstantField(serializers.DateTimeField):
+    """An instant truncated to milliseconds, so that it sorts as it does in JavaScript."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        instant = super().to_internal_value(value).astimezone(UTC)
+        return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
+
+
+class ErrorSerializer(CamelCaseSerializer):
+    code = serializers.ChoiceField(ErrorCode.choices)
+    message = serializers.CharField()
+
+    def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        # Added here because a class attribute named `fields` would hide Serializer.fields.
+        messages = serializers.ListField(child=serializers.CharField())
+        return super().get_fields() | {
+            "fields": serializers.DictField(child=messages, required=False)
+        }
+
+
+def validate_body(
+    serializer_class: type[serializers.Serializer[Any]], request: Request
+) -> dict[str, Any]:
+    return validate_data(serializer_class, request.data)
+
+
+def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,39 @@
+"""Background jobs. Redis only carries messages: the state of every job is in PostgreSQL."""
+
+from typing import Any
+
+import environ
+from celery.schedules import crontab
+
+env = environ.Env()
+
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{env.str('REDIS_NAMESPACE', default='roampost')}:",
+    "socket_connect_timeout": 2,
+    "socket_timeout": 10,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# A request must not wait for an unreachable Redis; see enqueue_on_commit.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_TASK_IGNORE_RESULT = True
+
+# At least two, because one video transcode may occupy a process for minutes.
+CELERY_WORKER_CONCURRENCY = max(2, env.int("WORKER_CONCURRENCY", default=2))
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+# The default scheduler keeps a file, which fails on a full disk.
+CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "requeue-pending-media": {
+        "task": "uploads.tasks.requeue_pending_media",
+        "schedule": 15,
+        # Behind a long queue this task expires, so it never duplicates a backlog.
+        "options": {"expires": 15},
+    },
+    "delete-expired-media": {
+        "task": "uploads.tasks.delete_expired_media",
+        "schedule": crontab(hour=3, minute=10),
+    },
+}

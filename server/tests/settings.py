@@ -1,0 +1,19 @@
+"""The production settings, pointed at the local PostgreSQL and Redis."""
+
+import atexit
+import os
+import shutil
+import tempfile
+
+data_directory = tempfile.mkdtemp(prefix="roampost-test-")
+atexit.register(shutil.rmtree, data_directory, ignore_errors=True)
+
+os.environ.setdefault("DATABASE_URL", "postgres:///roampost")
+os.environ.update(
+    DATA_DIR=data_directory,
+    PUBLIC_URL="http://testserver",
+    REDIS_NAMESPACE=f"roampost-test-{os.getpid()}",
+    TILE_URL="http://127.0.0.1/tiles/{z}/{x}/{y}.png",
+)
+
+from config.settings import *
