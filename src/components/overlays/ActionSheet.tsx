@@ -1,0 +1,31 @@
+import { ListRow } from '../lists/ListRow';
+import type { Action } from '../types';
+import { Sheet, type SheetProps } from './Sheet';
+
+export interface SheetAction extends Action {
+  isDestructive?: boolean;
+}
+
+interface ActionSheetProps extends Omit<SheetProps, 'snapPoints' | 'children'> {
+  actions: SheetAction[];
+}
+
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  return (
+    <Sheet {...sheetProps}>
+      {actions.map((action, index) => (
+        <ListRow
+          key={index}
+          title={action.label}
+          icon={action.icon}
+          isDestructive={action.isDestructive}
+          hasChevron={false}
+          onPress={() => {
+            sheetProps.onClose();
+            action.onPress();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

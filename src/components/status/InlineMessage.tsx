@@ -1,0 +1,45 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+
+import { tones } from '../../theme/tokens';
+import { Text } from '../basics/Text';
+
+export const MESSAGE_ICONS = {
+  success: CircleCheck,
+  danger: CircleAlert,
+  neutral: Info,
+};
+
+export type MessageTone = keyof typeof MESSAGE_ICONS;
+
+interface InlineMessageProps {
+  message: string;
+  tone: MessageTone;
+}
+
+export function InlineMessage({ message, tone }: InlineMessageProps) {
+  const Icon = MESSAGE_ICONS[tone];
+
+  return (
+    <View style={styles.row}>
+      <Icon size={16} color={tones[tone].text} style={styles.icon} />
+      <Text
+        variant="caption"
+        color={tones[tone].text}
+        accessibilityRole={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.text}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 5 },
+  icon: { flexShrink: 0 },
+  text: { flexShrink: 1 },
+});

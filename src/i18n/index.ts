@@ -1,0 +1,3 @@
+export { formatByteSize } from './byteSize';
+export { getErrorMessage } from './errorMessage';
+export { i18n } from './instance';
