@@ -13,7 +13,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'lucide-react-native',
   'react-error-boundary',
   'react-native',
-  'supercluster',
   'uuid',
 ];
 
