@@ -83,6 +83,8 @@ export const common = {
     too_large:
       'This file is too large. Photos can be 100 MB and videos 500 MB.',
     too_long: 'Videos can be up to 3 minutes long.',
+    file_unavailable:
+      'The original could not be read from this phone. If it is in the cloud, try again online.',
     unknown: 'Something went wrong. Try again.',
   },
 } as const;

@@ -1,0 +1,28 @@
+import './preview.css';
+
+import type { Preview } from '@storybook/react-native-web-vite';
+
+import { StoryProviders } from '../dev/testing/StoryProviders';
+
+const preview: Preview = {
+  parameters: {
+    layout: 'fullscreen',
+    viewport: {
+      options: {
+        small: { name: '320 pt', styles: { width: '320px', height: '640px' } },
+        medium: { name: '390 pt', styles: { width: '390px', height: '844px' } },
+        large: { name: '430 pt', styles: { width: '430px', height: '932px' } },
+      },
+    },
+  },
+  initialGlobals: { viewport: { value: 'medium' } },
+  decorators: [
+    Story => (
+      <StoryProviders>
+        <Story />
+      </StoryProviders>
+    ),
+  ],
+};
+
+export default preview;

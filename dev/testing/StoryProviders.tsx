@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import {
+  MediaUriContext,
+  UiProviders,
+  type MediaUriHook,
+} from '../../src/components';
+
+/** The insets of a phone with a notch and a home indicator. */
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+const getStoryMediaUri: MediaUriHook = (_tripId, mediaId) => {
+  if (mediaId === 'loading') {
+    return { status: 'loading' };
+  }
+  if (mediaId === 'uncached') {
+    return { status: 'unavailable' };
+  }
+  return { status: 'loading' };
+};
+
+/** Everything a view needs to render outside the app, in a story or a test. */
+export function StoryProviders({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaInsetsContext value={INSETS}>
+      <MediaUriContext value={getStoryMediaUri}>
+        <UiProviders>{children}</UiProviders>
+      </MediaUriContext>
+    </SafeAreaInsetsContext>
+  );
+}

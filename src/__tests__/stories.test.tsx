@@ -1,0 +1,33 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { act, render, screen } from '@testing-library/react-native';
+
+import { StoryProviders } from '../../dev/testing/StoryProviders';
+
+const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
+
+const storyFiles = readdirSync(SOURCE_DIRECTORY, { recursive: true }).filter(
+  file => file.endsWith('.stories.tsx'),
+);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(storyFiles)('%s', file => {
+  const { default: meta, ...stories } = require(
+    path.join(SOURCE_DIRECTORY, file),
+  );
+
+  test.each(Object.entries(stories))('%s renders', async (_name, story) => {
+    const Story = story.render ?? meta.render ?? meta.component;
+
+    render(<Story {...meta.args} {...story.args} />, {
+      wrapper: StoryProviders,
+    });
+    // Sheets present, and lists measure, on the next animation frames.
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.UNSAFE_getByType(Story).children).not.toHaveLength(0);
+  });
+});
