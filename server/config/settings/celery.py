@@ -2,13 +2,13 @@
 
 from typing import Any
 
-import environ
 from celery.schedules import crontab
 
-env = environ.Env()
+from config.settings.environment import REDIS_NAMESPACE, REDIS_URL, env
 
+CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
-    "global_keyprefix": f"{env.str('REDIS_NAMESPACE', default='roampost')}:",
+    "global_keyprefix": f"{REDIS_NAMESPACE}:",
     "socket_connect_timeout": 2,
     "socket_timeout": 10,
 }
@@ -31,6 +31,11 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "schedule": 15,
         # Behind a long queue this task expires, so it never duplicates a backlog.
         "options": {"expires": 15},
+    },
+    "announce-overdue-steps": {
+        "task": "notifications.tasks.announce_overdue_steps",
+        "schedule": 60,
+        "options": {"expires": 60},
     },
     "delete-expired-media": {
         "task": "uploads.tasks.delete_expired_media",

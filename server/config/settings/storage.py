@@ -1,22 +1,25 @@
 """Media storage: DATA_DIR/media, or an S3-compatible bucket when S3_BUCKET is set."""
 
-from pathlib import Path
 from typing import Any
 
-import environ
+from config.settings.environment import DATA_DIR, env
 
+S3_BUCKET: str = env.str("S3_BUCKET", default="").strip()
+MEDIA_WORK_DIR = DATA_DIR / "tmp"
+MIN_FREE_DISK_BYTES: int = env.int("MIN_FREE_DISK_MB", default=500) * 1_000_000
 
-def build_media_storage_setting(env: environ.Env, data_directory: Path) -> dict[str, Any]:
-    bucket_name = env.str("S3_BUCKET", default="")
-    if not bucket_name:
-        return {
-            "BACKEND": "uploads.storage.local.LocalMediaStorage",
-            "OPTIONS": {"location": data_directory / "media"},
-        }
-    return {
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "uploads.storage.local.LocalMediaStorage",
+        "OPTIONS": {"location": DATA_DIR / "media"},
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+if S3_BUCKET:
+    STORAGES["default"] = {
         "BACKEND": "uploads.storage.s3.S3MediaStorage",
         "OPTIONS": {
-            "bucket_name": bucket_name,
+            "bucket_name": S3_BUCKET,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
             "region_name": env.str("S3_REGION", default="") or None,
             "access_key": env.str("S3_ACCESS_KEY_ID"),

@@ -1,0 +1,148 @@
+"""How an original arrives: in chunks from a phone, or whole from an importer.
+
+Each chunk is its own file in the media storage, so any web process can take the next one.
+"""
+
+import hashlib
+import io
+import shutil
+from contextlib import closing, suppress
+from datetime import datetime
+from pathlib import Path
+from typing import IO
+from uuid import UUID, uuid4
+
+from django.utils import timezone
+
+from common.errors import ChecksumMismatchError, InvalidRequestError, OffsetMismatchError
+from config.celery import enqueue_on_commit
+from trips.models import Step
+from uploads.limits import MAX_BYTE_SIZE
+from uploads.locks import acquire_lock
+from uploads.models import Media, ProcessingState, Variant
+from uploads.services import create_media, update_media
+from uploads.storage import (
+    build_chunk_directory_key,
+    build_chunk_key,
+    build_variant_key,
+    get_media_storage,
+)
+from uploads.storage.disk import create_work_directory, require_free_space
+from uploads.tasks import process_media
+
+COPY_BLOCK_BYTES = 1024 * 1024
+
+
+def append_chunk(*, media: Media, offset: int, chunk: bytes) -> None:
+    """Store `chunk` and advance `media.upload_offset`. The last chunk completes the upload."""
+    with acquire_lock(f"upload:{media.id}"):
+        media.refresh_from_db(fields=["upload_offset"])
+        if offset != media.upload_offset:
+            raise OffsetMismatchError(
+                f"Upload-Offset {offset} does not match stored offset {media.upload_offset}.",
+                headers={"Upload-Offset": str(media.upload_offset)},
+            )
+        end_offset = offset + len(chunk)
+        if end_offset > media.byte_size:
+            raise InvalidRequestError(
+                f"The chunk ends at {end_offset}, past byteSize {media.byte_size}."
+            )
+        if not chunk:
+            return
+
+        if end_offset == media.byte_size:
+            _complete_upload(media, last_chunk=chunk)
+        else:
+            require_free_space(len(chunk))
+            get_media_storage().write(build_chunk_key(media.id, offset), io.BytesIO(chunk))
+            _save_upload_offset(media, end_offset)
+
+
+def import_media(
+    *,
+    step: Step,
+    file: IO[bytes],
+    kind: str,
+    order: int,
+    taken_at: datetime | None = None,
+    asset_id: str | None = None,
+    media_id: UUID | None = None,
+) -> Media:
+    """Add a medium from an open file and queue its renditions. Raises LimitExceededError.
+
+    A step created with `should_notify=False` notifies nobody when the medium becomes ready.
+    A repeat with the same `media_id` changes nothing.
+    """
+    with create_work_directory() as work_directory:
+        path = work_directory / "original"
+        with path.open("wb") as target:
+            # Stop just past the limit, which create_media then reports.
+            while target.tell() <= MAX_BYTE_SIZE[kind] and (block := file.read(COPY_BLOCK_BYTES)):
+                require_free_space(len(block))
+                target.write(block)
+        media = create_media(
+            media_id=media_id or uuid4(),
+            step=step,
+            kind=kind,
+            byte_size=path.stat().st_size,
+            sha256=_compute_sha256(path),
+            order=order,
+            taken_at=taken_at,
+            asset_id=asset_id,
+        )
+        if media.processing_state == ProcessingState.UPLOADING:
+            _store_original(media, path)
+    return media
+
+
+def _complete_upload(media: Media, *, last_chunk: bytes) -> None:
+    require_free_space(media.byte_size)
+    with create_work_directory() as work_directory:
+        path = work_directory / "original"
+        with path.open("wb") as target:
+            # Chunks are missing after a restore from a backup. The checksum then differs.
+            with suppress(FileNotFoundError):
+                _concatenate_chunks(media, target)
+            target.write(last_chunk)
+        had_chunks = media.upload_offset > 0
+        is_intact = _compute_sha256(path) == media.sha256
+        if is_intact:
+            _store_original(media, path)
+        else:
+            _save_upload_offset(media, 0)
+
+    if had_chunks:
+        get_media_storage().delete_directory(build_chunk_directory_key(media.id))
+    if not is_intact:
+        raise ChecksumMismatchError(headers={"Upload-Offset": "0"})
+
+
+def _concatenate_chunks(media: Media, target: IO[bytes]) -> None:
+    while (offset := target.tell()) < media.upload_offset:
+        key = build_chunk_key(media.id, offset)
+        with closing(get_media_storage().open_from_offset(key)) as chunk_file:
+            shutil.copyfileobj(chunk_file, target)
+        if target.tell() == offset:
+            raise FileNotFoundError(f"Chunk {key} is empty")
+
+
+def _store_original(media: Media, path: Path) -> None:
+    get_media_storage().move_from_path(build_variant_key(media.id, Variant.ORIGINAL), path)
+    update_media(
+        media,
+        upload_offset=media.byte_size,
+        processing_state=ProcessingState.PROCESSING,
+        variant_sizes={Variant.ORIGINAL: media.byte_size},
+    )
+    enqueue_on_commit(process_media, str(media.id))
+
+
+def _save_upload_offset(media: Media, offset: int) -> None:
+    media.upload_offset = offset
+    media.last_chunk_at = timezone.now()
+    media.save(update_fields=["upload_offset", "last_chunk_at"])
+
+
+def _compute_sha256(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()

@@ -1,0 +1,88 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet, TextField, Value
+from django.db.models.functions import Cast, NullIf
+
+from uploads.models import Media, MediaKind, Variant
+from uploads.storage import build_variant_key
+
+
+def list_media_by_step(
+    *, step_ids: Iterable[UUID | str] | QuerySet[Any], is_author: bool
+) -> defaultdict[str, list[dict[str, Any]]]:
+    """Return the media of each step in the shape of MediaSerializer, keyed by step id as text.
+
+    A full sync holds thousands of rows, so this is one query that builds no model or UUID.
+    """
+    columns = {
+        "id": Cast("id", TextField()),
+        "kind": "kind",
+        "width": "width",
+        "height": "height",
+        "durationSec": "duration_sec",
+        "takenAt": "taken_at",
+        "order": "order",
+        "dominantColor": NullIf("dominant_color", Value("")),
+        "processingState": "processing_state",
+    }
+    if is_author:
+        columns |= {
+            "assetId": NullIf("asset_id", Value("")),
+            "byteSize": "byte_size",
+            "failureCode": NullIf("failure_code", Value("")),
+        }
+    visible_media = Media.objects.active() if is_author else Media.objects.ready()
+    rows = (
+        visible_media.filter(step_id__in=step_ids)
+        .order_by("order", "id")
+        .values_list(Cast("step_id", TextField()), *columns.values())
+    )
+    media_by_step = defaultdict(list)
+    for step_id, *values in rows:
+        media_by_step[step_id].append(dict(zip(columns, values, strict=True)))
+    return media_by_step
+
+
+def list_manifest_entries(*, trip_id: UUID, is_author: bool) -> list[dict[str, Any]]:
+    """Return the best file that the caller may download of each ready medium, in route order."""
+    rows = (
+        Media.objects.ready()
+        .filter(step__trip_id=trip_id, step__deleted_at=None)
+        .order_by("step__taken_at", "step_id", "order", "id")
+        .values_list("id", "step_id", "kind", "mime_type", "variant_sizes")
+    )
+    entries = []
+    for media_id, step_id, kind, original_mime_type, variant_sizes in rows:
+        best_rendition = Variant.PLAYBACK if kind == MediaKind.VIDEO else Variant.PREVIEW
+        variant = Variant.ORIGINAL if is_author else best_rendition
+        entries.append(
+            {
+                "id": media_id,
+                "stepId": step_id,
+                "kind": kind,
+                "variant": variant.value,
+                "byteSize": variant_sizes[variant],
+                "mimeType": get_mime_type(variant, original_mime_type),
+            }
+        )
+    return entries
+
+
+def get_mime_type(variant: Variant, original_mime_type: str) -> str:
+    if variant == Variant.ORIGINAL:
+        return original_mime_type
+    return "video/mp4" if variant == Variant.PLAYBACK else "image/jpeg"
+
+
+def list_stored_keys(media: Media) -> dict[str, int]:
+    """Return the byte size of the original and of each rendition, by key in the default storage.
+
+    A listed file never changes. Chunks are left out: an upload that has lost them starts again.
+    """
+    return {
+        build_variant_key(media.id, variant): byte_size
+        for variant, byte_size in media.variant_sizes.items()
+    }
