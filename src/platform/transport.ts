@@ -4,6 +4,8 @@ export type SocketAuth = { token: string } | { shareToken: string };
 
 /** The part of a Socket.IO client socket that the app uses. */
 export interface ServerSocket {
+  /** False once the socket has stopped reconnecting by itself. */
+  readonly active: boolean;
   on(event: string, listener: (payload?: unknown) => void): unknown;
   emit(event: string, payload: unknown, acknowledge: () => void): unknown;
   connect(): unknown;
