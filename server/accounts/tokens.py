@@ -1,6 +1,7 @@
 """Tokens name a row that is checked on every request, so revocation replaces expiry."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from rest_framework_simplejwt.tokens import Token
 
@@ -21,12 +22,16 @@ class FollowerToken(Token):
 
 
 def create_session_token(device: Device) -> str:
-    token = SessionToken()
-    token["sub"] = str(device.id)
-    return str(token)
+    return _encode_token(SessionToken(), device.id)
 
 
 def create_follower_token(follower: Follower) -> str:
-    token = FollowerToken()
-    token["sub"] = str(follower.id)
+    return _encode_token(FollowerToken(), follower.id)
+
+
+def _encode_token(token: Token, row_id: UUID) -> str:
+    token["sub"] = str(row_id)
+    # PyJWT refuses a future "iat", so a machine that boots with a stale clock would sign out
+    # every device.
+    del token["iat"]
     return str(token)

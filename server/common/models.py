@@ -1,10 +1,14 @@
+import uuid
+
 from django.db import models
 
 
 class ServerState(models.Model):
-    """At most one row, with id 1."""
+    """Exactly one row, which `common.apps` creates after migrating."""
 
     id = models.PositiveSmallIntegerField(primary_key=True, default=1)
+    # Replaced when a backup is restored, which tells clients to discard their sync cursors.
+    epoch = models.UUIDField(default=uuid.uuid4)
     last_backup_at = models.DateTimeField(null=True)
 
 

@@ -22,7 +22,6 @@ class ErrorAwareSchema(AutoSchema):
 
 class CredentialScheme(OpenApiAuthenticationExtension):
     target_class = "accounts.authentication.CredentialAuthentication"
-    match_subclasses = True
     name = "credential"
 
     def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, str]:
@@ -31,4 +30,16 @@ class CredentialScheme(OpenApiAuthenticationExtension):
             "in": "header",
             "name": "Authorization",
             "description": "`Bearer <sessionToken | followerToken>` or `Share <shareToken>`",
+        }
+
+
+class EarlierTokenScheme(OpenApiAuthenticationExtension):
+    target_class = "accounts.authentication.EarlierTokenAuthentication"
+    name = "earlierToken"
+
+    def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, str]:
+        return {
+            "type": "http",
+            "scheme": "bearer",
+            "description": "The caller's earlier token, valid or not, to stay the same person",
         }

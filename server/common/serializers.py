@@ -13,7 +13,8 @@ UNPAIRED_SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Fields are snake_case in Python, including `validated_data`, and camelCase in JSON."""
+    # Fields are snake_case in Python, including `validated_data`, and camelCase in JSON.
+    # This is no docstring, because every subclass would inherit it as its OpenAPI description.
 
     def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
         fields = {}
@@ -30,12 +31,14 @@ class TextField(serializers.CharField):
 
     PostgreSQL stores neither NUL nor an unpaired surrogate (half of a truncated emoji). They are
     dropped and replaced, because a refusal would strand a write that was made offline.
+    A nullable field stores blank text as null.
     """
 
     def run_validation(self, data: Any = serializers.empty) -> Any:
         if isinstance(data, str):
             data = UNPAIRED_SURROGATE_PATTERN.sub("\ufffd", data.replace("\0", ""))
-        return super().run_validation(data)
+        text = super().run_validation(data)
+        return None if self.allow_null and text == "" else text
 
 
 class FiniteFloatField(serializers.FloatField):

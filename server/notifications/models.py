@@ -22,6 +22,4 @@ class Notification(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
-        indexes = (
-            models.Index(name="notification_list", fields=["recipient_ref", "-created_at"]),
-        )
+        indexes = (models.Index(name="notification_list", fields=["recipient_ref", "-created_at"]),)

@@ -13,8 +13,8 @@ from common.errors import NotFoundError, PermissionDeniedError
 from trips.models import Step, Trip
 
 
-def list_readable_trips(principal: Principal) -> QuerySet[Trip]:
-    trips = Trip.objects.filter(deleted_at=None)
+def list_readable_trips(principal: Principal, *, include_deleted: bool = False) -> QuerySet[Trip]:
+    trips = Trip.objects.all() if include_deleted else Trip.objects.filter(deleted_at=None)
     if not isinstance(principal, AuthorPrincipal):
         return trips.filter(id=principal.share_link.trip_id)
     if principal.user.is_owner:
@@ -22,8 +22,12 @@ def list_readable_trips(principal: Principal) -> QuerySet[Trip]:
     return trips.filter(memberships__user=principal.user, memberships__removed_at=None)
 
 
-def get_readable_trip(principal: Principal, trip_id: UUID) -> Trip:
-    trip = list_readable_trips(principal).filter(id=trip_id).first()
+def get_readable_trip(
+    principal: Principal, trip_id: UUID, *, include_deleted: bool = False
+) -> Trip:
+    trip = (
+        list_readable_trips(principal, include_deleted=include_deleted).filter(id=trip_id).first()
+    )
     if trip is None:
         raise NotFoundError(f"Trip {trip_id} was not found.")
     return trip
@@ -35,8 +39,8 @@ def get_authored_trip(principal: Principal, trip_id: UUID) -> Trip:
     return trip
 
 
-def get_owned_trip(principal: Principal, trip_id: UUID) -> Trip:
-    trip = get_readable_trip(principal, trip_id)
+def get_owned_trip(principal: Principal, trip_id: UUID, *, include_deleted: bool = False) -> Trip:
+    trip = get_readable_trip(principal, trip_id, include_deleted=include_deleted)
     require_owner(principal)
     return trip
 
@@ -44,7 +48,8 @@ def get_owned_trip(principal: Principal, trip_id: UUID) -> Trip:
 def get_readable_step(
     principal: Principal, step_id: UUID, *, include_deleted: bool = False
 ) -> Step:
-    step = Step.objects.filter(id=step_id, trip__in=list_readable_trips(principal)).first()
+    trips = list_readable_trips(principal, include_deleted=include_deleted)
+    step = Step.objects.filter(id=step_id, trip__in=trips).first()
     if step is None or (step.deleted_at and not include_deleted):
         raise NotFoundError(f"Step {step_id} was not found.")
     return step

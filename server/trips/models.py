@@ -19,9 +19,8 @@ class Trip(models.Model):
     start_date = models.DateField()
     end_date = models.DateField(null=True)
 
-    # The sync cursor, which is meaningful only within one epoch. A restore assigns a new epoch.
+    # The sync cursor, which is meaningful only within one ServerState.epoch.
     revision = models.PositiveBigIntegerField(default=1)
-    epoch = models.UUIDField(default=uuid.uuid4)
 
     # Maintained by trips.stops.regroup_stops.
     step_count = models.PositiveIntegerField(default=0)

@@ -44,7 +44,7 @@ if DATABASE_URL:
         pool={
             "min_size": 1,
             "max_size": DATABASE_POOL_SIZE,
-            "timeout": 10,
+            "timeout": 5,
             # Bounds the exponential backoff between reconnection attempts, in seconds.
             "reconnect_timeout": 5,
         },

@@ -25,7 +25,6 @@ class Migration(migrations.Migration):
                 ('start_date', models.DateField()),
                 ('end_date', models.DateField(null=True)),
                 ('revision', models.PositiveBigIntegerField(default=1)),
-                ('epoch', models.UUIDField(default=uuid.uuid4)),
                 ('step_count', models.PositiveIntegerField(default=0)),
                 ('stop_count', models.PositiveIntegerField(default=0)),
                 ('distance_km', models.FloatField(default=0)),

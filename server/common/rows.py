@@ -1,0 +1,16 @@
+from collections.abc import Mapping
+from typing import Any
+
+from django.db.models import Expression, QuerySet, TextField
+from django.db.models.functions import Cast
+
+
+def cast_to_text(field_name: str) -> Cast:
+    return Cast(field_name, TextField())
+
+
+def list_rows(
+    queryset: QuerySet[Any], columns: Mapping[str, str | Expression]
+) -> list[dict[str, Any]]:
+    """Return rows ready for JSON, for lists that are too long to pass through a serializer."""
+    return [dict(zip(columns, row, strict=True)) for row in queryset.values_list(*columns.values())]
