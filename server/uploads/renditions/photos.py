@@ -1,4 +1,5 @@
 import io
+import re
 import struct
 from dataclasses import dataclass
 from pathlib import Path
@@ -17,6 +18,7 @@ ICON_EDGE = 160
 JPEG_QUALITY = 80
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF")
+SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF....WEBP|....ftyp", re.DOTALL)
 MIME_TYPES = {
     "JPEG": "image/jpeg",
     "MPO": "image/jpeg",  # Pillow's name for a JPEG with a second image, such as a gain map.
@@ -64,7 +66,7 @@ def render_photo(path: Path) -> RenderedPhoto:
             orientation = read_orientation(image)
             preview = decode_preview(image, orientation)
         except UnidentifiedImageError as error:
-            raise InvalidMediaError(FailureCode.UNSUPPORTED_TYPE, "Unknown format") from error
+            raise InvalidMediaError(classify_unreadable_file(path), "Unreadable header") from error
         except DECODER_ERRORS as error:
             raise InvalidMediaError(FailureCode.CORRUPT_FILE, str(error)) from error
 
@@ -85,6 +87,12 @@ def render_photo(path: Path) -> RenderedPhoto:
             Variant.ICON: encode_jpeg(icon),
         },
     )
+
+
+def classify_unreadable_file(path: Path) -> FailureCode:
+    with path.open("rb") as file:
+        has_known_signature = SIGNATURE_PATTERN.match(file.read(12))
+    return FailureCode.CORRUPT_FILE if has_known_signature else FailureCode.UNSUPPORTED_TYPE
 
 
 def fit_size(size: tuple[int, int], max_long_edge: int) -> tuple[int, int]:

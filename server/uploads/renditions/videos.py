@@ -28,7 +28,7 @@ TONE_MAP_FILTERS = (
     "zscale=transfer=bt709:matrix=bt709:range=limited",
 )
 WIDE_GAMUT_PRIMARIES = ("smpte432", "bt2020")
-GAMUT_FILTERS = ("setparams=color_trc=bt709:colorspace=bt709", "zscale=primaries=bt709")
+GAMUT_FILTERS = ("setparams=color_trc=bt709", "zscale=primaries=bt709")
 
 # NAL unit type 6 (SEI) is where some cameras write their position.
 REMUX_ARGUMENTS = ("-codec:v", "copy", "-bsf:v", "filter_units=remove_types=6")
@@ -99,7 +99,12 @@ def build_filters(video: VideoInfo, size: tuple[int, int]) -> str:
     if video.is_hdr:
         filters = [f"scale={width}:{height}", *TONE_MAP_FILTERS]
     else:
-        filters = [f"scale={width}:{height}:out_color_matrix=bt709:out_range=tv", "format=yuv420p"]
+        filters = [
+            f"scale={width}:{height}:out_color_matrix=bt709:out_range=tv",
+            "format=yuv420p",
+            # `scale` converts the matrix but does not update the frame's tag.
+            "setparams=colorspace=bt709",
+        ]
         if video.color_primaries in WIDE_GAMUT_PRIMARIES:
             filters += GAMUT_FILTERS
     return ",".join([*filters, "format=yuv420p", "setsar=1"])

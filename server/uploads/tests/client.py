@@ -1,0 +1,65 @@
+"""The requests of an upload, and shortcuts to a medium in a given state."""
+
+import hashlib
+import io
+import uuid
+
+from asgiref.sync import async_to_sync
+
+from uploads import jobs
+from uploads.originals import import_media
+
+
+def build_media_fields(step, content, **fields):
+    defaults = {
+        "id": str(uuid.uuid4()),
+        "stepId": str(step.id),
+        "kind": "photo",
+        "byteSize": len(content),
+        "sha256": hashlib.sha256(content).hexdigest(),
+        "takenAt": "2025-06-01T10:00:00Z",
+        "assetId": "installation:42",
+        "order": 0,
+    }
+    return defaults | fields
+
+
+def register_media(client, step, content, **fields):
+    response = client.post("/media", build_media_fields(step, content, **fields))
+    assert response.status_code == 200, response.content
+    return response.json()["id"]
+
+
+def send_chunk(client, media_id, offset, chunk, **headers):
+    return client.patch(
+        f"/media/{media_id}/upload",
+        chunk,
+        content_type="application/offset+octet-stream",
+        headers={"Tus-Resumable": "1.0.0", "Upload-Offset": str(offset)} | headers,
+    )
+
+
+def get_upload_offset(client, media_id):
+    return int(client.head(f"/media/{media_id}/upload")["Upload-Offset"])
+
+
+@async_to_sync
+async def read_body(response):
+    return b"".join([block async for block in response.streaming_content])
+
+
+def create_pending_media(step, content, kind="photo", order=0):
+    return import_media(step=step, file=io.BytesIO(content), kind=kind, order=order)
+
+
+def run_jobs(media):
+    jobs.generate_renditions(media.id)
+    jobs.transcode_video(media.id)
+    media.refresh_from_db()
+    return media
+
+
+def create_ready_media(step, content, kind="photo", order=0):
+    media = run_jobs(create_pending_media(step, content, kind, order))
+    assert media.processing_state == "ready", media.failure_code
+    return media

@@ -1,0 +1,121 @@
+import errno
+import socket
+from contextlib import closing, contextmanager
+from unittest.mock import Mock
+
+import pytest
+from django.db import connection
+
+from notifications.models import Notification
+from tests import factories
+from uploads import jobs, tasks
+from uploads.tests.client import create_pending_media, create_ready_media, run_jobs
+from uploads.tests.media_files import HEVC_ARGUMENTS, create_photo, create_video
+
+
+@pytest.fixture
+def pending_photo(step):
+    return create_pending_media(step, create_photo())
+
+
+@pytest.fixture
+def pending_hevc_video(step, tmp_path):
+    content = create_video(tmp_path, video_arguments=HEVC_ARGUMENTS).read_bytes()
+    return create_pending_media(step, content, "video")
+
+
+@contextmanager
+def hold_lock_in_another_session(name):
+    with closing(connection.copy()) as other_connection, other_connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_lock(hashtextextended(%s, 0))", [name])
+        yield
+        cursor.execute("SELECT pg_advisory_unlock_all()")
+
+
+def test_first_ready_medium_notifies_followers_once(step, follower):
+    create_ready_media(step, create_photo())
+    create_ready_media(step, create_photo())
+
+    assert Notification.objects.filter(recipient_ref=follower.id).count() == 1
+
+
+def test_imported_step_notifies_nobody(trip, follower):
+    create_ready_media(factories.create_step(trip, should_notify=False), create_photo())
+
+    assert not Notification.objects.exists()
+
+
+def test_repeated_job_changes_nothing(photo, trip):
+    trip.refresh_from_db()
+    previous_revision = trip.revision
+
+    run_jobs(photo)
+
+    trip.refresh_from_db()
+    assert trip.revision == previous_revision
+
+
+def test_invalid_file_fails_with_its_reason(step):
+    media = run_jobs(create_pending_media(step, b"Not an image"))
+
+    assert (media.processing_state, media.failure_code) == ("failed", "unsupported_type")
+
+
+def test_kind_is_read_from_the_content(step, tmp_path):
+    video = create_ready_media(step, create_video(tmp_path).read_bytes(), kind="photo")
+    photo = create_ready_media(step, create_photo(image_format="HEIF"), kind="video")
+
+    assert (video.kind, photo.kind) == ("video", "photo")
+
+
+def test_job_of_another_process_is_left_alone(pending_photo):
+    with hold_lock_in_another_session(f"job:{pending_photo.id}"):
+        assert run_jobs(pending_photo).processing_state == "processing"
+
+
+def test_video_gets_its_poster_and_waits_while_another_is_transcoded(pending_hevc_video):
+    with hold_lock_in_another_session(f"transcode:{socket.gethostname()}"):
+        video = run_jobs(pending_hevc_video)
+        assert (video.processing_state, "preview" in video.variant_sizes) == ("processing", True)
+
+    assert run_jobs(video).processing_state == "ready"
+
+
+def test_video_waits_until_ffmpeg_is_installed(pending_hevc_video, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setenv("PATH", "")
+        assert run_jobs(pending_hevc_video).processing_state == "processing"
+
+    assert run_jobs(pending_hevc_video).processing_state == "ready"
+
+
+def test_file_that_keeps_crashing_the_worker_fails(pending_photo, monkeypatch):
+    monkeypatch.setattr(jobs, "render_photo", Mock(side_effect=MemoryError))
+    for _ in range(jobs.MAX_CRASH_COUNT):
+        with pytest.raises(MemoryError):
+            run_jobs(pending_photo)
+
+    assert run_jobs(pending_photo).processing_state == "failed"
+
+
+def test_full_disk_never_fails_a_video(pending_hevc_video, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(jobs, "render_playback", Mock(side_effect=OSError(errno.ENOSPC, "full")))
+        for _ in range(jobs.MAX_CRASH_COUNT):
+            with pytest.raises(OSError, match="full"):
+                run_jobs(pending_hevc_video)
+
+    assert run_jobs(pending_hevc_video).processing_state == "ready"
+
+
+def test_requeue_sends_each_pending_medium_to_its_next_job(
+    photo, pending_photo, pending_hevc_video, monkeypatch
+):
+    jobs.generate_renditions(pending_hevc_video.id)
+    monkeypatch.setattr(tasks, "process_media", Mock())
+    monkeypatch.setattr(tasks, "transcode_video", Mock())
+
+    tasks.requeue_pending_media()
+
+    tasks.process_media.delay.assert_called_once_with(str(pending_photo.id))
+    tasks.transcode_video.delay.assert_called_once_with(str(pending_hevc_video.id))
