@@ -1,0 +1,3 @@
+export const platform = {
+  notificationChannelName: 'New steps and comments',
+} as const;
