@@ -15,6 +15,7 @@ import {
   Card,
   Chip,
   ConfirmDialog,
+  CrashScreen,
   EmptyState,
   ErrorState,
   FormScreen,
@@ -27,6 +28,7 @@ import {
   ProgressBar,
   Screen,
   ScreenScroll,
+  SplashScreen,
   SyncBadge,
   TextField,
 } from '.';
@@ -185,6 +187,12 @@ export const Offline: StoryObj = {
     </Screen>
   ),
 };
+
+export const Crash: StoryObj = {
+  render: () => <CrashScreen onRestart={noop} />,
+};
+
+export const Splash: StoryObj = { render: () => <SplashScreen /> };
 
 export const Dialog: StoryObj = {
   render: () => (

@@ -14,13 +14,14 @@ export type RootStackParamList = {
   ServerConnect: { serverUrl?: string; code?: string } | undefined;
   LinkEntry: { link?: string } | undefined;
   QrScan: undefined;
+  UpdateServer: { version: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TripEditor: { tripId?: string } | undefined;
   Trip: { tripId: string; stepId?: string };
   Story: { tripId: string; stepId: string; showsComments?: boolean };
   /** Without `stepId`, the picked media start a new step. */
   LibraryPicker: { tripId: string; stepId?: string };
-  StepEditor: { tripId: string; stepId?: string };
+  StepEditor: { tripId: string; stepId: string; origin?: 'library' | 'share' };
   LocationPicker: { tripId: string; stepId: string };
   EditConflict: { tripId: string; stepId: string };
   Suggestions: { tripId: string };

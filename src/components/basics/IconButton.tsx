@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
   plain: { icon: colors.text, background: colors.transparent },
+  muted: { icon: colors.textMuted, background: colors.transparent },
   primary: { icon: colors.onDark, background: colors.primary },
   tint: { icon: colors.primary, background: colors.primaryTrack },
   floating: { icon: colors.text, background: colors.card },

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { countCodePoints } from '../../domain/limits';
+import { countCodePoints, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { i18n } from '../../i18n';
 
 interface TextRuleOptions {
@@ -23,3 +23,8 @@ export function createTextRule({
     ),
   );
 }
+
+export const displayNameRule = createTextRule({
+  maxLength: MAX_TEXT_LENGTH.displayName,
+  requiredMessage: i18n.t('field.nameRequired'),
+});

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Roampost',
   loading: 'Loading',
   copied: 'Copied',
+  unreadableLink: 'This link is incomplete. Ask for it again.',
   actions: {
     back: 'Back',
     close: 'Close',
@@ -27,6 +28,7 @@ export const common = {
     unread: '{{label}}, {{count}} unread',
   },
   field: {
+    nameRequired: 'Enter your name.',
     tooLong: 'Use at most {{maxLength, number}} characters.',
     length: '{{length, number}} / {{maxLength, number}}',
   },

@@ -7,6 +7,7 @@ import { exportStrings } from './export';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { outbox } from './outbox';
+import { platform } from './platform';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { stats } from './stats';
@@ -25,6 +26,7 @@ export const en = {
   notifications,
   onboarding,
   outbox,
+  platform,
   settings,
   sharing,
   stats,

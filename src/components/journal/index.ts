@@ -1,0 +1,4 @@
+export { Landscape } from './Landscape';
+export { Pager } from './Pager';
+export { reportSaveError } from './saveErrors';
+export { SyncSummaryBadge } from './SyncSummaryBadge';
