@@ -102,7 +102,10 @@ export function buildPinIndex(stops: readonly Stop[]): PinIndex {
   );
 }
 
-/** Returns only the clusters in `viewport`. The pin of `selectedStop` leads its cluster. */
+/**
+ * Returns the clusters in `viewport`. The pin of `selectedStop` leads its
+ * cluster and is always included, so that it shows while the camera moves to it.
+ */
 export function clusterPins(
   index: PinIndex,
   viewport: { bounds: Bounds; zoom: number },
@@ -117,7 +120,7 @@ export function clusterPins(
       Math.abs(unwrapLongitude(lon, centerLon) - centerLon) <= east - centerLon,
   );
   const selectedPin =
-    selectedStop && visiblePins.find(pin => pin.stops.includes(selectedStop));
+    selectedStop && index.pins.find(pin => pin.stops.includes(selectedStop));
   const seeds = selectedPin ? [selectedPin, ...visiblePins] : visiblePins;
   const radius = convertPointsToWorldUnits(MIN_PIN_DISTANCE, viewport.zoom);
   return groupPins(index, seeds, () => radius).map(({ pin, members }) => ({

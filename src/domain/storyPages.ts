@@ -36,3 +36,25 @@ export function chooseResizeMode(
   const croppedFraction = 1 - Math.min(ratio, 1 / ratio);
   return croppedFraction <= MAX_CROPPED_FRACTION ? 'cover' : 'contain';
 }
+
+export interface Excerpt {
+  text: string;
+  isTruncated: boolean;
+}
+
+/** Collapses `text` to one paragraph and cuts it, at a space where one is near. */
+export function createExcerpt(text: string, maxCodePoints: number): Excerpt {
+  const codePoints = [...text.trim().replace(/\s+/g, ' ')];
+  if (codePoints.length <= maxCodePoints) {
+    return { text: codePoints.join(''), isTruncated: false };
+  }
+  const spaceIndex = codePoints.lastIndexOf(' ', maxCodePoints);
+  const endIndex = spaceIndex > maxCodePoints / 2 ? spaceIndex : maxCodePoints;
+  return {
+    text: codePoints
+      .slice(0, endIndex)
+      .join('')
+      .replace(/[.,;:]$/, ''),
+    isTruncated: true,
+  };
+}

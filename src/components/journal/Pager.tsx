@@ -67,7 +67,7 @@ interface PagerProps<Item> {
   /** How many pages stay mounted on each side of `index`. */
   neighborCount?: number;
   getKey(item: Item): string;
-  renderItem(item: Item, isCurrent: boolean): ReactNode;
+  renderItem(item: Item, isCurrent: boolean, index: number): ReactNode;
   onSelect(item: Item): void;
   /** Names the pan gesture and its view. */
   testID: string;
@@ -169,7 +169,7 @@ export function Pager<Item>({
             isCurrent={item === currentItem}
             style={pageStyle}
           >
-            {renderItem(item, item === currentItem)}
+            {renderItem(item, item === currentItem, firstIndex + offset)}
           </Page>
         ))}
         {children}

@@ -2,7 +2,11 @@ import {
   createMediaFixture,
   createStepFixture,
 } from '../../../dev/testing/journalFixtures';
-import { buildStoryPages, chooseResizeMode } from '../storyPages';
+import {
+  buildStoryPages,
+  chooseResizeMode,
+  createExcerpt,
+} from '../storyPages';
 
 function createStep(id, media) {
   return createStepFixture({ id, media: media.map(createMediaFixture) });
@@ -42,4 +46,12 @@ test.each([
   expect(chooseResizeMode({ width, height }, { width: 390, height: 844 })).toBe(
     expectedMode,
   );
+});
+
+test.each([
+  ['Lemon\n\ngranita', 'Lemon granita', false],
+  ['Lemon granita, then a swim', 'Lemon granita', true],
+  ['🍋'.repeat(20), '🍋'.repeat(15), true],
+])('the 15-character excerpt of %j is %j', (fullText, text, isTruncated) => {
+  expect(createExcerpt(fullText, 15)).toEqual({ text, isTruncated });
 });

@@ -1,1 +1,15 @@
-export const comments = {} as const;
+export const comments = {
+  title: 'Comments',
+  authorBadge: 'Traveller',
+  placeholder: 'Write a comment',
+  send: 'Send comment',
+  required: 'Write something first.',
+  emptyTitle: 'No comments yet',
+  emptyMessage: 'Be the first to say something.',
+  offline: 'You are offline. Your comment is sent once you are back.',
+  ended: 'Link no longer valid. You can read comments, but not write.',
+  outdated: 'Comments are paused until the server is updated.',
+  delete: 'Delete the comment by {{name}}',
+  deleteTitle: 'Delete this comment?',
+  deleteMessage: 'It is removed for everyone.',
+} as const;

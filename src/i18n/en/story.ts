@@ -1,1 +1,37 @@
-export const story = {} as const;
+export const story = {
+  excerpt: '{{text}}… ',
+  more: 'more',
+  readMore: 'Opens the whole text',
+  menu: 'Step menu',
+  edit: 'Edit step',
+  delete: 'Delete step',
+  deleteTitle: 'Delete this step?',
+  deleteMessage: 'Its photos, text and comments are removed for everyone.',
+  deleted: 'Step deleted',
+  showOnMap: 'Show on the map',
+  previous: 'Previous',
+  next: 'Next',
+  previousDay: 'Previous day: {{day}}',
+  nextDay: 'Next day: {{day}}',
+  position: '{{current}} of {{total}}',
+  photo: 'Photo: {{title}}',
+  video: 'Video: {{title}}',
+  byAuthor: 'By {{name}}',
+  commentCount_zero: 'Write a comment',
+  commentCount_one: '1 comment',
+  commentCount_other: '{{count, number}} comments',
+  unmute: 'Turn sound on',
+  mute: 'Turn sound off',
+  videoUnavailable: 'This video plays once you are back online.',
+  videoFailed: 'This video could not be played.',
+  missing: {
+    title: 'This step was deleted',
+    message: 'The travellers removed it from their journal.',
+    action: 'Back to the trip',
+  },
+  unreachable: {
+    title: 'This step is not on your phone yet',
+    message:
+      'The server can’t be reached. Check your connection and try again.',
+  },
+} as const;

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../../components';
+import { reportSaveError } from '../../../components/journal';
+import type { Viewer } from '../../../domain/permissions';
+import type { Comment, Step } from '../../../domain/types';
+import {
+  useComments,
+  useNetworkState,
+  useServerInfo,
+  useSyncClient,
+} from '../../../hooks';
+import { CommentsView, type CommentsViewProps } from './CommentsSheet.view';
+
+/** Unsent text outlives the sheet and the story, until the app quits. */
+const draftsByStepId = new Map<string, string>();
+
+interface CommentsSheetProps {
+  step: Step;
+  viewer: Viewer;
+  isEnded: boolean;
+  subtitle: string;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
+  const { tripId, id: stepId } = step;
+  const { t } = useTranslation(['comments', 'common']);
+  const client = useSyncClient();
+  const confirm = useConfirm();
+  const comments = useComments(tripId, stepId);
+  const server = useServerInfo(tripId);
+  const { isConnected } = useNetworkState();
+
+  function getRestriction(): CommentsViewProps['restriction'] {
+    if (isEnded) {
+      return 'ended';
+    }
+    if (server?.isOutdated) {
+      return 'outdated';
+    }
+    return isConnected ? null : 'offline';
+  }
+
+  async function deleteComment(comment: Comment) {
+    const isConfirmed = await confirm({
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await reportSaveError(client.comments.deleteComment(tripId, comment.id));
+    }
+  }
+
+  return (
+    <CommentsView
+      {...props}
+      comments={comments}
+      nowMs={Date.now()}
+      restriction={getRestriction()}
+      draft={draftsByStepId.get(stepId) ?? ''}
+      onDraftChange={text => draftsByStepId.set(stepId, text)}
+      onSend={text =>
+        reportSaveError(client.comments.addComment(tripId, stepId, text))
+      }
+      onDelete={deleteComment}
+      onRetry={() =>
+        reportSaveError(client.outbox.retryAll({ tripId, stepId }))
+      }
+    />
+  );
+}

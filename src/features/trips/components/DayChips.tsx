@@ -1,0 +1,62 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Chip } from '../../../components';
+import type { Day } from '../../../domain/days';
+import { formatDayLabel } from '../../../i18n/journalLabels';
+import { spacing } from '../../../theme/tokens';
+
+interface DayChipsProps {
+  days: Day[];
+  selectedIndex: number;
+  onSelect(day: Day): void;
+}
+
+export function DayChips({ days, selectedIndex, onSelect }: DayChipsProps) {
+  const listRef = useRef<FlashListRef<Day>>(null);
+  const [initialIndex] = useState(selectedIndex);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (isLoaded) {
+      void listRef.current?.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [isLoaded, selectedIndex, isMotionReduced]);
+
+  return (
+    <View>
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={days}
+        keyExtractor={day => day.date}
+        renderItem={({ item, index }) => (
+          <View style={styles.chip}>
+            <Chip
+              isFloating
+              label={formatDayLabel(item)}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(item)}
+            />
+          </View>
+        )}
+        initialScrollIndex={initialIndex}
+        onLoad={() => setIsLoaded(true)}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md - 3 },
+  chip: { paddingHorizontal: 3, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, SkeletonGroup } from '../../../components';
+import { compareTrips } from '../../../domain/tripSummary';
+import type { TripListEntry } from '../../../sync';
+import { radii, spacing } from '../../../theme/tokens';
+import type { Refresh } from '../hooks/useRefresh';
+import {
+  RUNNING_TRIP_CARD_HEIGHT,
+  TRIP_CARD_HEIGHT,
+  TripCard,
+} from './TripCard';
+
+export interface TripListProps extends Refresh {
+  entries: TripListEntry[];
+  today: string;
+  onOpen(tripId: string): void;
+  onOpenOutbox(tripId: string): void;
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+export function TripList({
+  entries,
+  isRefreshing,
+  onRefresh,
+  header,
+  ...cardProps
+}: TripListProps & { header?: ReactElement | null }) {
+  const { today } = cardProps;
+  const sortedEntries = useMemo(
+    () =>
+      [...entries].sort((first, second) =>
+        compareTrips(first.trip, second.trip, today),
+      ),
+    [entries, today],
+  );
+
+  return (
+    <FlashList
+      data={sortedEntries}
+      keyExtractor={entry => entry.trip.id}
+      renderItem={({ item }) => <TripCard entry={item} {...cardProps} />}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
+      // A new trip at the top must come into view instead of pushing itself out.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function TripListSkeleton() {
+  return (
+    <SkeletonGroup style={[styles.content, styles.skeleton]}>
+      <Skeleton height={RUNNING_TRIP_CARD_HEIGHT} radius={radii.photoCard} />
+      <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.photoCard} />
+      <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.photoCard} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  separator: { height: spacing.md },
+  header: { paddingBottom: spacing.md },
+  skeleton: { flex: 1, gap: spacing.md, overflow: 'hidden' },
+});

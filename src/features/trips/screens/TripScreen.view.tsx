@@ -1,0 +1,188 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, Screen } from '../../../components';
+import type { TileSource } from '../../../components/map';
+import {
+  findEntryIndex,
+  findStopIndex,
+  type Timeline,
+} from '../../../domain/timeline';
+import { countTripDays, getTripPhase } from '../../../domain/tripSummary';
+import type { Step, Trip } from '../../../domain/types';
+import {
+  formatTripDates,
+  formatTripTotals,
+  joinLabels,
+} from '../../../i18n/journalLabels';
+import { spacing } from '../../../theme/tokens';
+import { DayChips } from '../components/DayChips';
+import { EmptyTripCard } from '../components/EmptyTripCard';
+import { JourneyMap } from '../components/JourneyMap';
+import { StepCarousel } from '../components/StepCarousel';
+import { TripBanner } from '../components/TripBanner';
+import { TripHeader } from '../components/TripHeader';
+import { TripMenu } from '../components/TripMenu';
+import { useMapCamera } from '../hooks/useMapCamera';
+import type { TripMenuItem } from '../tripMenuItems';
+import type { TripNotice } from '../tripNotice';
+import { styles } from './TripScreen.styles';
+
+/** Keeps the pins at the route's edges clear of the overlays, in points. */
+const PIN_CLEARANCE = 44;
+const ADD_STEP_CLEARANCE = { width: 150, height: 40 };
+
+export interface TripViewProps {
+  trip: Trip;
+  timeline: Timeline;
+  today: string;
+  tiles: TileSource | null;
+  /** Without it the map shows the whole route. */
+  selectedStepId?: string;
+  notice: TripNotice | null;
+  menuItems: TripMenuItem[];
+  isAuthor: boolean;
+  isOffline: boolean;
+  isRefreshing: boolean;
+  renderStepStatus(step: Step): ReactNode;
+  onSelectStep(stepId: string): void;
+  onOpenStep(stepId: string): void;
+  onAddStep?(): void;
+  onShare(): void;
+  onMenuSelect(item: TripMenuItem): void;
+  onRetry(): void;
+  onOpenUpdateGuide(): void;
+  onBack(): void;
+}
+
+export function TripView(props: TripViewProps) {
+  const { trip, timeline, today, notice, onAddStep } = props;
+  const { t } = useTranslation('trips');
+  const insets = useSafeAreaInsets();
+  const screenHeight = useWindowDimensions().height;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [topHeight, setTopHeight] = useState(0);
+  const [bottomHeight, setBottomHeight] = useState(0);
+
+  const requestedIndex = findEntryIndex(timeline, props.selectedStepId);
+  const defaultIndex =
+    getTripPhase(trip, today) === 'running' ? timeline.entries.length - 1 : 0;
+  const selectedIndex = requestedIndex === -1 ? defaultIndex : requestedIndex;
+  const entry = timeline.entries[selectedIndex];
+  const stopIndex = entry ? findStopIndex(timeline, entry.step.id) : -1;
+  const hasAddButton = entry !== undefined && onAddStep !== undefined;
+
+  const padding = useMemo(() => {
+    const freeHeight = screenHeight - topHeight - bottomHeight;
+    const clearance = Math.min(PIN_CLEARANCE, freeHeight / 6);
+    const buttonHeight = Math.min(ADD_STEP_CLEARANCE.height, clearance);
+    return {
+      top: topHeight + clearance,
+      bottom: bottomHeight + clearance + (hasAddButton ? buttonHeight : 0),
+      left: PIN_CLEARANCE,
+      right: PIN_CLEARANCE,
+    };
+  }, [screenHeight, topHeight, bottomHeight, hasAddButton]);
+  const { camera, showRoute, showBounds } = useMapCamera(
+    timeline,
+    requestedIndex === -1 ? -1 : stopIndex,
+    padding,
+  );
+
+  const totals = formatTripTotals({
+    dayCount: countTripDays(trip, today),
+    stepCount: timeline.entries.length,
+    distanceKm: timeline.distanceKm,
+  });
+
+  return (
+    <Screen>
+      <JourneyMap
+        timeline={timeline}
+        tiles={props.tiles}
+        camera={camera}
+        padding={padding}
+        isOffline={props.isOffline}
+        attributionInsets={{
+          left: spacing.md,
+          right: hasAddButton ? ADD_STEP_CLEARANCE.width : spacing.md,
+          bottom: bottomHeight + spacing.xs,
+        }}
+        selectedStep={entry?.step}
+        selectedStop={timeline.stops[stopIndex]}
+        onOpenStep={props.onOpenStep}
+        onShowBounds={showBounds}
+      />
+      <View style={styles.overlays}>
+        <View
+          onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
+          style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
+        >
+          <TripHeader
+            title={trip.title}
+            subtitle={props.isRefreshing ? t('view.refreshing') : totals}
+            onBack={props.onBack}
+            onShowRoute={showRoute}
+            onShare={props.isAuthor ? props.onShare : undefined}
+            onOpenMenu={() => setIsMenuOpen(true)}
+          />
+          {notice && (
+            <TripBanner
+              isFloating
+              notice={notice}
+              onRetry={props.onRetry}
+              onOpenUpdateGuide={props.onOpenUpdateGuide}
+            />
+          )}
+        </View>
+        {hasAddButton && (
+          <Button
+            isFloating
+            icon={Plus}
+            label={t('view.addStep')}
+            onPress={onAddStep}
+            style={[styles.addStep, { bottom: bottomHeight + spacing.xs }]}
+          />
+        )}
+        <View
+          onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.bottom,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
+          {entry ? (
+            <>
+              <DayChips
+                days={timeline.days}
+                selectedIndex={entry.dayIndex}
+                onSelect={day => props.onSelectStep(day.steps[0].id)}
+              />
+              <StepCarousel
+                trip={trip}
+                entries={timeline.entries}
+                selectedIndex={selectedIndex}
+                renderStepStatus={props.renderStepStatus}
+                onSelect={props.onSelectStep}
+                onOpen={props.onOpenStep}
+              />
+            </>
+          ) : (
+            <EmptyTripCard isAuthor={props.isAuthor} onAddStep={onAddStep} />
+          )}
+        </View>
+      </View>
+      <TripMenu
+        trip={trip}
+        subtitle={joinLabels(formatTripDates(trip, today), totals)}
+        items={props.menuItems}
+        isOpen={isMenuOpen}
+        onSelect={props.onMenuSelect}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  useAuthoredTrips,
+  useExpiredSession,
+  useNetworkState,
+  useServerInfo,
+  useSession,
+  useTripListStatus,
+} from '../../../hooks';
+import { useTripListActions } from '../hooks/useTripListActions';
+import { selectTripNotice } from '../tripNotice';
+import { TripsView } from './TripsScreen.view';
+
+export function TripsScreen() {
+  const navigation = useNavigation();
+  const session = useSession();
+  const expiredSession = useExpiredSession();
+  const server = useServerInfo();
+  const { isLoading, error } = useTripListStatus();
+  const notice = selectTripNotice({
+    isOutdated: server?.isOutdated,
+    isConnected: useNetworkState().isConnected,
+    refreshErrorCode: error?.code,
+  });
+
+  return (
+    <TripsView
+      {...useTripListActions()}
+      entries={useAuthoredTrips()}
+      account={session?.role ?? (expiredSession ? 'expired' : 'none')}
+      isLoading={isLoading}
+      notice={notice}
+      onCreate={() => navigation.navigate('TripEditor')}
+      onConnect={() => navigation.navigate('ServerConnect')}
+      onOpenUpdateGuide={() =>
+        server &&
+        navigation.navigate('UpdateServer', { version: server.version })
+      }
+    />
+  );
+}
