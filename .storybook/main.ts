@@ -1,4 +1,7 @@
 import type { StorybookConfig } from '@storybook/react-native-web-vite';
+import { mergeConfig } from 'vite';
+
+import { devAssetsPlugin } from '../dev/devAssetsPlugin';
 
 const config: StorybookConfig = {
   stories: ['../src/**/*.stories.tsx'],
@@ -10,6 +13,8 @@ const config: StorybookConfig = {
       },
     },
   },
+  viteFinal: viteConfig =>
+    mergeConfig(viteConfig, { plugins: [devAssetsPlugin()] }),
   core: { disableTelemetry: true, disableWhatsNewNotifications: true },
   typescript: { reactDocgen: false },
 };

@@ -1,8 +1,12 @@
+import '../dev/preview/setUpReactNativeWeb';
 import './preview.css';
 
 import type { Preview } from '@storybook/react-native-web-vite';
 
+import { browserComponents } from '../dev/components';
 import { StoryProviders } from '../dev/testing/StoryProviders';
+import type { Services } from '../src/platform/services';
+import { ServicesContext } from '../src/platform/ServicesContext';
 
 const preview: Preview = {
   parameters: {
@@ -18,9 +22,11 @@ const preview: Preview = {
   initialGlobals: { viewport: { value: 'medium' } },
   decorators: [
     Story => (
-      <StoryProviders>
-        <Story />
-      </StoryProviders>
+      <ServicesContext value={browserComponents as Services}>
+        <StoryProviders>
+          <Story />
+        </StoryProviders>
+      </ServicesContext>
     ),
   ],
 };

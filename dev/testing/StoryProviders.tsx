@@ -6,6 +6,7 @@ import {
   UiProviders,
   type MediaUriHook,
 } from '../../src/components';
+import { getPictureUri } from '../fixtures';
 
 /** The insets of a phone with a notch and a home indicator. */
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -17,7 +18,7 @@ const getStoryMediaUri: MediaUriHook = (_tripId, mediaId) => {
   if (mediaId === 'uncached') {
     return { status: 'unavailable' };
   }
-  return { status: 'loading' };
+  return { status: 'ready', uri: getPictureUri(mediaId) };
 };
 
 /** Everything a view needs to render outside the app, in a story or a test. */

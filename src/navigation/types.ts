@@ -18,7 +18,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TripEditor: { tripId?: string } | undefined;
   Trip: { tripId: string; stepId?: string };
-  Story: { tripId: string; stepId: string; showsComments?: boolean };
+  Story: {
+    tripId: string;
+    stepId: string;
+    /** The medium on screen. */
+    pageId?: string;
+    showsComments?: boolean;
+  };
   /** Without `stepId`, the picked media start a new step. */
   LibraryPicker: { tripId: string; stepId?: string };
   StepEditor: { tripId: string; stepId: string; origin?: 'library' | 'share' };

@@ -1,0 +1,61 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { ActionSheet, Button } from '..';
+import { StoryProviders } from '../../../dev/testing/StoryProviders';
+
+function Menu({ onEdit = () => {} }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="More" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Florence"
+        actions={[{ label: 'Edit step', onPress: onEdit }]}
+      />
+    </>
+  );
+}
+
+async function finishAnimations() {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await finishAnimations();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+test('runs the chosen action', async () => {
+  const onEdit = jest.fn();
+  render(<Menu onEdit={onEdit} />, { wrapper: StoryProviders });
+
+  await pressButton('More');
+  await pressButton('Edit step');
+
+  expect(onEdit).toHaveBeenCalledTimes(1);
+});
+
+test('takes the Android back button only while open', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const remove = jest.fn();
+  const addListener = jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockReturnValue({ remove });
+  render(<Menu />, { wrapper: StoryProviders });
+  await pressButton('More');
+
+  const [, onBackPress] = addListener.mock.lastCall;
+  await act(async () => expect(onBackPress()).toBe(true));
+
+  expect(remove).toHaveBeenCalledTimes(addListener.mock.calls.length);
+});
