@@ -11,7 +11,7 @@ export interface ApiOptions {
   serverUrl: string;
   credential?: Credential;
   adapter?: AxiosRequestConfig['adapter'];
-  onError?(error: ApiError): void;
+  onError?(error: ApiError): void | Promise<void>;
 }
 
 export function formatAuthorization(credential: Credential): string {
@@ -31,9 +31,9 @@ export function createApi(options: ApiOptions): AxiosInstance {
     transitional: { clarifyTimeoutError: true },
     headers: credential && { Authorization: formatAuthorization(credential) },
   });
-  api.interceptors.response.use(undefined, (error: unknown) => {
+  api.interceptors.response.use(undefined, async (error: unknown) => {
     const apiError = toApiError(error);
-    onError?.(apiError);
+    await onError?.(apiError);
     throw apiError;
   });
   return api;

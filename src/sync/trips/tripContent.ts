@@ -98,14 +98,6 @@ export function mergeTripChanges(
   };
 }
 
-export function sortSteps(steps: Iterable<Step>): Step[] {
-  return [...steps].sort(
-    (left, right) =>
-      compareStrings(left.takenAt, right.takenAt) ||
-      compareStrings(left.id, right.id),
-  );
-}
-
 export function sortComments(comments: Iterable<Comment>): Comment[] {
   return [...comments].sort(
     (left, right) =>

@@ -1,0 +1,77 @@
+import { ApiError, redeemCode, updateProfile } from '../../api';
+import { isServerOutdated } from '../../domain/version';
+import type { Session } from '../../store';
+import type { SyncContext } from '../context';
+import type { Refresher } from '../Refresher';
+import { runInBackground } from '../util/tasks';
+import { removeIdentity, removeIdentityWithOutbox } from './accountData';
+import { RequestIds } from './RequestIds';
+
+export interface ConnectRequest {
+  serverUrl: string;
+  code: string;
+  name?: string;
+}
+
+export class SessionCommands {
+  private readonly requestIds = new RequestIds();
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly refresher: Refresher,
+  ) {}
+
+  async connect({ serverUrl, code, name }: ConnectRequest): Promise<Session> {
+    const { accounts, services, stores } = this.context;
+    const { version } = await accounts.refreshHealth(serverUrl);
+    if (isServerOutdated(version)) {
+      throw new ApiError('server_outdated', `Server version is ${version}`);
+    }
+    // With the earlier token, a co-author who redeems a second invite stays one user.
+    const earlier = accounts.getSessionAccount();
+    const api = accounts.createDetachedApi(
+      serverUrl,
+      earlier?.serverUrl === serverUrl ? { token: earlier.token } : undefined,
+    );
+    const reply = await this.requestIds.sendWithRequestId(code, requestId =>
+      redeemCode(api, {
+        code,
+        name: name || undefined,
+        deviceName: services.deviceName,
+        requestId,
+      }),
+    );
+
+    const { userId, role, sessionToken } = reply;
+    const previousIdentity = accounts.getSessionIdentity();
+    if (previousIdentity && previousIdentity.id !== userId) {
+      await removeIdentity(this.context, previousIdentity);
+    }
+    const session = { serverUrl, userId, name: reply.name, role };
+    await accounts.saveToken(userId, sessionToken);
+    await stores.session.updateState(() => ({ session, isExpired: false }));
+    runInBackground(this.refresher.refreshAccount(userId));
+    return session;
+  }
+
+  /** Also deletes the author's unsent work. */
+  async signOut(): Promise<void> {
+    const identity = this.context.accounts.getSessionIdentity();
+    if (identity) {
+      await removeIdentityWithOutbox(this.context, identity);
+    }
+  }
+
+  async rename(name: string): Promise<void> {
+    const account = this.context.accounts.getSessionAccount();
+    if (!account) {
+      throw new ApiError('invalid_token', 'rename requires a session');
+    }
+    const profile = await updateProfile(account.api, name);
+    await this.context.stores.session.updateState(state => ({
+      ...state,
+      session: state.session && { ...state.session, name: profile.name },
+    }));
+    runInBackground(this.refresher.refreshAccount(account.id));
+  }
+}

@@ -1,0 +1,36 @@
+import { runInBackground } from '../util/tasks';
+import type { Outbox } from './Outbox';
+
+/** Ends the backoff of each outbox item when its delay has passed. */
+export class RetryTimer {
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly outbox: Outbox) {}
+
+  scheduleTimer(): void {
+    this.cancelTimer();
+    const dueAtMs = this.outbox
+      .getItems()
+      .reduce(
+        (earliest, item) =>
+          Math.min(earliest, item.nextAttemptAtMs ?? Infinity),
+        Infinity,
+      );
+    if (dueAtMs === Infinity) {
+      return;
+    }
+    const endBackoff = () =>
+      this.outbox.patchItems(
+        item => (item.nextAttemptAtMs ?? Infinity) <= dueAtMs,
+        { nextAttemptAtMs: null },
+      );
+    this.timer = setTimeout(
+      () => runInBackground(endBackoff()),
+      Math.max(0, dueAtMs - Date.now()),
+    );
+  }
+
+  cancelTimer(): void {
+    clearTimeout(this.timer);
+  }
+}

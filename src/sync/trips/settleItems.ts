@@ -1,0 +1,57 @@
+import type { SyncContext } from '../context';
+import type { MediaLoader } from '../media/MediaLoader';
+import type { OutboxItem } from '../outbox/items';
+import { recordFailure } from '../outbox/retryPolicy';
+import type { FailureCode } from '../types';
+
+function toFailureCode(
+  processingFailureCode: string | null | undefined,
+): FailureCode {
+  const exceedsLimit =
+    processingFailureCode === 'too_large' ||
+    processingFailureCode === 'too_long';
+  return exceedsLimit ? 'limit_exceeded' : 'validation_error';
+}
+
+/**
+ * Removes the writes that the server had accepted before a sync began, since
+ * the cache now holds their result. An upload keeps its file until it is ready.
+ */
+export async function settleItems(
+  context: SyncContext,
+  mediaLoader: MediaLoader,
+  acknowledgedItems: OutboxItem[],
+  epoch: string,
+): Promise<void> {
+  const { outbox, tripCache } = context;
+  const settledItems: OutboxItem[] = [];
+  for (const item of acknowledgedItems) {
+    if (item.acknowledgedEpoch !== epoch) {
+      // The backup that was restored since may not contain this write.
+      await outbox.patchItem(item, { acknowledgedEpoch: null });
+    } else if (item.operation !== 'uploadMedia') {
+      settledItems.push(item);
+    } else {
+      const { steps } = await tripCache.loadContent(item.tripId);
+      const media = steps
+        .get(item.stepId)
+        ?.media.find(({ id }) => id === item.recordId);
+      if (!media || media.processingState === 'ready') {
+        settledItems.push(item);
+      } else if (media.processingState === 'failed') {
+        await recordFailure(outbox, item.id, toFailureCode(media.failureCode));
+      } else if (media.processingState === 'uploading') {
+        await recordFailure(outbox, item.id, 'server_error');
+      }
+    }
+  }
+
+  const settledIds = new Set(settledItems.map(item => item.id));
+  await outbox.removeItems(item => settledIds.has(item.id));
+  // The author's own photos stay visible offline once their originals are gone.
+  for (const { operation, tripId, recordId } of settledItems) {
+    if (operation === 'uploadMedia') {
+      mediaLoader.prefetchMedia(tripId, recordId, 'thumbnail');
+    }
+  }
+}
