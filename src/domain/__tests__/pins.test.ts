@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createStepFixture } from '../../../dev/testing/journalFixtures';
+import { createStepFixture } from '../../../dev/fixtures';
 import { convertPointsToWorldUnits } from '../mercator';
 import {
   buildPinIndex,

@@ -1,7 +1,4 @@
-import {
-  createMediaFixture,
-  createStepFixture,
-} from '../../../dev/testing/journalFixtures';
+import { createMediaFixture, createStepFixture } from '../../../dev/fixtures';
 import {
   buildStoryPages,
   chooseResizeMode,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createStepFixture } from '../../../dev/testing/journalFixtures';
+import { createStepFixture } from '../../../dev/fixtures';
 import { getDeviceDate, getLocalDate, parseDeviceDate } from '../days';
 import { buildTimeline, findStopIndex } from '../timeline';
 

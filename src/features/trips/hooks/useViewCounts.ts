@@ -1,9 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { getTripStats } from '../../../api';
+import { getTripStats, type TripStats } from '../../../api';
 import { useTripApi } from '../../../hooks';
-
-type TripStats = Awaited<ReturnType<typeof getTripStats>>;
 
 function indexViewCounts(stats: TripStats): Map<string, number> {
   return new Map(stats.steps.map(step => [step.stepId, step.viewCount]));
