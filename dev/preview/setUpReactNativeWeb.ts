@@ -1,0 +1,8 @@
+import './reactNativeWeb.css';
+
+import { TextInput } from 'react-native';
+
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
