@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts.models import Role, User
 from followers.models import Follower
 from tests import factories
+from tests.live_server import LiveServer
 from trips.models import ShareLink
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -105,3 +106,10 @@ def link_reader_client(share_link):
 @pytest.fixture
 def anonymous_client(db):
     return factories.create_client()
+
+
+@pytest.fixture
+def asgi_server(transactional_db):
+    """The ASGI application on a loopback port."""
+    with LiveServer() as server:
+        yield server

@@ -56,17 +56,38 @@ class BodyLimitMiddleware:
         self.application = application
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
+            await self._limit_body(scope, receive, send)
+        except OSError as error:
+            # Django spools a large body to a temporary file, outside its exception handling.
+            if error.errno not in errors.DISK_FULL_ERRNOS:
+                raise
+            await send_error(send, errors.StorageFullError())
+
+    async def _limit_body(self, scope: Scope, receive: Receive, send: Send) -> None:
         headers = dict(scope["headers"])
         is_upload = UPLOAD_PATH_PATTERN.fullmatch(scope["path"])
         max_bytes = settings.MAX_CHUNK_BYTES if is_upload else settings.MAX_BODY_BYTES
         content_length = int(headers.get(b"content-length", 0))
         if b"transfer-encoding" in headers:
-            await send_error(send, errors.LengthRequiredError())
+            await self._require_empty_body(scope, receive, send)
         elif content_length > max_bytes:
             message = f"Content-Length {content_length} exceeds the limit of {max_bytes} bytes."
             await send_error(send, errors.PayloadTooLargeError(message))
         else:
             await self.application(scope, receive, send)
+
+    async def _require_empty_body(self, scope: Scope, receive: Receive, send: Send) -> None:
+        """A proxy may forward a bodiless HTTP/2 or HTTP/3 request with chunked encoding."""
+        unread_messages = [await receive()]
+        if unread_messages[0].get("body") or unread_messages[0].get("more_body"):
+            await send_error(send, errors.LengthRequiredError())
+            return
+
+        async def receive_again() -> Message:
+            return unread_messages.pop() if unread_messages else await receive()
+
+        await self.application(scope, receive_again, send)
 
 
 class ConcurrencyLimitMiddleware:

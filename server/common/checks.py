@@ -17,7 +17,7 @@ def check_environment(**kwargs: Any) -> list[CheckMessage]:
             "browsers use, such as https://trips.example.com or https://example.com/trips.",
         ),
         (
-            settings.DATABASES["default"].get("ENGINE") == "django.db.backends.postgresql",
+            settings.DATABASES["default"].get("ENGINE") == "common.postgresql",
             "DATABASE_URL must be a PostgreSQL address, such as "
             "postgres://user:password@host:5432/roampost. Percent-encode special characters.",
         ),

@@ -1,6 +1,5 @@
 """Turn every failure into the body `{code, message, fields?}`."""
 
-import errno
 import logging
 from typing import Any
 
@@ -52,7 +51,9 @@ def _convert_exception(exception: Exception) -> errors.ApiError | None:
             error = errors.InvalidRequestError(" ".join(_flatten_messages(exception.detail)))
             error.status_code = exception.status_code
             return error
-        case OSError(errno=errno.ENOSPC | errno.EDQUOT) | OperationalError(__cause__=DiskFull()):
+        case OSError() if exception.errno in errors.DISK_FULL_ERRNOS:
+            return errors.StorageFullError()
+        case OperationalError(__cause__=DiskFull()):
             return errors.StorageFullError()
         case OperationalError() | InterfaceError():
             logger.error("Database query failed: %s", exception)

@@ -1,7 +1,11 @@
 """The API's errors. Clients branch on `code`, so a code never changes its meaning."""
 
+import errno
+
 from django.db.models import TextChoices
 from rest_framework.exceptions import APIException
+
+DISK_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT)
 
 
 class ErrorCode(TextChoices):

@@ -78,7 +78,7 @@ def request_access_check(room: str) -> None:
 def _publish_on_commit(message: Message) -> None:
     def publish_message() -> None:
         try:
-            _get_redis_client().publish(get_channel_name(), orjson.dumps(message))
+            _get_redis_client(settings.REDIS_URL).publish(get_channel_name(), orjson.dumps(message))
         except RedisError as error:
             logger.warning("Event %s was not published: %s", message["event"], error)
 
@@ -86,9 +86,9 @@ def _publish_on_commit(message: Message) -> None:
 
 
 @cache
-def _get_redis_client() -> Redis:
+def _get_redis_client(url: str) -> Redis:
     return Redis.from_url(
-        settings.REDIS_URL,
+        url,
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         retry=Retry(NoBackoff(), retries=1),

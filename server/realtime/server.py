@@ -5,7 +5,6 @@ from uuid import UUID
 
 import socketio
 from channels.db import database_sync_to_async
-from django.conf import settings
 from django.db import OperationalError
 
 from common.errors import (
@@ -61,8 +60,6 @@ class EventServer:
             raise _create_refusal(error) from error
         except OperationalError as error:
             raise _create_refusal(DatabaseUnavailableError()) from error
-        if not self.socket_server.manager.is_connected(socket_id, "/"):
-            return
         self.connections[socket_id] = Connection(auth)
         for room in authorization.list_identity_rooms(principal):
             await self.socket_server.enter_room(socket_id, room)

@@ -6,10 +6,13 @@ from datetime import UTC, date, datetime
 from rest_framework.test import APIClient
 
 from accounts.models import Device, Role, User
+from accounts.principals import AuthorPrincipal, FollowerPrincipal
 from accounts.tokens import create_follower_token, create_session_token
+from comments import services as comment_services
 from followers.models import Follower
 from trips import services, step_services
 from trips.models import TripAuthor
+from uploads.models import Media, MediaKind, ProcessingState, Variant
 
 
 def create_trip(owner, **fields):
@@ -70,3 +73,39 @@ def create_client(authorization=None):
 
 def create_client_for(person):
     return create_client(f"Bearer {create_token(person)}")
+
+
+def create_comment(step, person, text="Beautiful!"):
+    if isinstance(person, Follower):
+        author = FollowerPrincipal(person)
+    else:
+        author = AuthorPrincipal(Device(user=person))
+    return comment_services.create_comment(
+        comment_id=uuid.uuid4(), step=step, author=author, text=text
+    )
+
+
+def create_ready_media(step, **fields):
+    """Create the row of a processed photo, without files."""
+    defaults = {
+        "kind": MediaKind.PHOTO,
+        "order": 0,
+        "byte_size": 1000,
+        "processing_state": ProcessingState.READY,
+        "dominant_color": "#336699",
+        "variant_sizes": dict.fromkeys(Variant.values, 1000),
+    }
+    return Media.objects.create(step=step, **defaults | fields)
+
+
+def build_step_body(trip, **fields):
+    return {
+        "tripId": str(trip.id),
+        "lat": 46.75,
+        "lon": 8.03,
+        "placeName": "Brienz",
+        "takenAt": "2025-06-01T10:00:00Z",
+        "utcOffsetMinutes": 120,
+        "text": "",
+        "expectedMediaCount": 0,
+    } | fields

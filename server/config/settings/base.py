@@ -29,16 +29,15 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "common.middleware.ReleaseConnectionMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
 DATABASES: dict[str, Any] = {"default": {}}
-if DATABASE_URL:
-    DATABASES["default"] = env.db_url_config(DATABASE_URL)
-    # The pool then tests each connection that it lends, which survives a PostgreSQL restart.
-    DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+if DATABASE_URL.startswith(("postgres://", "postgresql://")):
+    DATABASES["default"] = env.db_url_config(DATABASE_URL, engine="common.postgresql")
     DATABASES["default"].setdefault("OPTIONS", {}).update(
         connect_timeout=5,
         pool={

@@ -1,0 +1,78 @@
+import re
+from datetime import datetime, timedelta
+from io import StringIO
+
+import pytest
+from django.core.management import call_command
+from django.utils import timezone
+
+from accounts.tests.test_auth import sign_in
+
+
+def get_lifetime_minutes(issued_code):
+    lifetime = datetime.fromisoformat(issued_code["expiresAt"]) - timezone.now()
+    return round(lifetime / timedelta(minutes=1))
+
+
+def run_owner_invite_command(*arguments):
+    output = StringIO()
+    call_command("create_owner_invite", *arguments, stdout=output)
+    return output.getvalue()
+
+
+def test_invite_has_eight_characters_and_lasts_a_week(trip, owner_client):
+    invite = owner_client.post(f"/trips/{trip.id}/invites").json()
+
+    assert re.fullmatch("[0-9A-HJKMNP-TV-Z]{8}", invite["code"])
+    assert get_lifetime_minutes(invite) == 7 * 24 * 60
+
+
+def test_device_code_lasts_fifteen_minutes(coauthor_client):
+    assert get_lifetime_minutes(coauthor_client.post("/device-codes").json()) == 15
+
+
+def test_device_code_signs_in_as_its_creator(coauthor, coauthor_client):
+    code = coauthor_client.post("/device-codes").json()["code"]
+
+    assert sign_in(code).json()["userId"] == str(coauthor.id)
+
+
+def test_sign_in_code_signs_in_as_the_coauthor(coauthor, owner_client):
+    code = owner_client.post(f"/users/{coauthor.id}/sign-in-codes").json()["code"]
+
+    assert sign_in(code).json()["userId"] == str(coauthor.id)
+
+
+def test_recovery_code_signs_in_as_its_creator(owner, owner_client):
+    code = owner_client.post("/recovery-code").json()["code"]
+
+    assert len(code) == 20
+    assert sign_in(code).json()["userId"] == str(owner.id)
+
+
+def test_new_recovery_code_replaces_the_old_one(owner_client):
+    old_code = owner_client.post("/recovery-code").json()["code"]
+    owner_client.post("/recovery-code")
+
+    assert sign_in(old_code).json()["code"] == "invalid_code"
+
+
+def test_profile_has_a_recovery_code_until_it_is_used(owner_client):
+    code = owner_client.post("/recovery-code").json()["code"]
+    assert owner_client.get("/me").json()["hasRecoveryCode"] is True
+
+    sign_in(code)
+
+    assert owner_client.get("/me").json()["hasRecoveryCode"] is False
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize("arguments", [(), ("--if-no-owner",)])
+def test_command_prints_an_owner_code_as_its_last_line(arguments):
+    code = run_owner_invite_command(*arguments).splitlines()[-1]
+
+    assert sign_in(code).json()["role"] == "owner"
+
+
+def test_command_with_if_no_owner_prints_nothing_once_an_owner_exists(owner):
+    assert run_owner_invite_command("--if-no-owner") == ""

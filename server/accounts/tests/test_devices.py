@@ -1,0 +1,30 @@
+from tests import factories
+
+
+def test_list_holds_own_devices_and_marks_the_current_one(owner, owner_client, coauthor_client):
+    factories.create_token(owner)
+
+    devices = owner_client.get("/devices").json()
+
+    assert [device["isCurrent"] for device in devices] == [True, False]
+
+
+def test_revoked_device_is_signed_out(owner, owner_client):
+    lost_phone = factories.create_client_for(owner)
+
+    owner_client.delete(f"/devices/{owner.devices.latest('created_at').id}")
+
+    assert lost_phone.get("/me").status_code == 401
+    assert owner_client.get("/me").status_code == 200
+
+
+def test_revoking_twice_succeeds(owner, owner_client):
+    path = f"/devices/{owner.devices.create(name='Tablet').id}"
+
+    assert [owner_client.delete(path).status_code for _ in range(2)] == [204, 204]
+
+
+def test_signing_out_ends_the_token(owner_client):
+    owner_client.delete("/session")
+
+    assert owner_client.get("/me").status_code == 401

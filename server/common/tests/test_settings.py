@@ -1,0 +1,76 @@
+import os
+import subprocess
+import sys
+
+import pytest
+from django.conf import settings as django_settings
+from django.core.exceptions import ImproperlyConfigured
+
+from common.checks import check_environment
+from config.secret_key import load_secret_key
+
+
+def run_deploy_check(data_directory, **variables):
+    environment = os.environ | {
+        "DJANGO_SETTINGS_MODULE": "config.settings",
+        "DATA_DIR": str(data_directory),
+        "PUBLIC_URL": "https://example.com/trips/",
+    }
+    return subprocess.run(
+        [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+        cwd=django_settings.BASE_DIR,
+        env=environment | variables,
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_production_settings_pass_the_deploy_check(tmp_path):
+    result = run_deploy_check(tmp_path)
+
+    assert result.returncode == 0, result.stderr
+
+
+@pytest.mark.parametrize("database_url", ["", "db.example.com"])
+def test_bad_database_url_is_explained_without_a_traceback(tmp_path, database_url):
+    result = run_deploy_check(tmp_path, DATABASE_URL=database_url)
+
+    assert "DATABASE_URL must be a PostgreSQL address" in result.stderr
+    assert "Traceback" not in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("PUBLIC_URL", ""),
+        ("PUBLIC_URL", "trips.example.com"),
+        ("PUBLIC_URL", "https://example.com:port"),
+        ("PUBLIC_URL", "https://example.com/?trips"),
+        ("REDIS_URL", "localhost:6379"),
+        ("TILE_URL", "https://tiles.example.com/{z}.png"),
+        ("TRUSTED_PROXIES", ["proxy.example.com"]),
+    ],
+)
+def test_bad_setting_is_named(settings, name, value):
+    setattr(settings, name, value)
+
+    assert [error.msg.split()[0] for error in check_environment()] == [name]
+
+
+def test_secret_key_is_generated_once(tmp_path):
+    path = tmp_path / "data" / "secret_key"
+
+    assert load_secret_key(path) == load_secret_key(path) != load_secret_key(tmp_path / "other")
+
+
+def test_secret_key_is_private_to_its_user(tmp_path):
+    load_secret_key(tmp_path / "secret_key")
+
+    assert (tmp_path / "secret_key").stat().st_mode & 0o777 == 0o600
+
+
+def test_unusable_data_directory_is_explained(tmp_path):
+    (tmp_path / "file").touch()
+
+    with pytest.raises(ImproperlyConfigured, match="DATA_DIR"):
+        load_secret_key(tmp_path / "file" / "secret_key")
