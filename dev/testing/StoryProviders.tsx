@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
 
 import {
   MediaUriContext,
@@ -23,11 +27,15 @@ const getStoryMediaUri: MediaUriHook = (_tripId, mediaId) => {
 
 /** Everything a view needs to render outside the app, in a story or a test. */
 export function StoryProviders({ children }: { children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+
   return (
-    <SafeAreaInsetsContext value={INSETS}>
-      <MediaUriContext value={getStoryMediaUri}>
-        <UiProviders>{children}</UiProviders>
-      </MediaUriContext>
-    </SafeAreaInsetsContext>
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={INSETS}>
+        <MediaUriContext value={getStoryMediaUri}>
+          <UiProviders>{children}</UiProviders>
+        </MediaUriContext>
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
   );
 }

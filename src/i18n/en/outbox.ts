@@ -1,1 +1,87 @@
-export const outbox = {} as const;
+export const outbox = {
+  title: 'Outbox',
+  retryAll: 'Retry all',
+  emptyTitle: 'Everything is uploaded',
+  emptyMessage: 'What you write offline waits here, and uploads by itself.',
+  emptyAction: 'Go back',
+  operations: {
+    saveTrip: 'Trip details',
+    deleteTrip: 'Deleting the trip',
+    createStep: 'New step',
+    updateStep: 'Edited step',
+    deleteStep: 'Deleting a step',
+    uploadMedia: 'Photo',
+    uploadVideo: 'Video',
+    updateMedia: 'Photo order',
+    deleteMedia: 'Removing a photo',
+    comment: 'Comment',
+    deleteComment: 'Deleting a comment',
+  },
+  statuses: {
+    waiting: 'Waiting',
+    sending: 'Sending',
+    offline: 'On this phone',
+    waitingForWifi: 'Waiting for Wi-Fi',
+    needsLocation: 'Needs location',
+    retrying: 'Will retry',
+    serverOutdated: 'Paused',
+    signedOut: 'Paused',
+    conflict: 'Two versions',
+    failed: 'Failed',
+  },
+  reasons: {
+    needsLocation: 'This step uploads once it has a place on the map.',
+    conflict: 'Someone else changed this text while you were editing it.',
+  },
+  actions: {
+    setLocation: 'Set location',
+    compare: 'Compare',
+  },
+  uploadProgress: 'Upload progress',
+  notices: {
+    offline: {
+      title: 'You are offline',
+      message: 'Everything here is saved and will upload by itself.',
+    },
+    serverOutdated: {
+      title: 'Update your server',
+      message: 'Uploads wait until then. Tap to see how.',
+    },
+    signedOut: {
+      title: 'You were signed out',
+      message: 'Tap to sign in again, and uploads carry on.',
+    },
+  },
+  discard: {
+    label: 'Discard: {{title}}, {{detail}}',
+    title: 'Discard this?',
+    message: 'It has not reached the server, so it is gone for good.',
+    stepMessage:
+      'This step has not reached the server. Its text and unsent photos leave Roampost; your photo library keeps its own.',
+    tripMessage:
+      'These details have not reached the server. If the trip is new, its steps are discarded too.',
+    deletionMessage: 'What you deleted comes back on this phone.',
+  },
+  restore: {
+    title: 'Your server went back to a backup',
+    resent_one: '{{count, number}} step was sent again from this phone.',
+    resent_other: '{{count, number}} steps were sent again from this phone.',
+    missing:
+      'These are no longer on the server. Add them again from your library:',
+    dismiss: 'Got it',
+  },
+  unsent: {
+    trips_one: '{{count, number}} trip',
+    trips_other: '{{count, number}} trips',
+    steps_one: '{{count, number}} step',
+    steps_other: '{{count, number}} steps',
+    photos_one: '{{count, number}} photo',
+    photos_other: '{{count, number}} photos',
+    videos_one: '{{count, number}} video',
+    videos_other: '{{count, number}} videos',
+    comments_one: '{{count, number}} comment',
+    comments_other: '{{count, number}} comments',
+    changes_one: '{{count, number}} change',
+    changes_other: '{{count, number}} changes',
+  },
+} as const;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Scrim, Text } from '../../../components';
+import type { Trip } from '../../../domain/types';
+import { colors, radii, spacing } from '../../../theme/tokens';
+
+export const PREVIEW_HEIGHT = 168;
+
+export interface TripPreview {
+  trip: Trip;
+  coverUri: string | null;
+}
+
+export function TripPreviewCard({ trip, coverUri }: TripPreview) {
+  const { t } = useTranslation('onboarding');
+  const names = trip.authors
+    .filter(author => author.isActive)
+    .map(author => author.name)
+    .join(', ');
+  const details = [
+    t('link.authors', { names }),
+    t('link.stepCount', { count: trip.stepCount }),
+  ].join(' · ');
+
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: trip.coverColor ?? colors.primary },
+      ]}
+    >
+      {coverUri !== null && (
+        <Image source={{ uri: coverUri }} style={StyleSheet.absoluteFill} />
+      )}
+      <Scrim edge="bottom" height="85%" />
+      <Text variant="heading" color={colors.onDark} numberOfLines={2}>
+        {trip.title}
+      </Text>
+      <Text variant="secondary" color={colors.onDark} numberOfLines={2}>
+        {details}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: PREVIEW_HEIGHT,
+    justifyContent: 'flex-end',
+    gap: 2,
+    padding: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.photoCard,
+  },
+});

@@ -1,0 +1,2 @@
+export { OutboxScreen } from './screens/OutboxScreen';
+export { summarizeUnsentWork } from './unsentSummary';

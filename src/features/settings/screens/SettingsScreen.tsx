@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast, useConfirm } from '../../../components';
+import {
+  useCacheByteSize,
+  useFollowedTrips,
+  useOutboxEntries,
+  useServerInfos,
+  useSettings,
+  useSyncClient,
+} from '../../../hooks';
+import type { FollowedTrip } from '../components/FollowingSection';
+import { RenameSheet } from '../components/RenameSheet';
+import { useAccount } from '../hooks/useAccount';
+import { useNotificationSetting } from '../hooks/useNotificationSetting';
+import { useSignOut } from '../hooks/useSignOut';
+import { SettingsView } from './SettingsScreen.view';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const client = useSyncClient();
+  const confirm = useConfirm();
+  const account = useAccount();
+  const settings = useSettings();
+  const notifications = useNotificationSetting();
+  const cacheByteSize = useCacheByteSize();
+  const unsentCount = useOutboxEntries().length;
+  const servers = useServerInfos();
+  const signOut = useSignOut();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const followedTrips = useFollowedTrips().map(
+    ({ trip, isEnded, serverUrl }) => ({
+      trip,
+      isEnded,
+      offersEmail: !isEnded && servers[serverUrl]?.emailEnabled === true,
+    }),
+  );
+
+  async function forgetTrip({ trip, isEnded }: FollowedTrip) {
+    const isConfirmed = await confirm({
+      title: t('following.forgetTitle', { title: trip.title }),
+      message: t(
+        isEnded ? 'following.forgetEndedMessage' : 'following.forgetMessage',
+      ),
+      confirmLabel: t('following.forget'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await client.following.forgetTrip(trip.id).catch(showErrorToast);
+    }
+  }
+
+  async function saveName(name: string) {
+    await client.session.rename(name);
+    setIsRenaming(false);
+    showToast(t('rename.saved'), 'success');
+  }
+
+  return (
+    <>
+      <SettingsView
+        account={account}
+        followedTrips={followedTrips}
+        areNotificationsEnabled={notifications.isEnabled}
+        areNotificationsBlocked={notifications.isBlocked}
+        areVideosOnWifiOnly={settings.videosOnWifiOnly}
+        cacheByteSize={cacheByteSize}
+        cacheByteLimit={settings.cacheByteLimit}
+        unsentCount={unsentCount}
+        onNotificationsChange={notifications.setEnabled}
+        onVideosOnWifiOnlyChange={videosOnWifiOnly =>
+          client.settings
+            .updateSettings({ videosOnWifiOnly })
+            .catch(showErrorToast)
+        }
+        onConnect={() => navigation.navigate('ServerConnect')}
+        onShowGuide={() => navigation.navigate('HostingGuide')}
+        onRename={() => setIsRenaming(true)}
+        onOpenDevices={() => navigation.navigate('Devices')}
+        onOpenServer={() => navigation.navigate('ServerStatus')}
+        onOpenOutbox={() => navigation.navigate('Outbox')}
+        onOpenCache={() => navigation.navigate('OfflineCache')}
+        onOpenPhotoServer={() => navigation.navigate('PhotoServer')}
+        onOpenEmailUpdates={tripId =>
+          navigation.navigate('EmailUpdates', { tripId })
+        }
+        onForget={forgetTrip}
+        onSignOut={signOut}
+      />
+      {account.type === 'signedIn' && (
+        <RenameSheet
+          isOpen={isRenaming}
+          currentName={account.session.name}
+          onSave={saveName}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+
+import { useHasAccount } from '../hooks';
+import { useAppLinks } from './appLinks';
+import { navigationRef } from './navigationRef';
+
+function useWelcomeAfterLastAccount(): void {
+  const hasAccount = useHasAccount();
+  const hadAccount = useRef(hasAccount);
+
+  useEffect(() => {
+    if (hadAccount.current && !hasAccount) {
+      navigationRef.resetRoot({ routes: [{ name: 'Welcome' }] });
+    }
+    hadAccount.current = hasAccount;
+  }, [hasAccount]);
+}
+
+/** App-wide behaviour that navigates. It mounts once navigation is ready. */
+export function RootEffects() {
+  useAppLinks();
+  useWelcomeAfterLastAccount();
+  return null;
+}

@@ -1,0 +1,84 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import Bell from 'lucide-react-native/icons/bell';
+import Heart from 'lucide-react-native/icons/heart';
+import MapIcon from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SettingsScreen } from '../features/settings';
+import { FollowingScreen, TripsScreen } from '../features/trips';
+import { useExpiredSession, useSession, useUnreadCount } from '../hooks';
+import { colors, fonts, tones } from '../theme/tokens';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const MAX_BADGE_COUNT = 99;
+
+const TAB_ICONS = {
+  Trips: MapIcon,
+  Following: Heart,
+  Notifications: Bell,
+  Settings,
+};
+
+function createTabOptions(
+  name: keyof TabParamList,
+  title: string,
+): BottomTabNavigationOptions {
+  const Icon = TAB_ICONS[name];
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
+    headerShown: false,
+    tabBarActiveTintColor: colors.primary,
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: styles.badge,
+  };
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
+  const session = useSession();
+  const expiredSession = useExpiredSession();
+  const unreadOptions = {
+    tabBarBadge:
+      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t('tabs.unread', {
+      label: t('tabs.Notifications'),
+      count: unreadCount,
+    }),
+  };
+
+  return (
+    <Tab.Navigator
+      initialRouteName={session || expiredSession ? 'Trips' : 'Following'}
+      backBehavior="initialRoute"
+      screenOptions={({ route }) => ({
+        ...createTabOptions(route.name, t(`tabs.${route.name}`)),
+        ...(route.name === 'Notifications' && unreadCount > 0 && unreadOptions),
+      })}
+    >
+      <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen name="Following" component={FollowingScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 13 },
+  badge: {
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    color: colors.onDark,
+    backgroundColor: tones.danger.text,
+  },
+});
