@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { MediaImportHost } from '../features/steps';
 import { useHasAccount } from '../hooks';
 import { useAppLinks } from './appLinks';
 import { navigationRef } from './navigationRef';
@@ -20,5 +21,5 @@ function useWelcomeAfterLastAccount(): void {
 export function RootEffects() {
   useAppLinks();
   useWelcomeAfterLastAccount();
-  return null;
+  return <MediaImportHost />;
 }

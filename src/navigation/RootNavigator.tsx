@@ -11,7 +11,14 @@ import {
 } from '../features/onboarding';
 import { OutboxScreen } from '../features/outbox';
 import { OfflineCacheScreen, ServerStatusScreen } from '../features/settings';
+import {
+  EditConflictScreen,
+  LibraryPickerScreen,
+  LocationPickerScreen,
+  StepEditorScreen,
+} from '../features/steps';
 import { StoryScreen } from '../features/story';
+import { SuggestionsScreen } from '../features/suggestions';
 import { TripEditorScreen, TripScreen } from '../features/trips';
 import { useHasAccount } from '../hooks';
 import { TabNavigator } from './TabNavigator';
@@ -42,6 +49,11 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="TripEditor" component={TripEditorScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
+      <Stack.Screen name="LibraryPicker" component={LibraryPickerScreen} />
+      <Stack.Screen name="StepEditor" component={StepEditorScreen} />
+      <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
+      <Stack.Screen name="EditConflict" component={EditConflictScreen} />
+      <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
       <Stack.Screen name="Outbox" component={OutboxScreen} />
       <Stack.Screen name="ServerStatus" component={ServerStatusScreen} />
       <Stack.Screen name="OfflineCache" component={OfflineCacheScreen} />

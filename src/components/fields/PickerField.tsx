@@ -50,6 +50,7 @@ export function PickerField({
       {onClear && value !== null && (
         <IconButton
           icon={X}
+          variant="muted"
           accessibilityLabel={t('actions.clearField', { label })}
           onPress={onClear}
         />

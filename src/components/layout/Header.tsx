@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 
@@ -30,7 +30,7 @@ export function Header({
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={styles.slot}>
           {onBack && (
             <IconButton
               icon={BACK_ICONS[backIcon]}
@@ -42,6 +42,7 @@ export function Header({
         {title !== undefined && (
           <Text
             variant="headline"
+            align="center"
             accessibilityRole="header"
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
@@ -50,9 +51,7 @@ export function Header({
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.trailingSide]}>
-          <View style={styles.action}>{action}</View>
-        </View>
+        <View style={[styles.slot, styles.actionSlot]}>{action}</View>
       </View>
     </View>
   );
@@ -68,11 +67,11 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
   },
-  // Equal base widths keep the title centred beside a one-word action.
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + spacing.xl },
-  trailingSide: { alignItems: 'flex-end' },
-  action: { paddingRight: spacing.sm },
-  title: { flexShrink: 1 },
+  // Equal widths keep the title centred beside a short action.
+  slot: { minWidth: 76 },
+  actionSlot: { alignItems: 'flex-end', paddingRight: spacing.xs },
+  title: { flex: 1 },
 });

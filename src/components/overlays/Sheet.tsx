@@ -73,6 +73,7 @@ export function Sheet({
       </View>
       <IconButton
         icon={X}
+        variant="muted"
         accessibilityLabel={t('actions.close')}
         onPress={onClose}
       />

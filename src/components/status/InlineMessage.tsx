@@ -24,7 +24,7 @@ export function InlineMessage({ message, tone }: InlineMessageProps) {
 
   return (
     <View style={styles.row}>
-      <Icon size={16} color={tones[tone].text} style={styles.icon} />
+      <Icon size={16} color={tones[tone].text} />
       <Text
         variant="caption"
         color={tones[tone].text}
@@ -40,6 +40,5 @@ export function InlineMessage({ message, tone }: InlineMessageProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 5 },
-  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { formatByteSize, getErrorMessage, i18n } from '../../i18n';
+import { joinLabels } from '../../i18n/journalLabels';
 import type { OutboxEntry } from '../../sync';
 
 const t = i18n.getFixedT(null, 'outbox');
@@ -10,7 +11,7 @@ export function getEntryTitle({ operation, media }: OutboxEntry): string {
 
 export function getEntryDetail({ text, media }: OutboxEntry): string {
   const size = media?.byteSize ? formatByteSize(media.byteSize) : null;
-  return [text, size].filter(Boolean).join(' · ');
+  return joinLabels(text, size);
 }
 
 /** Says why the entry is not moving; null when its status says enough. */

@@ -43,7 +43,7 @@ export const common = {
   },
   offline: {
     title: 'You are offline',
-    message: 'This needs your server. Try again once you are back online.',
+    message: 'This needs a connection. Try again once you are back online.',
     mediaUnavailable: 'Not saved on this phone yet',
   },
   byteSize: {

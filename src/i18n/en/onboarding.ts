@@ -101,7 +101,7 @@ export const onboarding = {
     switchServer: {
       title: 'Switch to {{host}}?',
       message:
-        'This phone writes to one server at a time, so it leaves {{host}}. Trips that have uploaded stay there.',
+        'This phone writes to one server at a time, so it leaves {{host}}. Your trips stay there, and anything unsent waits until you sign in there again.',
       confirm: 'Switch server',
     },
   },
@@ -137,7 +137,7 @@ export const onboarding = {
   scan: {
     title: 'Scan a QR code',
     hint: 'Point the camera at a trip’s QR code or an invite.',
-    unrecognized: 'This is not a Roampost code. Try another.',
+    unrecognized: 'This is not a Roampost code.',
     permissionTitle: 'Roampost needs the camera',
     permissionMessage:
       'It is used only to read the QR code. You can also paste the link or type the code.',

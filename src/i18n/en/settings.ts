@@ -42,7 +42,9 @@ export const settings = {
     iosNoteWithEmail:
       'Roampost uses no push service, so while the app is closed your iPhone decides when to check for news. Email updates are more dependable.',
     videosOnWifiOnly: 'Videos on Wi-Fi only',
-    outbox: 'Waiting to upload',
+    outbox: 'Outbox',
+    unsentCount: '{{count, number}} waiting',
+    restoreReport: 'Needs a look',
     offlineCache: 'Offline cache',
     cacheUsage: '{{used}} of {{limit}}',
     photoServer: 'Photo server',

@@ -20,6 +20,7 @@ export function CommandBlock({ command, onCopy }: CommandBlockProps) {
       </Text>
       <IconButton
         icon={Copy}
+        variant="muted"
         accessibilityLabel={t('guide.copyCommand', { command })}
         onPress={() => onCopy(command)}
       />

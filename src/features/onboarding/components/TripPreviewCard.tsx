@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Scrim, Text } from '../../../components';
 import type { Trip } from '../../../domain/types';
+import { joinLabels } from '../../../i18n/journalLabels';
 import { colors, radii, spacing } from '../../../theme/tokens';
 
 export const PREVIEW_HEIGHT = 168;
@@ -18,10 +19,10 @@ export function TripPreviewCard({ trip, coverUri }: TripPreview) {
     .filter(author => author.isActive)
     .map(author => author.name)
     .join(', ');
-  const details = [
+  const details = joinLabels(
     t('link.authors', { names }),
     t('link.stepCount', { count: trip.stepCount }),
-  ].join(' · ');
+  );
 
   return (
     <View

@@ -22,9 +22,9 @@ export function WelcomeLandscape() {
       >
         <Defs>
           <LinearGradient id="welcomeSky" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={palette.skyTop} />
-            <Stop offset={0.62} stopColor={palette.skyMiddle} />
-            <Stop offset={1} stopColor={palette.horizon} />
+            <Stop offset={0.24} stopColor={palette.skyTop} />
+            <Stop offset={0.64} stopColor={palette.skyMiddle} />
+            <Stop offset={0.94} stopColor={palette.horizon} />
           </LinearGradient>
         </Defs>
         <Rect width={390} height={200} fill="url(#welcomeSky)" />

@@ -86,6 +86,15 @@ export function LinkEntryView({
           />
         }
       />
+      {!preview && !isLoadingPreview && (
+        <Button
+          label={t('link.scan')}
+          icon={ScanLine}
+          variant="text"
+          size="small"
+          onPress={onScan}
+        />
+      )}
       {isLoadingPreview && (
         <SkeletonGroup>
           <Skeleton height={PREVIEW_HEIGHT} radius={radii.photoCard} />
@@ -108,15 +117,6 @@ export function LinkEntryView({
           />
           <InlineMessage tone="neutral" message={t('link.privacyNote')} />
         </>
-      )}
-      {!preview && !isLoadingPreview && (
-        <Button
-          label={t('link.scan')}
-          icon={ScanLine}
-          variant="text"
-          size="small"
-          onPress={onScan}
-        />
       )}
     </FormScreen>
   );

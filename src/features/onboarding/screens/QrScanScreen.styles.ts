@@ -17,6 +17,6 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.control,
-    backgroundColor: colors.photoControl,
+    backgroundColor: colors.text,
   },
 });

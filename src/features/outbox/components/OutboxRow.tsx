@@ -89,21 +89,31 @@ export function OutboxRow({
       )}
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text weight="semiBold">{title}</Text>
+          <View style={styles.titles}>
+            <Text weight="semiBold">{title}</Text>
+            {detail !== '' && (
+              <Text
+                variant="secondary"
+                color={colors.textMuted}
+                numberOfLines={1}
+              >
+                {detail}
+              </Text>
+            )}
+          </View>
           <Badge label={t(`statuses.${status}`)} tone={tone} />
         </View>
-        {detail !== '' && (
-          <Text variant="secondary" color={colors.textMuted} numberOfLines={1}>
-            {detail}
-          </Text>
-        )}
         {upload && status === 'sending' && (
           <View style={styles.spaced}>
             <UploadProgress mediaId={upload.id} />
           </View>
         )}
         {reason !== null && (
-          <Text variant="secondary" color={tones[tone].text}>
+          <Text
+            variant="secondary"
+            color={tones[tone].text}
+            style={styles.spaced}
+          >
             {reason}
           </Text>
         )}
@@ -155,8 +165,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
+  // The badge wraps below when the titles would get less than this width.
+  titles: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
   spaced: { marginTop: spacing.sm },
 });

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconTile, Text } from '../../../components';
-import { formatStepDate } from '../../../domain/formats';
+import { getDeviceDate } from '../../../domain/days';
+import { formatDate } from '../../../domain/formats';
+import { joinLabels } from '../../../i18n/journalLabels';
 import type { RestoreReport } from '../../../sync';
 import { colors, spacing } from '../../../theme/tokens';
 
@@ -42,18 +44,13 @@ export function RestoreReportCard({
           </Text>
           {missingMedia.map(({ kind, placeName, takenAt }, index) => (
             <Text key={index} variant="secondary" weight="medium">
-              {[
+              {joinLabels(
                 t(
                   `operations.${kind === 'video' ? 'uploadVideo' : 'uploadMedia'}`,
                 ),
                 placeName,
-                formatStepDate({
-                  takenAt,
-                  utcOffsetMinutes: -new Date(takenAt).getTimezoneOffset(),
-                }),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+                formatDate(getDeviceDate(new Date(takenAt)), 'dayMonthYear'),
+              )}
             </Text>
           ))}
         </View>

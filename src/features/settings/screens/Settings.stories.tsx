@@ -36,6 +36,7 @@ export default {
     cacheByteSize: 184e6,
     cacheByteLimit: 500e6,
     unsentCount: 0,
+    hasRestoreReport: false,
     onNotificationsChange() {},
     onVideosOnWifiOnlyChange() {},
     onConnect() {},

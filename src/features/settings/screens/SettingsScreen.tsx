@@ -7,6 +7,7 @@ import {
   useCacheByteSize,
   useFollowedTrips,
   useOutboxEntries,
+  useRestoreReports,
   useServerInfos,
   useSettings,
   useSyncClient,
@@ -28,6 +29,7 @@ export function SettingsScreen() {
   const notifications = useNotificationSetting();
   const cacheByteSize = useCacheByteSize();
   const unsentCount = useOutboxEntries().length;
+  const hasRestoreReport = useRestoreReports().length > 0;
   const servers = useServerInfos();
   const signOut = useSignOut();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -70,6 +72,7 @@ export function SettingsScreen() {
         cacheByteSize={cacheByteSize}
         cacheByteLimit={settings.cacheByteLimit}
         unsentCount={unsentCount}
+        hasRestoreReport={hasRestoreReport}
         onNotificationsChange={notifications.setEnabled}
         onVideosOnWifiOnlyChange={videosOnWifiOnly =>
           client.settings

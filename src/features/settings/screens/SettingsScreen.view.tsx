@@ -33,6 +33,7 @@ interface SettingsViewProps extends AccountSectionProps, FollowingSectionProps {
   cacheByteSize: number;
   cacheByteLimit: number;
   unsentCount: number;
+  hasRestoreReport: boolean;
   onNotificationsChange(isEnabled: boolean): void;
   onVideosOnWifiOnlyChange(isEnabled: boolean): void;
   onOpenOutbox(): void;
@@ -76,11 +77,15 @@ export function SettingsView(props: SettingsViewProps) {
               onValueChange={props.onVideosOnWifiOnlyChange}
             />
           )}
-          {props.unsentCount > 0 && (
+          {(props.unsentCount > 0 || props.hasRestoreReport) && (
             <ListRow
               icon={CloudUpload}
               title={t('phone.outbox')}
-              value={props.unsentCount.toLocaleString()}
+              value={
+                props.hasRestoreReport
+                  ? t('phone.restoreReport')
+                  : t('phone.unsentCount', { count: props.unsentCount })
+              }
               onPress={props.onOpenOutbox}
             />
           )}
