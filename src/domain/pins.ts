@@ -17,7 +17,7 @@ import { type Stop, STOP_RADIUS_KM } from './stops';
 import type { Bounds, Position, Step } from './types';
 
 /** Screen distances in points. */
-export const MIN_PIN_DISTANCE = 44;
+export const MIN_PIN_DISTANCE = 40;
 const FOCUS_NEIGHBOR_DISTANCE = 120;
 
 const MIN_FOCUS_ZOOM = 3;

@@ -82,6 +82,8 @@ const styles = StyleSheet.create({
   },
   attribution: {
     fontSize: 10,
+    lineHeight: 12,
+    paddingVertical: 2,
     paddingHorizontal: 6,
     borderRadius: radii.badge / 2,
     backgroundColor: colors.onDarkSecondary,

@@ -37,7 +37,8 @@ export const trips = {
     },
     followingEmpty: {
       title: 'Open a link to follow a trip',
-      message: 'Ask the travellers for their link. You need no account.',
+      message:
+        'Ask the travellers for their link or QR code. You need no account.',
     },
   },
   banner: {
@@ -63,7 +64,7 @@ export const trips = {
     refreshFailed: 'Could not check for news',
     signedOut: {
       title: 'You were signed out',
-      message: 'Connect again. What has not uploaded is safe on this phone.',
+      message: 'Tap to connect again. Nothing is lost.',
     },
   },
   view: {
@@ -92,7 +93,7 @@ export const trips = {
     },
     missing: {
       title: 'This trip is no longer here',
-      message: 'It was deleted, or you are no longer part of it.',
+      message: 'It was deleted, or you no longer have access to it.',
       action: 'Back to my trips',
     },
     notCached:

@@ -122,7 +122,7 @@ export function StoryDay(props: StoryDayProps) {
       style={styles.pager}
     >
       <Scrim edge="top" height={190} opacity={0.6} />
-      {page.media && <Scrim edge="bottom" height="46%" opacity={0.85} />}
+      <Scrim edge="bottom" height={420} opacity={page.media ? 0.85 : 0.4} />
       <StoryHeader
         day={day}
         step={page.step}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '../../../components';
+import { useIsNarrow } from '../../../components/journal';
 import type { Day } from '../../../domain/days';
 import { formatClockTime, formatDate } from '../../../domain/formats';
 import type { Step } from '../../../domain/types';
@@ -37,6 +38,7 @@ export function StoryHeader({
 }: StoryHeaderProps) {
   const { t } = useTranslation(['story', 'common']);
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.header, { top: insets.top + spacing.sm }]}>
@@ -58,7 +60,7 @@ export function StoryHeader({
             style={styles.date}
           >
             {joinLabels(
-              formatDate(day.date, 'longWeekday'),
+              formatDate(day.date, isNarrow ? 'shortWeekday' : 'longWeekday'),
               formatClockTime(step),
             )}
           </Text>

@@ -7,9 +7,9 @@ import { MediaImage, Touchable } from '../../../components';
 import { Landscape } from '../../../components/journal';
 import type { StoryPage } from '../../../domain/storyPages';
 import { colors, illustrationColors, spacing } from '../../../theme/tokens';
+import { BlurredBackdrop } from './BlurredBackdrop';
 import { ExcerptText } from './ExcerptText';
 
-const BACKDROP_BLUR_RADIUS = 24;
 const TEXT_PAGE_LENGTH = 260;
 
 interface StoryPageContentProps {
@@ -40,16 +40,7 @@ export function StoryPageContent({
     <View style={styles.page}>
       {media ? (
         <>
-          {/* The icon is cached with the map's pins, and loads first otherwise. */}
-          <MediaImage
-            tripId={step.tripId}
-            mediaId={media.id}
-            variant="icon"
-            dominantColor={media.dominantColor ?? colors.photoBackground}
-            blurRadius={BACKDROP_BLUR_RADIUS}
-            style={styles.backdrop}
-          />
-          <View style={styles.dimmer} />
+          <BlurredBackdrop tripId={step.tripId} media={media} />
           <MediaImage
             tripId={step.tripId}
             mediaId={media.id}
@@ -110,13 +101,6 @@ export function StoryPageContent({
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  // The scale pushes the blur's faded edges off the screen.
-  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.2 }] },
-  dimmer: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: colors.photoBackground,
-    opacity: 0.3,
-  },
   picture: { ...StyleSheet.absoluteFill, backgroundColor: colors.transparent },
   tapZones: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   edgeZone: { flex: 3 },

@@ -44,14 +44,16 @@ function TripSkeleton({ onBack }: Pick<TripPlaceholderProps, 'onBack'>) {
           style={styles.title}
         />
       </View>
-      <SkeletonGroup style={[styles.card, { width: cardWidth }]}>
-        <Skeleton height={photoHeight} radius={0} />
-        <View style={styles.lines}>
-          <Skeleton width="45%" />
-          <Skeleton width="60%" height={10} />
-          <Skeleton width="90%" height={12} />
-        </View>
-      </SkeletonGroup>
+      <View style={[styles.card, { width: cardWidth }]}>
+        <SkeletonGroup>
+          <Skeleton height={photoHeight} radius={0} />
+          <View style={styles.lines}>
+            <Skeleton width="45%" />
+            <Skeleton width="60%" height={10} />
+            <Skeleton width="90%" height={12} />
+          </View>
+        </SkeletonGroup>
+      </View>
     </View>
   );
 }

@@ -5,7 +5,8 @@ import type { Timeline } from '../../../domain/timeline';
 import type { Bounds } from '../../../domain/types';
 import type { MapCamera, MapPadding } from '../../../platform/components';
 
-const WORLD_BOUNDS: Bounds = { south: -35, west: -25, north: 65, east: 60 };
+/** The backdrop of a trip without a route. */
+const DEFAULT_BOUNDS: Bounds = { south: 20, west: -10, north: 55, east: 40 };
 /** Pins are at least a stop radius apart, so none overlap at this zoom. */
 const MAX_CLUSTER_ZOOM = 14;
 
@@ -24,7 +25,7 @@ export function useMapCamera(
   focusedStopIndex: number,
   padding: MapPadding,
 ): TripCamera {
-  const { south, west, north, east } = bounds ?? WORLD_BOUNDS;
+  const { south, west, north, east } = bounds ?? DEFAULT_BOUNDS;
   const routeCamera = useMemo(
     (): MapCamera & { padding: MapPadding } => ({
       type: 'bounds',

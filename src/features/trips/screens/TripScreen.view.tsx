@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Screen } from '../../../components';
+import { useIsNarrow } from '../../../components/journal';
 import type { TileSource } from '../../../components/map';
 import {
   findEntryIndex,
@@ -63,6 +64,7 @@ export function TripView(props: TripViewProps) {
   const { t } = useTranslation('trips');
   const insets = useSafeAreaInsets();
   const screenHeight = useWindowDimensions().height;
+  const isNarrow = useIsNarrow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
@@ -92,11 +94,14 @@ export function TripView(props: TripViewProps) {
     padding,
   );
 
-  const totals = formatTripTotals({
+  const totals = {
     dayCount: countTripDays(trip, today),
     stepCount: timeline.entries.length,
     distanceKm: timeline.distanceKm,
-  });
+  };
+  const summary = formatTripTotals(
+    isNarrow ? { ...totals, dayCount: 0 } : totals,
+  );
 
   return (
     <Screen>
@@ -123,7 +128,7 @@ export function TripView(props: TripViewProps) {
         >
           <TripHeader
             title={trip.title}
-            subtitle={props.isRefreshing ? t('view.refreshing') : totals}
+            subtitle={props.isRefreshing ? t('view.refreshing') : summary}
             onBack={props.onBack}
             onShowRoute={showRoute}
             onShare={props.isAuthor ? props.onShare : undefined}
@@ -177,7 +182,10 @@ export function TripView(props: TripViewProps) {
       </View>
       <TripMenu
         trip={trip}
-        subtitle={joinLabels(formatTripDates(trip, today), totals)}
+        subtitle={joinLabels(
+          formatTripDates(trip, today),
+          formatTripTotals(totals),
+        )}
         items={props.menuItems}
         isOpen={isMenuOpen}
         onSelect={props.onMenuSelect}
