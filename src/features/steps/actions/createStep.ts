@@ -1,0 +1,69 @@
+import { derivePlacement, findStopPlaceName } from '../../../domain/placement';
+import { resolveCaptureTime } from '../../../domain/timeZones';
+import { createId, type NewMedia, type SyncClient } from '../../../sync';
+import { beginEditing, endEditing, reportRefusals } from '../editorStore';
+import { loadStep, type StepKey } from './loadStep';
+import { getItemCapture, type ScreenedMedia } from './screenMedia';
+
+async function storeStep(
+  client: SyncClient,
+  key: StepKey,
+  items: NewMedia[],
+): Promise<void> {
+  const { tripId, stepId } = key;
+  const { otherSteps } = await loadStep(client, key);
+  const now = { type: 'instant', instantMs: Date.now() } as const;
+  const placement = derivePlacement({
+    captures: items.map(getItemCapture),
+    currentTime: resolveCaptureTime(now, null),
+    isTimeManual: false,
+    manualPosition: null,
+    otherSteps,
+  });
+  const placeName = findStopPlaceName({ id: stepId, ...placement }, otherSteps);
+  const fields = { ...placement, placeName, text: '' };
+  await client.steps.createStep(tripId, fields, { stepId });
+  await client.steps.addMedia(tripId, stepId, items);
+}
+
+/**
+ * Stores a step, without media for an empty pick, and holds it for the editor
+ * that the caller opens. Resolves to null when every item was refused.
+ */
+export async function createStepForEditing(
+  client: SyncClient,
+  tripId: string,
+  { items, refusals }: ScreenedMedia,
+): Promise<string | null> {
+  if (items.length === 0 && refusals.length > 0) {
+    reportRefusals(refusals);
+    return null;
+  }
+  const stepId = createId();
+  beginEditing(client, stepId);
+  try {
+    await storeStep(client, { tripId, stepId }, items);
+  } catch (error) {
+    endEditing(stepId);
+    throw error;
+  }
+  reportRefusals(refusals, stepId);
+  return stepId;
+}
+
+/** Stores one step for each pick, ready to be sent. Resolves to their ids. */
+export async function createSteps(
+  client: SyncClient,
+  tripId: string,
+  picks: ScreenedMedia[],
+): Promise<string[]> {
+  const stepIds: string[] = [];
+  for (const { items } of picks.filter(pick => pick.items.length > 0)) {
+    const stepId = createId();
+    const releaseStep = client.steps.holdStep(stepId);
+    await storeStep(client, { tripId, stepId }, items).finally(releaseStep);
+    stepIds.push(stepId);
+  }
+  reportRefusals(picks.flatMap(pick => pick.refusals));
+  return stepIds;
+}

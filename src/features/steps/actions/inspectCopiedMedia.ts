@@ -1,0 +1,40 @@
+import type { FileSystem } from '../../../platform/files';
+import type { CopiedMedia, MediaDetails, SyncClient } from '../../../sync';
+import { isStepBeingEdited, reportRefusals } from '../editorStore';
+import { getAssetName } from '../mediaLabels';
+import { deleteEmptyDraft } from './deleteEmptyDraft';
+import { createMediaDetails, getItemCapture, inspectFile } from './screenMedia';
+import { updatePlacement } from './updatePlacement';
+
+/** Reads a copied original and updates its step. Resolves to null to refuse it. */
+export async function inspectCopiedMedia(
+  client: SyncClient,
+  fileSystem: FileSystem,
+  copied: CopiedMedia,
+): Promise<MediaDetails | null> {
+  const { stepId, mediaId, source } = copied;
+  const inspection = await inspectFile(fileSystem, copied.path);
+  const pendingMedia = client.steps.getPendingMedia(stepId);
+
+  if (inspection.ok) {
+    const fallback = getItemCapture({ source });
+    const details = createMediaDetails(inspection.metadata, fallback);
+    const media = pendingMedia.map(pending =>
+      pending.mediaId === mediaId ? { ...pending, details } : pending,
+    );
+    await updatePlacement(client, copied, { media });
+    return details;
+  }
+
+  const name =
+    source.type === 'library'
+      ? getAssetName(source.asset)
+      : source.file.fileName;
+  reportRefusals([{ name, reason: inspection.reason }], stepId);
+  const media = pendingMedia.filter(pending => pending.mediaId !== mediaId);
+  await updatePlacement(client, copied, { media });
+  if (!isStepBeingEdited(stepId)) {
+    await deleteEmptyDraft(client, copied, mediaId);
+  }
+  return null;
+}

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Text } from '../../../components';
+import { getErrorMessage } from '../../../i18n';
+import { radii, spacing, tones } from '../../../theme/tokens';
+import type { Refusal } from '../refusals';
+import type { EditorMedia } from './MediaTile';
+import { RefusalList } from './RefusalList';
+
+export interface MediaNoticesProps {
+  media: EditorMedia[];
+  refusals: Refusal[];
+  onRetryMedia(): void;
+  onDismissRefusals(): void;
+}
+
+/** Lists the refused items, and the failed ones grouped by cause. */
+export function MediaNotices(props: MediaNoticesProps) {
+  const { media, refusals, onRetryMedia, onDismissRefusals } = props;
+  const { t } = useTranslation(['steps', 'common']);
+  const failureCodes = new Set(media.flatMap(item => item.failureCode ?? []));
+  const retryAction = {
+    label: t('common:actions.retry'),
+    onPress: onRetryMedia,
+  };
+
+  return (
+    <>
+      {refusals.length > 0 && (
+        <View style={styles.refusals}>
+          <View style={styles.header}>
+            <Text
+              variant="secondary"
+              weight="semiBold"
+              color={tones.danger.text}
+              style={styles.title}
+            >
+              {t('refusal.title', { count: refusals.length })}
+            </Text>
+            <Button
+              variant="text"
+              size="small"
+              label={t('refusal.dismiss')}
+              onPress={onDismissRefusals}
+            />
+          </View>
+          <RefusalList refusals={refusals} />
+        </View>
+      )}
+      {[...failureCodes].map(code => {
+        const failed = media.filter(item => item.failureCode === code);
+        return (
+          <Banner
+            key={code}
+            tone="danger"
+            icon={CircleAlert}
+            title={t('editor.mediaFailure', { count: failed.length })}
+            message={getErrorMessage(code)}
+            action={
+              failed.some(item => item.canRetry) ? retryAction : undefined
+            }
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  refusals: {
+    paddingHorizontal: 14,
+    paddingBottom: 14,
+    borderRadius: radii.control,
+    backgroundColor: tones.danger.background,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { showToast } from '../../../components';
+import { i18n } from '../../../i18n';
+import type { LibraryAsset } from '../../../platform/files';
+import {
+  findAssetRefusal,
+  getRefusalName,
+  getRefusalReason,
+} from '../refusals';
+
+interface AssetSelection {
+  /** In the order picked. */
+  selection: LibraryAsset[];
+  /** Keeps its identity, so that a tap renders only the tiles that changed. */
+  toggleAsset(asset: LibraryAsset): void;
+}
+
+/** An asset past a limit is refused at the tap, with its name and the limit. */
+export function useAssetSelection(capacity: number): AssetSelection {
+  const [selection, setSelection] = useState<LibraryAsset[]>([]);
+  const latestSelection = useRef(selection);
+
+  const toggleAsset = useCallback(
+    (asset: LibraryAsset) => {
+      const current = latestSelection.current;
+      const others = current.filter(({ id }) => id !== asset.id);
+      const isAdding = others.length === current.length;
+      const refusal = findAssetRefusal(asset, capacity - current.length);
+      if (isAdding && refusal) {
+        const name = getRefusalName(refusal);
+        const reason = getRefusalReason(refusal);
+        showToast(i18n.t('steps:refusal.item', { name, reason }), 'danger');
+        return;
+      }
+      latestSelection.current = isAdding ? [...current, asset] : others;
+      setSelection(latestSelection.current);
+    },
+    [capacity],
+  );
+
+  return { selection, toggleAsset };
+}

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useSyncClient } from '../../../hooks';
+import { deleteEmptyDraft } from '../actions/deleteEmptyDraft';
+import type { StepKey } from '../actions/loadStep';
+import { beginEditing, endEditing, useEditorStore } from '../editorStore';
+import type { Refusal } from '../refusals';
+import { showSaveFailure } from './useSaveAction';
+
+const NO_REFUSALS: Refusal[] = [];
+
+/**
+ * Holds the step while mounted and returns its refused items. On unmount an
+ * empty draft is deleted; `hasText` covers a keystroke that is still being saved.
+ */
+export function useEditorSession(key: StepKey, hasText: boolean): Refusal[] {
+  const { stepId } = key;
+  const client = useSyncClient();
+
+  const closeSession = useEffectEvent(async () => {
+    try {
+      if (!hasText) {
+        await deleteEmptyDraft(client, key);
+      }
+    } finally {
+      endEditing(stepId);
+    }
+  });
+
+  useEffect(() => {
+    beginEditing(client, stepId);
+    return () => {
+      closeSession().catch(showSaveFailure);
+    };
+  }, [client, stepId]);
+
+  return useEditorStore(
+    state => state.sessions[stepId]?.refusals ?? NO_REFUSALS,
+  );
+}

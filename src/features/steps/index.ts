@@ -1,0 +1,12 @@
+export { AssetTile } from './components/AssetTile';
+export { LimitedAccessBanner } from './components/LimitedAccessBanner';
+export { MediaImportHost } from './components/MediaImportHost';
+export { TileGrid, TileGridSkeleton } from './components/TileGrid';
+export { useLibraryAccess } from './hooks/useLibraryAccess';
+export { showSaveFailure, useSaveAction } from './hooks/useSaveAction';
+export { useStepCreation } from './hooks/useStepCreation';
+export { formatMediaCount } from './mediaLabels';
+export { EditConflictScreen } from './screens/EditConflictScreen';
+export { LibraryPickerScreen } from './screens/LibraryPickerScreen';
+export { LocationPickerScreen } from './screens/LocationPickerScreen';
+export { StepEditorScreen } from './screens/StepEditorScreen';

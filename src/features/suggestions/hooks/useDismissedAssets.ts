@@ -1,0 +1,47 @@
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { useServices } from '../../../platform/ServicesContext';
+import { PersistedStore } from '../../../store';
+import { showSaveFailure } from '../../steps';
+
+interface DismissedAssets {
+  /** Null until they have been read from storage. */
+  dismissedIds: Set<string> | null;
+  dismissAssets(assetIds: string[]): void;
+  restoreAssets(): void;
+}
+
+export function useDismissedAssets(tripId: string): DismissedAssets {
+  const { storage } = useServices();
+  const store = useMemo(
+    () =>
+      new PersistedStore(storage, `dismissedSuggestions/${tripId}`, {
+        assetIds: [] as string[],
+      }),
+    [storage, tripId],
+  );
+  const [isLoaded, setIsLoaded] = useState(false);
+  const { assetIds } = useSyncExternalStore(
+    listener => store.subscribe(listener),
+    () => store.getState(),
+  );
+
+  useEffect(() => {
+    void store.loadState().finally(() => setIsLoaded(true));
+  }, [store]);
+
+  return {
+    dismissedIds: useMemo(
+      () => (isLoaded ? new Set(assetIds) : null),
+      [assetIds, isLoaded],
+    ),
+    dismissAssets: ids => {
+      store
+        .updateState(state => ({ assetIds: [...state.assetIds, ...ids] }))
+        .catch(showSaveFailure);
+    },
+    restoreAssets: () => {
+      store.updateState(() => ({ assetIds: [] })).catch(showSaveFailure);
+    },
+  };
+}
