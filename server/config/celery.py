@@ -1,9 +1,9 @@
-import gc
 import logging
 import os
 from typing import Any
 
-from celery import Celery, Task, platforms, signals
+from celery import Celery, Task, beat, signals
+from django.conf import settings
 from django.db import transaction
 from kombu.exceptions import OperationalError
 
@@ -30,13 +30,8 @@ def enqueue_on_commit(task: "Task[Any, Any]", *args: str | int) -> None:
     transaction.on_commit(enqueue)
 
 
-@signals.worker_before_create_process.connect
-def freeze_heap(**kwargs: Any) -> None:
-    """Keep the garbage collector from copying the pages that forked processes share."""
-    gc.freeze()
-
-
-@signals.beat_embedded_init.connect
-def end_scheduler_with_worker(**kwargs: Any) -> None:
-    """A killed worker would otherwise leave its scheduler running beside its successor's."""
-    platforms.set_pdeathsig("SIGKILL")
+@signals.worker_ready.connect
+def start_scheduler(**kwargs: Any) -> None:
+    """Run Celery beat in a thread. `worker --beat` would fork a process, which costs 35 MB."""
+    if settings.RUN_SCHEDULER:
+        beat.EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler).start()

@@ -42,7 +42,7 @@ def generate_renditions(media_id: UUID) -> None:
 def transcode_video(media_id: UUID) -> bool:
     """Return whether the video was finished.
 
-    A machine runs one transcode at a time, which leaves its other worker processes to photos.
+    A machine runs one transcode at a time, which leaves its other worker threads to photos.
     """
     with try_acquire_lock(f"transcode:{socket.gethostname()}") as is_acquired:
         return is_acquired and _run_job(media_id, _transcode_original)

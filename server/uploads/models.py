@@ -68,7 +68,7 @@ class Media(models.Model):
         max_length=10, choices=ProcessingState, default=ProcessingState.UPLOADING
     )
     failure_code = models.CharField(max_length=20, choices=FailureCode, default="")
-    # Jobs that started and never ended, which means that the worker process died.
+    # Jobs that started and never ended, because the decoder or the worker died.
     crash_count = models.PositiveSmallIntegerField(default=0)
 
     # Read from the content. The size is the upright original's.

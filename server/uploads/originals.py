@@ -4,7 +4,6 @@ Each chunk is its own file in the media storage, so any web process can take the
 """
 
 import hashlib
-import io
 import shutil
 from contextlib import closing, suppress
 from datetime import datetime
@@ -30,31 +29,29 @@ from uploads.storage import (
 from uploads.storage.disk import create_work_directory, require_free_space
 from uploads.tasks import process_media
 
-COPY_BLOCK_BYTES = 1024 * 1024
+COPY_BLOCK_BYTES = 128 * 1024
 
 
-def append_chunk(*, media: Media, offset: int, chunk: bytes) -> None:
+def append_chunk(*, media: Media, offset: int, chunk: IO[bytes]) -> None:
     """Store `chunk` and advance `media.upload_offset`. The last chunk completes the upload."""
-    with acquire_lock(f"upload:{media.id}"):
+    with acquire_lock(f"upload:{media.id}"), create_work_directory() as work_directory:
         media.refresh_from_db(fields=["upload_offset"])
         if offset != media.upload_offset:
             raise OffsetMismatchError(
                 f"Upload-Offset {offset} does not match stored offset {media.upload_offset}.",
                 headers={"Upload-Offset": str(media.upload_offset)},
             )
-        end_offset = offset + len(chunk)
+        chunk_path = work_directory / "chunk"
+        end_offset = offset + _copy_to_path(chunk, chunk_path, max_bytes=media.byte_size - offset)
         if end_offset > media.byte_size:
-            raise InvalidRequestError(
-                f"The chunk ends at {end_offset}, past byteSize {media.byte_size}."
-            )
-        if not chunk:
+            raise InvalidRequestError(f"The chunk ends past byteSize {media.byte_size}.")
+        if end_offset == offset:
             return
 
         if end_offset == media.byte_size:
-            _complete_upload(media, last_chunk=chunk)
+            _complete_upload(media, last_chunk_path=chunk_path)
         else:
-            require_free_space(len(chunk))
-            get_media_storage().write(build_chunk_key(media.id, offset), io.BytesIO(chunk))
+            get_media_storage().move_from_path(build_chunk_key(media.id, offset), chunk_path)
             _save_upload_offset(media, end_offset)
 
 
@@ -75,16 +72,12 @@ def import_media(
     """
     with create_work_directory() as work_directory:
         path = work_directory / "original"
-        with path.open("wb") as target:
-            # Stop just past the limit, which create_media then reports.
-            while target.tell() <= MAX_BYTE_SIZE[kind] and (block := file.read(COPY_BLOCK_BYTES)):
-                require_free_space(len(block))
-                target.write(block)
+        byte_size = _copy_to_path(file, path, max_bytes=MAX_BYTE_SIZE[kind])
         media = create_media(
             media_id=media_id or uuid4(),
             step=step,
             kind=kind,
-            byte_size=path.stat().st_size,
+            byte_size=byte_size,
             sha256=_compute_sha256(path),
             order=order,
             taken_at=taken_at,
@@ -95,22 +88,30 @@ def import_media(
     return media
 
 
-def _complete_upload(media: Media, *, last_chunk: bytes) -> None:
-    require_free_space(media.byte_size)
-    with create_work_directory() as work_directory:
-        path = work_directory / "original"
-        with path.open("wb") as target:
-            # Chunks are missing after a restore from a backup. The checksum then differs.
-            with suppress(FileNotFoundError):
-                _concatenate_chunks(media, target)
-            target.write(last_chunk)
-        had_chunks = media.upload_offset > 0
-        is_intact = _compute_sha256(path) == media.sha256
-        if is_intact:
-            _store_original(media, path)
-        else:
-            _save_upload_offset(media, 0)
+def _copy_to_path(source: IO[bytes], path: Path, *, max_bytes: int) -> int:
+    """Return the number of bytes copied. Copying stops as soon as that exceeds `max_bytes`."""
+    with path.open("wb") as target:
+        while target.tell() <= max_bytes and (block := source.read(COPY_BLOCK_BYTES)):
+            require_free_space(len(block))
+            target.write(block)
+        return target.tell()
 
+
+def _complete_upload(media: Media, *, last_chunk_path: Path) -> None:
+    require_free_space(media.byte_size)
+    path = last_chunk_path.with_name("original")
+    with path.open("wb") as target, last_chunk_path.open("rb") as last_chunk:
+        # Chunks are missing after a restore from a backup. The checksum then differs.
+        with suppress(FileNotFoundError):
+            _concatenate_chunks(media, target)
+        shutil.copyfileobj(last_chunk, target)
+
+    had_chunks = media.upload_offset > 0
+    is_intact = _compute_sha256(path) == media.sha256
+    if is_intact:
+        _store_original(media, path)
+    else:
+        _save_upload_offset(media, 0)
     if had_chunks:
         get_media_storage().delete_directory(build_chunk_directory_key(media.id))
     if not is_intact:

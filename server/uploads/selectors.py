@@ -3,7 +3,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet, TextField, Value
+from django.db.models import Expression, QuerySet, TextField, Value
 from django.db.models.functions import Cast, NullIf
 
 from uploads.models import Media, MediaKind, Variant
@@ -17,7 +17,7 @@ def list_media_by_step(
 
     A full sync holds thousands of rows, so this is one query that builds no model or UUID.
     """
-    columns = {
+    columns: dict[str, str | Expression] = {
         "id": Cast("id", TextField()),
         "kind": "kind",
         "width": "width",

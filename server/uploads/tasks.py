@@ -7,7 +7,7 @@ from uploads.models import Media
 from uploads.storage.disk import delete_stale_work_directories
 
 
-@shared_task(time_limit=15 * 60)
+@shared_task
 def process_media(media_id: str) -> None:
     jobs.generate_renditions(UUID(media_id))
     if Media.objects.awaiting_playback().filter(id=media_id).exists():

@@ -1,7 +1,8 @@
 """The core of the tus 1.0 protocol: https://tus.io/protocols/resumable-upload"""
 
+import io
 import re
-from typing import IO, Any
+from typing import IO, Any, cast
 from uuid import UUID
 
 from drf_spectacular.types import OpenApiTypes
@@ -35,10 +36,12 @@ class UnsupportedTusVersionError(InvalidRequestError):
 
 
 class ChunkParser(BaseParser):
+    """Passes the stream on, so that a chunk is never held in memory."""
+
     media_type = CHUNK_MEDIA_TYPE
 
     def parse(self, stream: IO[bytes], media_type: Any = None, parser_context: Any = None) -> Any:
-        return stream.read()
+        return stream
 
 
 class MediaUploadView(APIView):
@@ -72,7 +75,6 @@ class MediaUploadView(APIView):
             raise InvalidRequestError("Upload-Offset must be a non-negative integer.")
 
         # DRF parses an empty body to an empty dictionary.
-        body: object = request.data
-        chunk = body if isinstance(body, bytes) else b""
+        chunk = cast(IO[bytes], request.data or io.BytesIO())
         append_chunk(media=media, offset=int(offset_header), chunk=chunk)
         return Response(status=204, headers={"Upload-Offset": str(media.upload_offset)})

@@ -5,6 +5,7 @@ from typing import Any
 from celery.schedules import crontab
 
 from config.settings.environment import REDIS_NAMESPACE, REDIS_URL, env
+from config.settings.limits import DATABASE_POOL_SIZE
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
@@ -17,12 +18,18 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_TASK_IGNORE_RESULT = True
 
-# At least two, because one video transcode may occupy a process for minutes.
-CELERY_WORKER_CONCURRENCY = max(2, env.int("WORKER_CONCURRENCY", default=2))
-CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Decoders run as subprocesses with timeouts, so forked children would only add 25 MB each.
+# This pool ignores `time_limit`: a task sets its own timeouts.
+CELERY_WORKER_POOL = "threads"
+# At least two, because one video transcode may occupy a thread for minutes.
+CELERY_WORKER_CONCURRENCY = min(
+    max(2, env.int("WORKER_CONCURRENCY", default=3)), DATABASE_POOL_SIZE
+)
 CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
+# Exactly one worker of a server sends the periodic tasks; see supervisord.conf.
+RUN_SCHEDULER: bool = env.bool("RUN_SCHEDULER", default=False)
 # The default scheduler keeps a file, which fails on a full disk.
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {

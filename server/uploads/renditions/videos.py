@@ -4,8 +4,9 @@ from uploads.limits import MAX_DURATION_SEC
 from uploads.models import FailureCode
 from uploads.renditions.errors import InvalidMediaError
 from uploads.renditions.ffmpeg import build_input_arguments, run_program
-from uploads.renditions.photos import PREVIEW_LONG_EDGE, RenderedPhoto, fit_size, render_photo
+from uploads.renditions.photos import RenderedPhoto, render_photo
 from uploads.renditions.probe import VideoInfo
+from uploads.renditions.sizes import PREVIEW_LONG_EDGE, fit_size
 
 PLAYBACK_LONG_EDGE = 1280
 PLAYBACK_SHORT_EDGE = 720

@@ -99,6 +99,12 @@ def create_video(
     return directory / name
 
 
+def create_padded_video(directory, byte_size):
+    """Return a short video, filled up to `byte_size` with a `free` box that players skip."""
+    content = create_video(directory).read_bytes()
+    return (content + (byte_size - len(content)).to_bytes(4) + b"free").ljust(byte_size, b"\x01")
+
+
 def create_hdr_video(directory, transfer):
     """Return the test card as a phone records it in HDR: 10-bit HEVC in BT.2020."""
     to_hdr = (
