@@ -1,12 +1,14 @@
 import re
 from contextlib import suppress
 from datetime import timedelta
+from typing import cast
 
 from django.utils import timezone
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 from rest_framework_simplejwt.exceptions import TokenBackendError
 from rest_framework_simplejwt.state import token_backend
+from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import Device
 from accounts.principals import (
@@ -84,7 +86,8 @@ def _parse_authorization(request: Request) -> tuple[str, str]:
 
 def _identify_token(token: str) -> NamedPrincipal:
     try:
-        claims = token_backend.decode(token)
+        # simplejwt annotates the encoded string as a Token.
+        claims = token_backend.decode(cast("Token", token))
         if claims["token_type"] == SessionToken.token_type:
             return AuthorPrincipal(Device.objects.select_related("user").get(id=claims["sub"]))
         followers = Follower.objects.select_related("share_link__trip")

@@ -3,7 +3,7 @@ from typing import Any
 from django.db.models import QuerySet
 
 from comments.models import Comment
-from common.rows import cast_to_text, list_rows
+from common.rows import cast_to_text, format_instant, list_rows
 
 
 def list_comment_rows(comments: QuerySet[Comment]) -> list[dict[str, Any]]:
@@ -17,7 +17,7 @@ def list_comment_rows(comments: QuerySet[Comment]) -> list[dict[str, Any]]:
             "authorRef": cast_to_text("author_ref"),
             "authorName": "author_name",
             "text": "text",
-            "createdAt": "created_at",
+            "createdAt": format_instant("created_at"),
             "revision": "revision",
         },
     )

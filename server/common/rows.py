@@ -1,12 +1,18 @@
 from collections.abc import Mapping
 from typing import Any
 
-from django.db.models import Expression, QuerySet, TextField
+from django.db.models import Expression, Func, QuerySet, TextField
 from django.db.models.functions import Cast
 
 
 def cast_to_text(field_name: str) -> Cast:
     return Cast(field_name, TextField())
+
+
+def format_instant(field_name: str) -> Func:
+    """Format a timestamp as ISO 8601 in PostgreSQL, because Django parses timestamps slowly."""
+    template = "replace(to_json(%(expressions)s) #>> '{}', '+00:00', 'Z')"
+    return Func(field_name, template=template, output_field=TextField())
 
 
 def list_rows(

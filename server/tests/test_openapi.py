@@ -30,6 +30,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 
+schemathesis.serializer.alias("application/offset+octet-stream", "application/octet-stream")
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
 OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
@@ -71,7 +72,7 @@ def insert_known_values(case, known_values):
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 def test_replies_match_the_schema(operation, wsgi_application, known_values, owner, follower):
-    tokens = {"owner": factories.create_token(owner), "follower": factories.create_token(follower)}
+    tokens = [factories.create_token(owner), factories.create_token(follower)]
     cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
 
     @hypothesis_settings(max_examples=EXAMPLE_COUNT, suppress_health_check=list(HealthCheck))
@@ -79,11 +80,11 @@ def test_replies_match_the_schema(operation, wsgi_application, known_values, own
     def check_case(case, uses_unknown_ids):
         if not uses_unknown_ids:
             insert_known_values(case, known_values)
-        for token in tokens.values():
+        for token in tokens:
+            # The WSGI transport does not decompress a reply.
+            headers = {"Authorization": f"Bearer {token}", "Accept-Encoding": "identity"}
             with transaction.atomic():
-                response = case.call(
-                    app=wsgi_application, headers={"Authorization": f"Bearer {token}"}
-                )
+                response = case.call(app=wsgi_application, headers=headers)
                 transaction.set_rollback(True)
             case.validate_response(response, checks=CHECKS)
 

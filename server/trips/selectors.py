@@ -9,7 +9,7 @@ from django.db.models.functions import JSONObject
 from accounts.principals import Principal
 from common.errors import NotFoundError
 from common.models import ServerState
-from common.rows import cast_to_text, list_rows
+from common.rows import cast_to_text, format_instant, list_rows
 from trips.access import list_readable_trips
 from trips.models import Step, Trip, TripAuthor
 from uploads.models import Media
@@ -73,10 +73,10 @@ def list_step_rows(steps: QuerySet[Step], *, is_author: bool) -> list[dict[str, 
             "lon": "lon",
             "placeName": "place_name",
             "text": "text",
-            "createdAt": "created_at",
+            "createdAt": format_instant("created_at"),
             "revision": "revision",
             "utcOffsetMinutes": "utc_offset_minutes",
-            "takenAt": "taken_at",
+            "takenAt": format_instant("taken_at"),
         },
     )
     # Ids and not a subquery, which could miss a step that has changed since the first query.

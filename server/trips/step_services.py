@@ -53,7 +53,7 @@ def create_step(
         revision=increment_revision(trip, EventName.STEP_NEW),
         announced_at=None if should_notify else timezone.now(),
     )
-    regroup_stops(trip, changed_from=taken_at)
+    regroup_stops(trip, changed_times=[taken_at])
     if expected_media_count == 0:
         announce_step(step=step)
     return step
@@ -77,7 +77,7 @@ def update_step(*, step: Step, changes: dict[str, Any], previous_text: str | Non
     step.revision = increment_revision(trip)
     step.save(update_fields=[*changed_fields, "revision"])
     if ROUTE_FIELDS.intersection(changed_fields):
-        regroup_stops(trip, changed_from=min(previous_taken_at, step.taken_at))
+        regroup_stops(trip, changed_times=[previous_taken_at, step.taken_at])
 
 
 @transaction.atomic
@@ -88,4 +88,4 @@ def delete_step(*, step: Step) -> None:
         step.deleted_at = timezone.now()
         step.revision = increment_revision(trip, EventName.STEP_DELETED)
         step.save(update_fields=["deleted_at", "revision"])
-        regroup_stops(trip, changed_from=step.taken_at)
+        regroup_stops(trip, changed_times=[step.taken_at])

@@ -1,4 +1,6 @@
+from collections.abc import Collection
 from datetime import datetime
+from uuid import UUID
 
 from django.db.models import Count, Q, Sum
 
@@ -6,26 +8,28 @@ from trips.models import Step, Stop, Trip
 from trips.stop_rule import RoutePoint, compute_distance_km, group_points_into_stops
 
 
-def regroup_stops(trip: Trip, *, changed_from: datetime | None = None) -> None:
+def regroup_stops(trip: Trip, *, changed_times: Collection[datetime] = ()) -> None:
     """Bring stops, `Step.stop_id` and the trip's totals in line with its steps.
 
-    `trip` is locked and already has the write's revision. `changed_from` is the earliest
-    `taken_at` that the write affected: only the route from the stop before it is recomputed.
+    `trip` is locked and already has the write's revision. `changed_times` holds the old and new
+    `taken_at` of the changed steps, and limits the work to that part of the route. Without it,
+    the whole route is regrouped.
     """
-    anchor = None
-    if changed_from is not None:
-        anchor = trip.stops.filter(taken_at__lt=changed_from).order_by("taken_at", "id").last()
-    from_anchor = Q()
-    if anchor is not None:
-        from_anchor = Q(taken_at__gte=anchor.taken_at) & ~Q(
-            taken_at=anchor.taken_at, id__lt=anchor.id
-        )
+    first_stop = last_stop = None
+    if changed_times:
+        stops = trip.stops.order_by("taken_at", "id")
+        first_stop = stops.filter(taken_at__lt=min(changed_times)).last()
+        # The next stop may merge with the changed step, so the range ends at the one after it.
+        last_stop = stops.filter(taken_at__gt=max(changed_times))[1:].first()
 
-    rows = trip.steps.filter(from_anchor, deleted_at=None).values_list(
-        *RoutePoint._fields, "stop_id"
-    )
-    stored_stop_ids = {RoutePoint(*row[:-1]): row[-1] for row in rows}
+    scope = _build_route_range(first_stop, last_stop)
+    stored_stop_ids = _load_stop_ids(trip, scope)
     groups = group_points_into_stops(stored_stop_ids)
+    if last_stop and groups[-1][0].id != last_stop.id:
+        # last_stop no longer starts a stop, so every later stop may change too.
+        scope = _build_route_range(first_stop, None)
+        stored_stop_ids = _load_stop_ids(trip, scope)
+        groups = group_points_into_stops(stored_stop_ids)
 
     Step.objects.bulk_update(
         [
@@ -39,11 +43,26 @@ def regroup_stops(trip: Trip, *, changed_from: datetime | None = None) -> None:
     )
     _replace_stops(
         trip,
-        scope=from_anchor,
+        scope=scope,
         points=[group[0] for group in groups],
-        first_distance_km=anchor.distance_from_previous_km if anchor else 0,
+        first_distance_km=first_stop.distance_from_previous_km if first_stop else 0,
     )
     _update_totals(trip)
+
+
+def _build_route_range(first: Stop | None, last: Stop | None) -> Q:
+    """Match the steps or stops from `first` to `last`, both inclusive, in route order."""
+    scope = Q()
+    if first:
+        scope &= Q(taken_at__gte=first.taken_at) & ~Q(taken_at=first.taken_at, id__lt=first.id)
+    if last:
+        scope &= Q(taken_at__lte=last.taken_at) & ~Q(taken_at=last.taken_at, id__gt=last.id)
+    return scope
+
+
+def _load_stop_ids(trip: Trip, scope: Q) -> dict[RoutePoint, UUID]:
+    rows = trip.steps.filter(scope, deleted_at=None).values_list(*RoutePoint._fields, "stop_id")
+    return {RoutePoint(*row[:-1]): row[-1] for row in rows}
 
 
 def _replace_stops(

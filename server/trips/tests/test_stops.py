@@ -76,3 +76,15 @@ def test_incremental_regrouping_equals_grouping_all_steps(trip, edits, step_ids)
     assert trip.distance_km == pytest.approx(
         sum(compute_distance_km(start[0], end[0]) for start, end in pairwise(stops))
     )
+
+
+def test_earlier_step_can_shift_every_later_stop(trip):
+    def create_step_on_line(index):
+        taken_at = datetime(2025, 6, 1, index, tzinfo=UTC)
+        return factories.create_step(trip, lat=46 + index * 0.006, taken_at=taken_at).id
+
+    later_ids = [create_step_on_line(index) for index in range(1, 8)]
+
+    step_ids = [create_step_on_line(0), *later_ids]
+
+    assert list_stored_stops(trip) == [step_ids[index : index + 2] for index in range(0, 8, 2)]
