@@ -1,48 +1,37 @@
 import { isAxiosError } from 'axios';
 
-const SERVER_ERROR_CODES = [
-  'validation_error',
-  'invalid_code',
-  'limit_exceeded',
-  'invalid_token',
-  'permission_denied',
-  'not_found',
-  'offset_mismatch',
-  'edit_conflict',
-  'link_revoked',
-  'payload_too_large',
-  'rate_limited',
-  'storage_full',
-  'checksum_mismatch',
-] as const;
-
-export type ServerErrorCode = (typeof SERVER_ERROR_CODES)[number];
+import type { ErrorBody, ServerErrorCode } from './types';
 
 export type ApiErrorCode =
   | ServerErrorCode
   | 'network'
   | 'timeout'
-  | 'server_error'
   /** The reply came from something else, such as a proxy or captive portal. */
   | 'unexpected_response'
   | 'server_outdated'
   | 'unknown';
 
-const TRANSIENT_CODES: ReadonlySet<string> = new Set<ApiErrorCode>([
-  'network',
-  'timeout',
-  'server_error',
-  'unexpected_response',
-  'rate_limited',
-  'storage_full',
-  'unknown',
-]);
-
-interface ErrorBody {
-  code: ServerErrorCode;
-  message: string;
-  fields?: Record<string, string[]>;
-}
+const IS_TRANSIENT_BY_CODE: Record<ApiErrorCode, boolean> = {
+  validation_error: false,
+  invalid_code: false,
+  limit_exceeded: false,
+  invalid_token: false,
+  permission_denied: false,
+  not_found: false,
+  offset_mismatch: false,
+  edit_conflict: false,
+  link_revoked: false,
+  payload_too_large: false,
+  checksum_mismatch: false,
+  server_outdated: false,
+  rate_limited: true,
+  storage_full: true,
+  server_error: true,
+  network: true,
+  timeout: true,
+  unexpected_response: true,
+  unknown: true,
+};
 
 interface ApiErrorDetails {
   status?: number;
@@ -50,8 +39,8 @@ interface ApiErrorDetails {
   retryAfterMs?: number;
 }
 
-export function isTransientCode(code: string): boolean {
-  return TRANSIENT_CODES.has(code);
+export function isTransientCode(code: ApiErrorCode): boolean {
+  return IS_TRANSIENT_BY_CODE[code];
 }
 
 export class ApiError extends Error {
@@ -80,7 +69,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
     body !== null &&
     'message' in body &&
     'code' in body &&
-    SERVER_ERROR_CODES.some(code => code === body.code)
+    Object.keys(IS_TRANSIENT_BY_CODE).includes(String(body.code))
   );
 }
 

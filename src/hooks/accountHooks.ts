@@ -23,6 +23,11 @@ export function useServerInfo(tripId?: string): ServerInfo | null {
   return useSyncSelector(client => client.selectors.app.getServerInfo(tripId));
 }
 
+/** Keyed by server URL. */
+export function useServerInfos(): Record<string, ServerInfo> {
+  return useSyncSelector(client => client.selectors.app.getServerInfos());
+}
+
 export function useSessionApi(): AxiosInstance | null {
   return useSyncSelector(
     client => client.selectors.app.getSessionAccount()?.api ?? null,

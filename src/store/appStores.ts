@@ -1,5 +1,6 @@
 import type { Health } from '../api';
 import type { AuthorRole, MediaKind } from '../domain/types';
+import { isServerOutdated } from '../domain/version';
 import type { KeyValueStorage } from '../platform/device';
 import { PersistedStore } from './PersistedStore';
 
@@ -36,6 +37,10 @@ export interface Settings {
 export interface ServerInfo extends Health {
   url: string;
   isOutdated: boolean;
+}
+
+export function toServerInfo(url: string, health: Health): ServerInfo {
+  return { ...health, url, isOutdated: isServerOutdated(health.version) };
 }
 
 /** A token that the phone no longer uses but the server still accepts. */

@@ -41,6 +41,10 @@ export class AppSelectors {
     return identity && accounts.getServerInfo(identity.serverUrl);
   }
 
+  getServerInfos(): Record<string, ServerInfo> {
+    return this.context.accounts.getServerInfos();
+  }
+
   getNetworkState(): NetworkState {
     return this.context.device.getState().network;
   }

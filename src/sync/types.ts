@@ -1,4 +1,5 @@
 import type { ApiError, ApiErrorCode, NotificationRecord } from '../api';
+import type { CaptureTime } from '../domain/metadata/types';
 import type { Viewer } from '../domain/permissions';
 import type {
   MediaKind,
@@ -85,7 +86,8 @@ export interface MediaDetails {
   height: number | null;
   durationSec: number | null;
   takenAt: string | null;
-  utcOffsetMinutes: number | null;
+  /** The time as the file states it, from which a step is re-zoned. */
+  captureTime: CaptureTime | null;
   position: Position | null;
 }
 

@@ -10,10 +10,14 @@ import {
   type Health,
 } from '../../api';
 import type { Viewer } from '../../domain/permissions';
-import { isServerOutdated } from '../../domain/version';
 import type { Unsubscribe } from '../../platform/device';
 import type { Services } from '../../platform/services';
-import { omitKey, type AppStores, type ServerInfo } from '../../store';
+import {
+  omitKey,
+  toServerInfo,
+  type AppStores,
+  type ServerInfo,
+} from '../../store';
 import { Memo } from '../util/Memo';
 
 /** Who this phone is on a server: the author, or the follower of one trip. */
@@ -165,13 +169,20 @@ export class Accounts {
     return createApi({ serverUrl, credential, adapter });
   }
 
-  getServerInfo(url: string): ServerInfo | null {
-    const health = this.stores.servers.getState()[url];
-    return this.memo.getValue(`server/${url}`, [health], () =>
-      health
-        ? { ...health, url, isOutdated: isServerOutdated(health.version) }
-        : null,
+  getServerInfos(): Record<string, ServerInfo> {
+    const servers = this.stores.servers.getState();
+    return this.memo.getValue('servers', [servers], () =>
+      Object.fromEntries(
+        Object.entries(servers).map(([url, health]) => [
+          url,
+          toServerInfo(url, health),
+        ]),
+      ),
     );
+  }
+
+  getServerInfo(url: string): ServerInfo | null {
+    return this.getServerInfos()[url] ?? null;
   }
 
   async refreshHealth(serverUrl: string): Promise<Health> {

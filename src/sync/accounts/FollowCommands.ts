@@ -1,4 +1,10 @@
-import { followTrip, getSharedTrip } from '../../api';
+import {
+  ApiError,
+  followTrip,
+  getSharedTrip,
+  toApiError,
+  type TripRecord,
+} from '../../api';
 import type { ShareLink } from '../../domain/links';
 import type { SyncContext } from '../context';
 import type { Refresher } from '../Refresher';
@@ -14,6 +20,21 @@ export class FollowCommands {
     private readonly refresher: Refresher,
   ) {}
 
+  /** Rejects with `link_revoked` for an unknown share token too. */
+  async previewTrip({ serverUrl, shareToken }: ShareLink): Promise<TripRecord> {
+    const api = this.context.accounts.createDetachedApi(serverUrl, {
+      shareToken,
+    });
+    try {
+      return await getSharedTrip(api);
+    } catch (error) {
+      const { code, message } = toApiError(error);
+      throw code === 'invalid_token'
+        ? new ApiError('link_revoked', message)
+        : error;
+    }
+  }
+
   /** Resolves to the trip id. An author of the trip does not become a follower. */
   async followTrip({
     link,
@@ -26,7 +47,7 @@ export class FollowCommands {
     const { serverUrl, shareToken } = link;
     const [{ epoch }, trip] = await Promise.all([
       accounts.refreshHealth(serverUrl),
-      getSharedTrip(accounts.createDetachedApi(serverUrl, { shareToken })),
+      this.previewTrip(link),
     ]);
     const tripId = trip.id;
     const author = accounts.getSessionIdentity();

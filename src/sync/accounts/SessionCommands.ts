@@ -1,6 +1,6 @@
-import { ApiError, redeemCode, updateProfile } from '../../api';
+import { ApiError, getHealth, redeemCode, updateProfile } from '../../api';
 import { isServerOutdated } from '../../domain/version';
-import type { Session } from '../../store';
+import { toServerInfo, type ServerInfo, type Session } from '../../store';
 import type { SyncContext } from '../context';
 import type { Refresher } from '../Refresher';
 import { runInBackground } from '../util/tasks';
@@ -21,6 +21,13 @@ export class SessionCommands {
     private readonly refresher: Refresher,
   ) {}
 
+  /** Stores nothing. An outdated server resolves too, with `isOutdated`. */
+  async checkServer(serverUrl: string): Promise<ServerInfo> {
+    const api = this.context.accounts.createDetachedApi(serverUrl);
+    return toServerInfo(serverUrl, await getHealth(api));
+  }
+
+  /** Another user's unsent work stays stored until that user connects again. */
   async connect({ serverUrl, code, name }: ConnectRequest): Promise<Session> {
     const { accounts, services, stores } = this.context;
     const { version } = await accounts.refreshHealth(serverUrl);

@@ -49,7 +49,7 @@ function createUploadWrite(
       height,
       durationSec,
       takenAt,
-      utcOffsetMinutes: null,
+      captureTime: null,
       position: null,
     },
   };

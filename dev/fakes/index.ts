@@ -1,0 +1,3 @@
+export * from './clients';
+export * from './createFakeServices';
+export { FakePushChannel } from './notifications';

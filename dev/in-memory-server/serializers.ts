@@ -1,0 +1,187 @@
+import type {
+  CommentRecord,
+  Schemas,
+  StepRecord,
+  TripRecord,
+} from '../../src/api';
+import { computeRouteDistanceKm } from '../../src/domain/geometry';
+import { isAuthor } from '../../src/domain/permissions';
+import { sortSteps } from '../../src/domain/stepOrder';
+import { groupStepsIntoStops } from '../../src/domain/stops';
+import type { Caller } from './access';
+import {
+  listRows,
+  type CommentRow,
+  type Database,
+  type MediaRow,
+  type StepRow,
+  type TripRow,
+} from './database';
+
+const MEDIA_COLOR = '#7a93a8';
+
+export function listMedia(database: Database, stepId: string): MediaRow[] {
+  return listRows(
+    database.media,
+    row => row.stepId === stepId && !row.isDeleted,
+  ).sort(
+    (left, right) => left.order - right.order || (left.id < right.id ? -1 : 1),
+  );
+}
+
+export function findCoverMediaId(
+  database: Database,
+  steps: { id: string }[],
+): string | null {
+  for (const step of steps) {
+    const cover = listMedia(database, step.id).find(
+      media => media.processingState === 'ready',
+    );
+    if (cover) {
+      return cover.id;
+    }
+  }
+  return null;
+}
+
+export function listSteps(database: Database, tripId: string): StepRow[] {
+  return sortSteps(
+    listRows(database.steps, row => row.tripId === tripId && !row.isDeleted),
+  );
+}
+
+function listStops(steps: StepRow[]) {
+  return groupStepsIntoStops(
+    steps.map(({ id, lat, lon }) => ({ id, position: { lat, lon } })),
+  );
+}
+
+export function serializeTrip(database: Database, trip: TripRow): TripRecord {
+  const {
+    id,
+    title,
+    description,
+    startDate,
+    endDate,
+    ownerId,
+    revision,
+    createdAt,
+  } = trip;
+  const steps = listSteps(database, id);
+  const stops = listStops(steps);
+  const coverMediaId = findCoverMediaId(database, steps);
+  return {
+    id,
+    title,
+    description,
+    startDate,
+    endDate,
+    ownerId,
+    revision,
+    createdAt,
+    updatedAt: createdAt,
+    authors: Object.entries({ [ownerId]: true, ...trip.coauthors }).map(
+      ([userId, isActive]) => ({
+        id: userId,
+        name: database.users.get(userId)?.name ?? '',
+        isActive,
+      }),
+    ),
+    stepCount: steps.length,
+    stopCount: stops.length,
+    distanceKm: computeRouteDistanceKm(stops.map(stop => stop.position)),
+    coverMediaId,
+    coverColor: coverMediaId && MEDIA_COLOR,
+  };
+}
+
+function serializeMedia(media: MediaRow, caller: Caller): Schemas['Media'] {
+  const {
+    id,
+    kind,
+    order,
+    processingState,
+    byteSize,
+    assetId = null,
+    takenAt = null,
+  } = media;
+  const isReady = processingState === 'ready';
+  return {
+    id,
+    kind,
+    order,
+    processingState,
+    takenAt,
+    width: isReady ? 1600 : null,
+    height: isReady ? 1200 : null,
+    durationSec: isReady && kind === 'video' ? 10 : null,
+    dominantColor: isReady ? MEDIA_COLOR : null,
+    ...(isAuthor(caller) && {
+      assetId,
+      byteSize,
+      failureCode: processingState === 'failed' ? 'corrupt_file' : null,
+    }),
+  };
+}
+
+/** Clients derive stops themselves, so `stopId` is simply the step's own id. */
+export function serializeStep(
+  database: Database,
+  step: StepRow,
+  caller: Caller,
+): StepRecord {
+  const {
+    id,
+    tripId,
+    authorId,
+    lat,
+    lon,
+    placeName,
+    takenAt,
+    utcOffsetMinutes,
+    text,
+    createdAt,
+    revision,
+  } = step;
+  const media = listMedia(database, id)
+    .filter(row => isAuthor(caller) || row.processingState === 'ready')
+    .map(row => serializeMedia(row, caller));
+  return {
+    id,
+    tripId,
+    authorId,
+    lat,
+    lon,
+    placeName,
+    takenAt,
+    utcOffsetMinutes,
+    text,
+    createdAt,
+    revision,
+    stopId: id,
+    media,
+  };
+}
+
+export function serializeComment(comment: CommentRow): CommentRecord {
+  const {
+    id,
+    stepId,
+    authorKind,
+    authorRef,
+    authorName,
+    text,
+    createdAt,
+    revision,
+  } = comment;
+  return {
+    id,
+    stepId,
+    authorKind,
+    authorRef,
+    authorName,
+    text,
+    createdAt,
+    revision,
+  };
+}
