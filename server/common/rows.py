@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from typing import Any
 
-from django.db.models import Expression, Func, QuerySet, TextField
+from django.db.models import Expression, Func, QuerySet, TextField, Value
 from django.db.models.functions import Cast
 
 
@@ -10,9 +10,9 @@ def cast_to_text(field_name: str) -> Cast:
 
 
 def format_instant(field_name: str) -> Func:
-    """Format a timestamp as ISO 8601 in PostgreSQL, because Django parses timestamps slowly."""
-    template = "replace(to_json(%(expressions)s) #>> '{}', '+00:00', 'Z')"
-    return Func(field_name, template=template, output_field=TextField())
+    """Format as JavaScript's toISOString does, in SQL, because Django parses timestamps slowly."""
+    pattern = Value('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    return Func(field_name, pattern, function="to_char", output_field=TextField())
 
 
 def list_rows(

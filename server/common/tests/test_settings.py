@@ -31,7 +31,7 @@ def test_production_settings_pass_the_deploy_check(tmp_path):
     assert result.returncode == 0, result.stderr
 
 
-@pytest.mark.parametrize("database_url", ["", "db.example.com"])
+@pytest.mark.parametrize("database_url", ["", "db.example.com", "postgres://user:a/b@127.0.0.1/db"])
 def test_bad_database_url_is_explained_without_a_traceback(tmp_path, database_url):
     result = run_deploy_check(tmp_path, DATABASE_URL=database_url)
 

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from typing import Any
 from urllib.parse import urlsplit
 
@@ -37,7 +38,10 @@ APPEND_SLASH = False
 
 DATABASES: dict[str, Any] = {"default": {}}
 if DATABASE_URL.startswith(("postgres://", "postgresql://")):
-    DATABASES["default"] = env.db_url_config(DATABASE_URL, engine="common.postgresql")
+    # common.checks reports a malformed address. The parser's error would quote the password.
+    with suppress(ValueError):
+        DATABASES["default"] = env.db_url_config(DATABASE_URL, engine="common.postgresql")
+if DATABASES["default"]:
     DATABASES["default"].setdefault("OPTIONS", {}).update(
         connect_timeout=5,
         pool={
