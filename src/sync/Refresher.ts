@@ -103,7 +103,8 @@ export class Refresher {
           !revisions.has(id) ||
           cursor.epoch !== epoch ||
           isRestoring ||
-          (hasContent && cursor.revision !== revisions.get(id)),
+          ((hasContent || tripCache.getContent(id)) &&
+            cursor.revision !== revisions.get(id)),
       );
     const unsettledItems = outbox
       .getItems()

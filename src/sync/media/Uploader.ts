@@ -122,7 +122,11 @@ export class Uploader {
         },
       );
     } catch (error) {
-      this.recoverOrThrow(toApiError(error), session, length);
+      const apiError = toApiError(error);
+      if (apiError.isTransient) {
+        this.sizer.recordFailure(length, Date.now() - startedAtMs);
+      }
+      this.recoverOrThrow(apiError, session, length);
       return null;
     }
     this.sizer.recordSuccess(length, Date.now() - startedAtMs);
@@ -153,9 +157,6 @@ export class Uploader {
     if (error.code === 'checksum_mismatch' && !session.wasRestarted) {
       session.wasRestarted = true;
       return;
-    }
-    if (error.isTransient) {
-      this.sizer.halveChunk(sentBytes);
     }
     throw error;
   }

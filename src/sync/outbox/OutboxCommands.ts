@@ -4,6 +4,7 @@ import { getDeletionOf, queueDeletion } from './deletion';
 import {
   CLEARED_FAILURE,
   filterItems,
+  findItem,
   isPending,
   type OutboxItem,
 } from './items';
@@ -48,6 +49,9 @@ export class OutboxCommands {
   /** Folds the refused edit and the edits behind it into one, based on the server's text. */
   resolveConflict(stepId: string, text: string): Promise<void> {
     const { outbox, tripCache } = this.context;
+    // Read at once: a text that arrives later is one the author has not seen.
+    const tripId = findItem(outbox.getItems(), 'updateStep', stepId)?.tripId;
+    const serverStep = tripCache.getContent(tripId ?? '')?.steps.get(stepId);
     return outbox.applyChange(items => {
       const updates = filterItems(items, 'updateStep').filter(
         item => item.stepId === stepId && isPending(item),
@@ -60,9 +64,6 @@ export class OutboxCommands {
         (merged, update) => ({ ...merged, ...update.changes }),
         {},
       );
-      const serverStep = tripCache
-        .getContent(conflict.tripId)
-        ?.steps.get(stepId);
       const resolved = {
         ...conflict,
         ...CLEARED_FAILURE,

@@ -60,9 +60,10 @@ export function queueDeletion(
       item => item.recordId === recordId && getDeletionOf(item),
     );
     const needsRequest = !creation || mayExistOnServer(creation);
+    // Children go first, so an interruption leaves none without its parent.
     return {
       save: needsRequest ? [outbox.createItem(owner, deletion)] : [],
-      remove,
+      remove: remove.reverse(),
     };
   });
 }

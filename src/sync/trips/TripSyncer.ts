@@ -9,7 +9,7 @@ import { isNewTrip, isPending, isSilent } from '../outbox/items';
 import { CoalescedTask } from '../util/tasks';
 import { pullTripChanges } from './pullTripChanges';
 import { resendSetAsideSteps } from './restore';
-import { settleItems } from './settleItems';
+import { failConflictsOfDeletedSteps, settleItems } from './settleItems';
 
 /** Brings the cache of a trip up to the server's revision. */
 export class TripSyncer {
@@ -79,6 +79,7 @@ export class TripSyncer {
       item => !isPending(item) && !isSilent(item),
     );
     await settleItems(this.context, this.mediaLoader, acknowledgedItems, epoch);
+    await failConflictsOfDeletedSteps(this.context, tripId);
   }
 
   private async pullChanges(

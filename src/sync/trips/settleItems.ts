@@ -1,6 +1,6 @@
 import type { SyncContext } from '../context';
 import type { MediaLoader } from '../media/MediaLoader';
-import type { OutboxItem } from '../outbox/items';
+import { findItem, type OutboxItem } from '../outbox/items';
 import { recordFailure } from '../outbox/retryPolicy';
 import type { FailureCode } from '../types';
 
@@ -53,5 +53,23 @@ export async function settleItems(
     if (operation === 'uploadMedia') {
       mediaLoader.prefetchMedia(tripId, recordId, 'thumbnail');
     }
+  }
+}
+
+/** A conflict over a step that was deleted since has no second text to choose. */
+export async function failConflictsOfDeletedSteps(
+  { outbox, tripCache }: SyncContext,
+  tripId: string,
+): Promise<void> {
+  const isConflict = (item: OutboxItem) =>
+    item.tripId === tripId && item.errorCode === 'edit_conflict';
+  if (outbox.getItems().some(isConflict)) {
+    const { steps } = await tripCache.loadContent(tripId);
+    const isDeleted = (stepId: string) =>
+      !steps.has(stepId) && !findItem(outbox.getItems(), 'createStep', stepId);
+    await outbox.patchItems(
+      item => isConflict(item) && isDeleted(item.recordId),
+      { errorCode: 'not_found' },
+    );
   }
 }

@@ -1,0 +1,135 @@
+import {
+  advanceTime,
+  createBytes,
+  createScenario,
+  enableFakeTimers,
+  STEP_FIELDS,
+  TRIP_FIELDS,
+} from './scenario';
+
+enableFakeTimers();
+
+const BYTES = createBytes(100);
+
+async function restoreBackup({ server, owner }, backup) {
+  server.restoreBackup(backup);
+  await owner.client.trips.refreshAll();
+  await advanceTime();
+}
+
+describe('after the server is restored from a backup', () => {
+  it('resends a newer step with its media from the library', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    const { stepId, mediaIds } = await owner.addStep({ text: 'Newer' }, [
+      { bytes: BYTES },
+    ]);
+
+    await restoreBackup(scenario, backup);
+
+    expect(server.database.steps.get(stepId).text).toBe('Newer');
+    expect(server.database.media.get(mediaIds[0]).bytes).toEqual(BYTES);
+  });
+
+  it('finds a photo by size and time when its library id has changed', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    const { mediaIds } = await owner.addStep({}, [{ id: 'old', bytes: BYTES }]);
+    owner.services.photoLibrary.removeAsset('old');
+    owner.services.photoLibrary.addAsset({
+      bytes: BYTES,
+      createdAtMs: Date.parse(STEP_FIELDS.takenAt),
+    });
+
+    await restoreBackup(scenario, backup);
+
+    expect(server.database.media.get(mediaIds[0]).processingState).toBe(
+      'ready',
+    );
+  });
+
+  it('names a photo that is no longer in the library', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    await owner.addStep({ placeName: 'Thun' }, [{ id: 'gone', bytes: BYTES }]);
+    owner.services.photoLibrary.removeAsset('gone');
+
+    await restoreBackup(scenario, backup);
+
+    expect(owner.client.selectors.app.listRestoreReports()).toMatchObject([
+      {
+        resentStepCount: 1,
+        missingMedia: [{ placeName: 'Thun', kind: 'photo' }],
+      },
+    ]);
+  });
+
+  it('recreates a trip that is newer than the backup', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    const tripId = await owner.client.trips.saveTrip(TRIP_FIELDS);
+    const stepId = await owner.client.steps.createStep(tripId, STEP_FIELDS);
+    await advanceTime();
+
+    await restoreBackup(scenario, backup);
+
+    expect(server.database.steps.get(stepId).tripId).toBe(tripId);
+  });
+
+  it('offers both texts of a step that was edited after the backup', async () => {
+    const scenario = await createScenario();
+    const { owner, server, tripId } = scenario;
+    const { stepId } = await owner.addStep({ text: 'Older' });
+    const backup = server.createBackup();
+    await owner.updateStep(stepId, { text: 'Newer' });
+
+    await restoreBackup(scenario, backup);
+
+    expect(
+      owner.client.selectors.outbox.getEditConflict(tripId, stepId),
+    ).toEqual({ localText: 'Newer', serverText: 'Older' });
+  });
+
+  it('resends a write that was accepted but never synced', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    server.setFault(({ method }) => (method === 'GET' ? 'drop' : null));
+    const { stepId } = await owner.addStep();
+    server.setFault(null);
+
+    await restoreBackup(scenario, backup);
+
+    expect(server.database.steps.has(stepId)).toBe(true);
+  });
+
+  it('keeps the set-aside steps when the app restarts during the resync', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    const { stepId } = await owner.addStep();
+    server.setFault(({ query }) => (query.since === 0 ? 'drop' : null));
+    await restoreBackup(scenario, backup);
+    server.setFault(null);
+
+    await owner.restartApp();
+
+    expect(server.database.steps.has(stepId)).toBe(true);
+  });
+
+  it("resends only the author's own steps", async () => {
+    const scenario = await createScenario();
+    const coauthor = await scenario.addCoauthor();
+    const backup = scenario.server.createBackup();
+    await coauthor.addStep();
+    coauthor.stopApp();
+
+    await restoreBackup(scenario, backup);
+
+    expect(scenario.owner.getSteps()).toEqual([]);
+  });
+});
