@@ -46,7 +46,7 @@ export const steps = {
     systemPicker: 'Choose from other sources',
     systemPickerFailed: 'The photos could not be opened. Try again.',
     limited: {
-      title: 'Only some photos are shown',
+      title: 'Limited access',
       action: 'Choose more',
     },
     denied: {
@@ -77,7 +77,9 @@ export const steps = {
     newTitle: 'New step',
     editTitle: 'Edit step',
     place: 'Place',
+    placeHint: 'A town, a peak, a café',
     text: 'What happened?',
+    textHint: 'Write now, or add it later',
     location: 'Location',
     time: 'Time',
     timeValue: '{{date}}, {{time}}',

@@ -14,27 +14,20 @@ export async function inspectCopiedMedia(
 ): Promise<MediaDetails | null> {
   const { stepId, mediaId, source } = copied;
   const inspection = await inspectFile(fileSystem, copied.path);
-  const pendingMedia = client.steps.getPendingMedia(stepId);
+  const details = inspection.ok
+    ? createMediaDetails(inspection.metadata, getItemCapture({ source }))
+    : null;
+  await updatePlacement(client, copied, { inspected: { mediaId, details } });
 
-  if (inspection.ok) {
-    const fallback = getItemCapture({ source });
-    const details = createMediaDetails(inspection.metadata, fallback);
-    const media = pendingMedia.map(pending =>
-      pending.mediaId === mediaId ? { ...pending, details } : pending,
-    );
-    await updatePlacement(client, copied, { media });
-    return details;
+  if (!inspection.ok) {
+    const name =
+      source.type === 'library'
+        ? getAssetName(source.asset)
+        : source.file.fileName;
+    reportRefusals([{ name, reason: inspection.reason }], stepId);
+    if (!isStepBeingEdited(stepId)) {
+      await deleteEmptyDraft(client, copied, mediaId);
+    }
   }
-
-  const name =
-    source.type === 'library'
-      ? getAssetName(source.asset)
-      : source.file.fileName;
-  reportRefusals([{ name, reason: inspection.reason }], stepId);
-  const media = pendingMedia.filter(pending => pending.mediaId !== mediaId);
-  await updatePlacement(client, copied, { media });
-  if (!isStepBeingEdited(stepId)) {
-    await deleteEmptyDraft(client, copied, mediaId);
-  }
-  return null;
+  return details;
 }

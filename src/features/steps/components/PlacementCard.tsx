@@ -15,7 +15,9 @@ import { isApproximatePosition } from '../../../domain/positions';
 import type { MediaKind, Position, Step } from '../../../domain/types';
 import type { MapCamera } from '../../../platform/components';
 
-const PREVIEW_ZOOM = 8;
+const PREVIEW_ZOOM = 7;
+/** Lifts the pin clear of the attribution. */
+const PREVIEW_PADDING = { top: 0, right: 0, bottom: 18, left: 0 };
 
 /** `stored` is a sent step, whose source is no longer known. */
 export type PositionSource = MediaKind | 'manual' | 'stored';
@@ -57,6 +59,7 @@ function MapPreview(props: PlacementCardProps & { position: Position }) {
       <View aria-hidden>
         <TileMap
           {...{ tiles, isOffline, camera, markers }}
+          padding={PREVIEW_PADDING}
           isInteractive={false}
           style={styles.map}
         />
@@ -111,4 +114,4 @@ export function PlacementCard(props: PlacementCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 120 } });
+const styles = StyleSheet.create({ map: { height: 112 } });

@@ -17,20 +17,17 @@ export function useEditorSession(key: StepKey, hasText: boolean): Refusal[] {
   const { stepId } = key;
   const client = useSyncClient();
 
-  const closeSession = useEffectEvent(async () => {
-    try {
-      if (!hasText) {
-        await deleteEmptyDraft(client, key);
-      }
-    } finally {
-      endEditing(stepId);
+  const deleteIfEmpty = useEffectEvent(() => {
+    if (!hasText) {
+      deleteEmptyDraft(client, key).catch(showSaveFailure);
     }
   });
 
   useEffect(() => {
     beginEditing(client, stepId);
     return () => {
-      closeSession().catch(showSaveFailure);
+      deleteIfEmpty();
+      endEditing(stepId);
     };
   }, [client, stepId]);
 

@@ -13,7 +13,7 @@ import {
   useSyncClient,
 } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
-import { updatePlacement } from '../actions/updatePlacement';
+import { setManualTime, updatePlacement } from '../actions/updatePlacement';
 import { StepFallback } from '../components/StepFallback';
 import { StepTimePicker } from '../components/StepTimePicker';
 import { dismissStepRefusals } from '../editorStore';
@@ -67,8 +67,7 @@ function StepEditor({
 
   function saveTime(time: ZonedTime) {
     setIsPickingTime(false);
-    const changes = { ...time, isTimeManual: true };
-    client.steps.updateStep(tripId, stepId, changes).catch(showSaveFailure);
+    setManualTime(client, key, time).catch(showSaveFailure);
   }
 
   async function moveStep(targetTripId: string) {

@@ -137,6 +137,7 @@ export function StepEditorView(props: StepEditorViewProps) {
       <MediaNotices {...props} />
       <TextField
         label={t('editor.place')}
+        placeholder={t('editor.placeHint')}
         value={values.placeName}
         error={errors.placeName}
         maxCodePoints={MAX_TEXT_LENGTH.placeName}
@@ -147,6 +148,7 @@ export function StepEditorView(props: StepEditorViewProps) {
       <TextField
         multiline
         label={t('editor.text')}
+        placeholder={t('editor.textHint')}
         value={values.text}
         error={errors.text}
         maxCodePoints={MAX_TEXT_LENGTH.stepText}

@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconButton, Text } from '../../../components';
+import { Button, Card, Text, Touchable } from '../../../components';
 import { formatDate } from '../../../domain/formats';
 import type { SuggestionGroup } from '../../../domain/suggestions';
 import type { LibraryAsset } from '../../../platform/files';
-import { colors, spacing } from '../../../theme/tokens';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { AssetTile, formatMediaCount, TileGrid } from '../../steps';
 
 export interface SuggestionCardProps {
@@ -48,11 +48,13 @@ export function SuggestionCard(props: SuggestionCardProps) {
           accessibilityLabel={t('groupAction', { action: selectLabel, title })}
           onPress={() => props.onSelectGroup(group, !isSelected)}
         />
-        <IconButton
-          icon={EyeOff}
+        <Touchable
+          style={styles.dismiss}
           accessibilityLabel={t('groupAction', { action: t('dismiss'), title })}
           onPress={() => props.onDismissGroup(group)}
-        />
+        >
+          <EyeOff size={18} color={colors.textMuted} />
+        </Touchable>
       </View>
       <View style={styles.assets}>
         <TileGrid>
@@ -81,5 +83,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1, gap: 2 },
+  dismiss: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   assets: { paddingHorizontal: 14, paddingBottom: 14 },
 });
