@@ -109,7 +109,7 @@ export class AuthorApp {
         offsetTimeOriginal: '+02:00',
         position: position ?? undefined,
         // Real photos differ in size, which identifies them after a reinstall.
-        pixelByteCount: 2000 + Number(localTime.replace(/\D/g, '')) % 9973,
+        pixelByteCount: 2000 + (Number(localTime.replace(/\D/g, '')) % 9973),
       }),
     });
   }

@@ -1,7 +1,6 @@
 import { groupAssetsByDate } from '../../domain/libraryAssets';
 import type { LibraryAsset } from '../../platform/files';
-
-export const LIBRARY_COLUMN_COUNT = 3;
+import { TILE_COLUMN_COUNT } from './tileLayout';
 
 export type LibraryRow =
   | { type: 'date'; key: string; date: string }
@@ -20,11 +19,11 @@ function createDay(date: string, unsortedAssets: LibraryAsset[]): LibraryDay {
     (first, second) => second.createdAtMs - first.createdAtMs,
   );
   const rows: LibraryRow[] = [{ type: 'date', key: date, date }];
-  for (let index = 0; index < assets.length; index += LIBRARY_COLUMN_COUNT) {
+  for (let index = 0; index < assets.length; index += TILE_COLUMN_COUNT) {
     rows.push({
       type: 'assets',
       key: `${date}/${index}`,
-      assets: assets.slice(index, index + LIBRARY_COLUMN_COUNT),
+      assets: assets.slice(index, index + TILE_COLUMN_COUNT),
     });
   }
   return { date, assets, rows };

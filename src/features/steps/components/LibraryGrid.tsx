@@ -8,8 +8,9 @@ import { formatDate } from '../../../domain/formats';
 import type { LibraryAsset } from '../../../platform/files';
 import { spacing } from '../../../theme/tokens';
 import type { LibraryRow } from '../libraryRows';
+import { TILE_GAP } from '../tileLayout';
 import { AssetTile } from './AssetTile';
-import { TILE_GAP, TileGrid } from './TileGrid';
+import { TileGrid } from './TileGrid';
 
 export interface LibraryGridProps {
   rows: LibraryRow[];

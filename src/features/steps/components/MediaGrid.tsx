@@ -16,8 +16,9 @@ import {
 import { MAX_MEDIA_PER_STEP } from '../../../domain/limits';
 import { getErrorMessage } from '../../../i18n';
 import { colors, illustrationColors } from '../../../theme/tokens';
+import { TILE_RADIUS } from '../tileLayout';
 import { MediaTile, type EditorMedia } from './MediaTile';
-import { TILE_RADIUS, TileGrid } from './TileGrid';
+import { ReorderableGrid } from './ReorderableGrid';
 
 export interface MediaGridProps {
   tripId: string;
@@ -94,34 +95,39 @@ export function MediaGrid(props: MediaGridProps) {
     ];
   }
 
+  function renderTile(item: EditorMedia, index: number) {
+    const label = t('media.label', {
+      kind: t(`kind.${item.kind}`),
+      number: index + 1,
+      total: media.length,
+    });
+    return (
+      <MediaTile
+        tripId={tripId}
+        media={item}
+        label={label}
+        isCover={index === 0}
+        onPress={() => {
+          Keyboard.dismiss();
+          setMenu({ title: label, item });
+          setIsMenuOpen(true);
+        }}
+      />
+    );
+  }
+
   return (
     <>
-      <TileGrid>
-        {media.map((item, index) => {
-          const label = t('media.label', {
-            kind: t(`kind.${item.kind}`),
-            number: index + 1,
-            total: media.length,
-          });
-          return (
-            <MediaTile
-              key={item.id}
-              tripId={tripId}
-              media={item}
-              label={label}
-              isCover={index === 0}
-              onPress={() => {
-                Keyboard.dismiss();
-                setMenu({ title: label, item });
-                setIsMenuOpen(true);
-              }}
-            />
-          );
-        })}
-        {media.length < MAX_MEDIA_PER_STEP && (
-          <AddTile count={media.length} onPress={onAddMedia} />
-        )}
-      </TileGrid>
+      <ReorderableGrid
+        items={media}
+        renderTile={renderTile}
+        lastTile={
+          media.length < MAX_MEDIA_PER_STEP && (
+            <AddTile count={media.length} onPress={onAddMedia} />
+          )
+        }
+        onMove={onMoveMedia}
+      />
       {menu && (
         <ActionSheet
           isOpen={isMenuOpen}

@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Badge, MediaImage, Touchable } from '../../../components';
 import type { Media } from '../../../domain/types';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { DurationBadge } from './DurationBadge';
+import { DRAG_DELAY_MS } from './ReorderableGrid';
 import { tileStyles } from './tile.styles';
 
 export interface EditorMedia extends Media {
@@ -35,6 +36,9 @@ export function MediaTile(props: MediaTileProps) {
       accessibilityHint={t('media.hint')}
       aria-busy={media.isImporting}
       onPress={() => onPress()}
+      // A long press starts a drag, so it must not end as a press.
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={Keyboard.dismiss}
       style={tileStyles.tile}
     >
       <MediaImage

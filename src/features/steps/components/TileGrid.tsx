@@ -1,19 +1,17 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Skeleton } from '../../../components';
-
-export const TILE_RADIUS = 12;
-export const TILE_GAP = 6;
+import { TILE_RADIUS } from '../tileLayout';
+import { tileStyles } from './tile.styles';
 
 /** Lays its children out as squares, three to a row. */
 export function TileGrid({ children }: { children: ReactNode }) {
   return (
-    <View style={styles.grid}>
-      {Children.map(
-        children,
-        tile => tile && <View style={styles.cell}>{tile}</View>,
-      )}
+    <View style={tileStyles.grid}>
+      {Children.map(children, tile => (
+        <View style={tileStyles.cell}>{tile}</View>
+      ))}
     </View>
   );
 }
@@ -27,8 +25,3 @@ export function TileGridSkeleton({ tileCount }: { tileCount: number }) {
     </TileGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
-  cell: { width: '33.33%', aspectRatio: 1, padding: TILE_GAP / 2 },
-});
