@@ -232,6 +232,19 @@ describe('following', () => {
     ).rejects.toMatchObject({ code: 'link_revoked' });
   });
 
+  it('refuses a trip whose id is no UUID', async () => {
+    const server = new InMemoryServer();
+    const client = await startClient(server);
+    server.setFault(({ path }) =>
+      path === '/shared-trip' ? { status: 200, body: { id: '..' } } : null,
+    );
+    const link = { serverUrl: server.url, shareToken: 'abc', stepId: null };
+
+    await expect(
+      client.following.followTrip({ link, name: 'Mia' }),
+    ).rejects.toMatchObject({ code: 'unexpected_response' });
+  });
+
   it('does not make an author a follower of their own trip', async () => {
     const { owner, server, tripId } = await createScenario();
 

@@ -233,6 +233,21 @@ describe('concurrent edits', () => {
     expect(getConflict()).toEqual({ localText: 'Mine', serverText: 'Theirs' });
   });
 
+  it('saves the same text on a second try after storage failed', async () => {
+    const { coauthor, stepId } = await createSharedStep();
+    coauthor.client.steps.holdStep(stepId);
+    jest
+      .spyOn(coauthor.services.storage, 'setItem')
+      .mockRejectedValueOnce(new Error('Disk full'));
+    await expect(coauthor.updateStep(stepId, { text: 'Mine' })).rejects.toThrow(
+      'Disk full',
+    );
+
+    await coauthor.updateStep(stepId, { text: 'Mine' });
+
+    expect(coauthor.getSteps()[0].text).toBe('Mine');
+  });
+
   it('merges edits of different fields', async () => {
     const { owner, coauthor, stepId } = await createSharedStep();
     await coauthor.setConnected(false);

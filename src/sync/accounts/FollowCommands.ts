@@ -1,3 +1,5 @@
+import { validate as isUuid } from 'uuid';
+
 import {
   ApiError,
   followTrip,
@@ -51,6 +53,13 @@ export class FollowCommands {
     ]);
     const tripId = trip.id;
     const author = accounts.getSessionIdentity();
+    // The id names storage keys, files and the account, and any server can send it.
+    if (!isUuid(tripId) || tripId === author?.id) {
+      throw new ApiError(
+        'unexpected_response',
+        `Trip id ${tripId} is not valid`,
+      );
+    }
     if (author && tripCache.getHeader(tripId)?.accountId === author.id) {
       return tripId;
     }

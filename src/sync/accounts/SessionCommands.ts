@@ -1,6 +1,11 @@
 import { ApiError, getHealth, redeemCode, updateProfile } from '../../api';
 import { isServerOutdated } from '../../domain/version';
-import { toServerInfo, type ServerInfo, type Session } from '../../store';
+import {
+  omitKey,
+  toServerInfo,
+  type ServerInfo,
+  type Session,
+} from '../../store';
 import type { SyncContext } from '../context';
 import type { Refresher } from '../Refresher';
 import { runInBackground } from '../util/tasks';
@@ -53,6 +58,9 @@ export class SessionCommands {
     const previousIdentity = accounts.getSessionIdentity();
     if (previousIdentity && previousIdentity.id !== userId) {
       await removeIdentity(this.context, previousIdentity);
+    }
+    if (previousIdentity?.id !== userId) {
+      this.refresher.errors.setState(errors => omitKey(errors, userId), true);
     }
     const session = { serverUrl, userId, name: reply.name, role };
     await accounts.saveToken(userId, sessionToken);

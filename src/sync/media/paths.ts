@@ -21,12 +21,17 @@ export function getPendingPath(mediaId: string, source: MediaSource): string {
   return `${PENDING_MEDIA_DIRECTORY}/${mediaId}${extension.toLowerCase()}`;
 }
 
+/** `mediaId` comes from a server, so it must not be able to name a directory. */
+function getFileStem(mediaId: string, variant: MediaVariant): string {
+  return `${mediaId.replace(/[^\w-]/g, '')}_${variant}`;
+}
+
 export function getCachePath(
   tripId: string,
   mediaId: string,
   variant: MediaVariant,
 ): string {
-  return `${getCachePrefix(tripId)}${mediaId}_${variant}.jpg`;
+  return `${getCachePrefix(tripId)}${getFileStem(mediaId, variant)}.jpg`;
 }
 
 export function getCachePrefix(tripId: string): string {
@@ -42,7 +47,7 @@ export function getAlbumStem(
   mediaId: string,
   variant: MediaVariant,
 ): string {
-  return `${getAlbumDirectory(tripId)}/${mediaId}_${variant}`;
+  return `${getAlbumDirectory(tripId)}/${getFileStem(mediaId, variant)}`;
 }
 
 /** `extension` has no leading dot. */

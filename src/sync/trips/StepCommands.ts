@@ -1,17 +1,18 @@
 import { v4 as createUuid } from 'uuid';
 
 import { getDeviceDate } from '../../domain/days';
+import { SerialQueue } from '../../store';
 import { queueDeletion } from '../outbox/deletion';
-import { findItem, isMutable, type OutboxItem } from '../outbox/items';
 import type { DraftFlags, StepDraft, StepFields } from '../types';
 import { getItemOwner } from './getItemOwner';
-import { mergeStepChanges, pickChangedFields } from './stepEdits';
+import { buildStepUpdate, type StepInput } from './stepEdits';
 import { StepMediaCommands } from './StepMediaCommands';
 import { normalizeInstant } from './tripContent';
 
 export class StepCommands extends StepMediaCommands {
   /** The text that an open editor is based on, which a sync must not replace. */
-  private readonly baseTexts = new Map<string, string>();
+  private readonly bases = new Map<string, { text: string }>();
+  private readonly updates = new SerialQueue();
   private readonly recordedViews = new Set<string>();
 
   getStepDraft(stepId: string): StepDraft | null {
@@ -42,64 +43,22 @@ export class StepCommands extends StepMediaCommands {
     return stepId;
   }
 
-  async updateStep(
-    tripId: string,
-    stepId: string,
-    input: Partial<StepFields & DraftFlags>,
-  ): Promise<void> {
-    const { outbox, tripCache } = this.context;
-    const owner = getItemOwner(this.context, tripId);
+  updateStep(tripId: string, stepId: string, input: StepInput): Promise<void> {
     // Read before any await: an editor saves and releases its hold in one go.
-    const baseText = this.baseTexts.get(stepId);
-    if (baseText !== undefined && input.text !== undefined) {
-      this.baseTexts.set(stepId, input.text);
-    }
-    await tripCache.loadContent(tripId);
-    await outbox.applyChange(items => {
-      const step = this.tripSelectors.getStep(tripId, stepId);
-      if (!step) {
-        throw new Error(`Trip ${tripId} has no step ${stepId}`);
+    const base = this.bases.get(stepId);
+    return this.updates.enqueue(async () => {
+      const { outbox, tripCache } = this.context;
+      const owner = getItemOwner(this.context, tripId);
+      await tripCache.loadContent(tripId);
+      await outbox.applyChange(() => {
+        const step = this.getExistingStep(tripId, stepId);
+        return {
+          save: buildStepUpdate(outbox, owner, { ...step, ...base }, input),
+        };
+      });
+      if (base && input.text !== undefined) {
+        base.text = input.text;
       }
-      const baseStep = { ...step, text: baseText ?? step.text };
-      const changes = pickChangedFields(baseStep, input);
-      const previousText =
-        changes.text === undefined ? undefined : baseStep.text;
-      const lastItem = items.filter(item => item.recordId === stepId).pop();
-      const savedItems = new Map<string, OutboxItem>();
-
-      if (Object.keys(changes).length > 0) {
-        const canMerge =
-          (lastItem?.operation === 'createStep' ||
-            lastItem?.operation === 'updateStep') &&
-          isMutable(lastItem);
-        const item = canMerge
-          ? mergeStepChanges(lastItem, changes, previousText)
-          : outbox.createItem(owner, {
-              operation: 'updateStep',
-              tripId,
-              stepId,
-              recordId: stepId,
-              changes,
-              previousText,
-            });
-        savedItems.set(item.id, item);
-      }
-      const creation = findItem(
-        [...savedItems.values(), ...items],
-        'createStep',
-        stepId,
-      );
-      if (creation) {
-        const {
-          isPositionManual = creation.flags.isPositionManual,
-          isTimeManual = creation.flags.isTimeManual,
-        } = input;
-        savedItems.set(creation.id, {
-          ...creation,
-          flags: { isPositionManual, isTimeManual },
-        });
-      }
-      return { save: [...savedItems.values()] };
     });
   }
 
@@ -142,8 +101,8 @@ export class StepCommands extends StepMediaCommands {
     const step = Object.keys(tripCache.store.getState().contents)
       .map(tripId => this.tripSelectors.getStep(tripId, stepId))
       .find(candidate => candidate !== null);
-    if (step && !this.baseTexts.has(stepId)) {
-      this.baseTexts.set(stepId, step.text);
+    if (step && !this.bases.has(stepId)) {
+      this.bases.set(stepId, { text: step.text });
     }
     device.setState({ heldStepIds: [...getHeldStepIds(), stepId] });
 
@@ -158,7 +117,7 @@ export class StepCommands extends StepMediaCommands {
         (_, index) => index !== holdIndex,
       );
       if (!heldStepIds.includes(stepId)) {
-        this.baseTexts.delete(stepId);
+        this.bases.delete(stepId);
       }
       device.setState({ heldStepIds });
     };

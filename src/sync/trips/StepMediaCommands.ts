@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { Step } from '../../domain/types';
 import type { SyncContext } from '../context';
 import type { MediaImporter } from '../media/MediaImporter';
 import { getPendingPath } from '../media/paths';
@@ -59,10 +60,7 @@ export class StepMediaCommands {
       }
     }
     await outbox.applyChange(() => {
-      const step = this.tripSelectors.getStep(tripId, stepId);
-      if (!step) {
-        throw new Error(`Trip ${tripId} has no step ${stepId}`);
-      }
+      const step = this.getExistingStep(tripId, stepId);
       const firstOrder =
         Math.max(-1, ...step.media.map(media => media.order)) + 1;
       return {
@@ -127,5 +125,13 @@ export class StepMediaCommands {
       });
       return { save };
     });
+  }
+
+  protected getExistingStep(tripId: string, stepId: string): Step {
+    const step = this.tripSelectors.getStep(tripId, stepId);
+    if (!step) {
+      throw new Error(`Trip ${tripId} has no step ${stepId}`);
+    }
+    return step;
   }
 }

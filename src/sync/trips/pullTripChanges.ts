@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import { ApiError } from '../../api/errors';
 import { getSyncPage } from '../../api/trips';
 import type { SyncPage } from '../../api/types';
 
@@ -24,6 +25,12 @@ export async function pullTripChanges(
   let cursor = startCursor;
   for (;;) {
     const page = await getSyncPage(api, tripId, cursor?.revision ?? 0);
+    if (page.trip.id !== tripId) {
+      throw new ApiError(
+        'unexpected_response',
+        `Sync of trip ${tripId} returned trip ${page.trip.id}`,
+      );
+    }
     if (cursor && cursor.epoch !== page.epoch) {
       await handlers.onEpochChange(page.epoch);
       cursor = { epoch: page.epoch, revision: 0 };
