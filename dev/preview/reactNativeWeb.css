@@ -54,9 +54,24 @@ div:has(> input[role='switch']) > div:first-child {
 div:has(+ input[role='switch']) {
   width: 24px !important;
   height: 24px !important;
+  top: 2px;
   margin-left: 2px !important;
 }
 
 div:has(+ input[role='switch']:checked) {
   margin-left: -26px !important;
+}
+
+/* Yoga's default, which icons beside long text depend on. */
+svg {
+  flex-shrink: 0;
+}
+
+/* A drag is a gesture; it neither selects text nor picks up an image. */
+img {
+  -webkit-user-drag: none;
+}
+
+#root {
+  user-select: none;
 }

@@ -1,0 +1,77 @@
+"""Runs administrative commands for ServerAdmin.ts: a JSON array per line in, an object out.
+
+One long-lived process saves Django's start-up time on every command.
+"""
+
+import io
+import json
+import sys
+from contextlib import suppress
+
+import django
+import psycopg
+import redis
+from django.conf import settings
+from django.core.management import call_command
+from django.db import connection
+from psycopg import sql
+
+
+def connect_to_postgres() -> psycopg.Connection:
+    return psycopg.connect(settings.DATABASE_URL, dbname="postgres", autocommit=True)
+
+
+def get_database_name() -> sql.Identifier:
+    return sql.Identifier(settings.DATABASES["default"]["NAME"])
+
+
+def create_database() -> None:
+    with connect_to_postgres() as postgres, suppress(psycopg.errors.DuplicateDatabase):
+        postgres.execute(sql.SQL("CREATE DATABASE {}").format(get_database_name()))
+
+
+def drop_database() -> None:
+    with connect_to_postgres() as postgres:
+        postgres.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(get_database_name()))
+
+
+def ping_redis() -> None:
+    redis.from_url(settings.REDIS_URL).ping()
+
+
+def clear_redis_namespace() -> None:
+    client = redis.from_url(settings.REDIS_URL)
+    for key in client.scan_iter(f"{settings.REDIS_NAMESPACE}:*"):
+        client.delete(key)
+
+
+COMMANDS = {
+    command.__name__: command
+    for command in (create_database, drop_database, ping_redis, clear_redis_namespace)
+}
+
+
+def run_command(name: str, *arguments: str) -> str:
+    """Run one of COMMANDS, or else the management command `name`, and return its output."""
+    output = io.StringIO()
+    if name in COMMANDS:
+        COMMANDS[name]()
+    else:
+        call_command(name, *arguments, stdout=output)
+    return output.getvalue()
+
+
+def main() -> None:
+    replies, sys.stdout = sys.stdout, sys.stderr
+    django.setup()
+    for line in sys.stdin:
+        try:
+            reply = {"output": run_command(*json.loads(line))}
+        except Exception as error:
+            reply = {"error": " ".join(str(error).split())}
+        connection.close()
+        print(json.dumps(reply), file=replies, flush=True)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,26 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { requireServerPackages } from '../../dev/stack/prerequisites';
+import { startBuiltPreview } from '../../dev/stack/startBuiltPreview';
+import { startTileServer } from '../../dev/stack/startTileServer';
+
+/** Starts what all workers share, unless the environment names a running one. */
+export default async function startSharedServers() {
+  requireServerPackages();
+  const servers: { stop(): Promise<void> }[] = [];
+  if (!process.env.E2E_TILE_URL) {
+    const tileServer = await startTileServer(console.log);
+    process.env.E2E_TILE_URL = tileServer.tileUrl;
+    servers.push(tileServer);
+  }
+  if (!process.env.E2E_PREVIEW_URL) {
+    const [preview] = await Promise.all([
+      startBuiltPreview(console.log),
+      promisify(execFile)('npm', ['run', '--if-present', 'build:reader']),
+    ]);
+    process.env.E2E_PREVIEW_URL = preview.url;
+    servers.push(preview);
+  }
+  return () => Promise.all(servers.map(server => server.stop()));
+}
