@@ -5,8 +5,6 @@ import type { Preview } from '@storybook/react-native-web-vite';
 
 import { browserComponents } from '../dev/components';
 import { StoryProviders } from '../dev/testing/StoryProviders';
-import type { Services } from '../src/platform/services';
-import { ServicesContext } from '../src/platform/ServicesContext';
 
 const preview: Preview = {
   parameters: {
@@ -22,11 +20,9 @@ const preview: Preview = {
   initialGlobals: { viewport: { value: 'medium' } },
   decorators: [
     Story => (
-      <ServicesContext value={browserComponents as Services}>
-        <StoryProviders>
-          <Story />
-        </StoryProviders>
-      </ServicesContext>
+      <StoryProviders components={browserComponents}>
+        <Story />
+      </StoryProviders>
     ),
   ],
 };

@@ -10,6 +10,8 @@ import {
   UiProviders,
   type MediaUriHook,
 } from '../../src/components';
+import type { Services } from '../../src/platform/services';
+import { ServicesContext } from '../../src/platform/ServicesContext';
 import { getPictureUri } from '../fixtures';
 
 /** The insets of a phone with a notch and a home indicator. */
@@ -25,15 +27,35 @@ const getStoryMediaUri: MediaUriHook = (_tripId, mediaId) => {
   return { status: 'ready', uri: getPictureUri(mediaId) };
 };
 
+const renderNothing = () => null;
+
+const BLANK_COMPONENTS = {
+  RouteMap: renderNothing,
+  VideoPlayer: renderNothing,
+  QrScanner: renderNothing,
+  DateTimePicker: renderNothing,
+};
+
+interface StoryProvidersProps {
+  /** Views take only these from `Services`; screens use the rest. */
+  components?: Pick<Services, keyof typeof BLANK_COMPONENTS>;
+  children: ReactNode;
+}
+
 /** Everything a view needs to render outside the app, in a story or a test. */
-export function StoryProviders({ children }: { children: ReactNode }) {
+export function StoryProviders({
+  components = BLANK_COMPONENTS,
+  children,
+}: StoryProvidersProps) {
   const { width, height } = useWindowDimensions();
 
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={INSETS}>
         <MediaUriContext value={getStoryMediaUri}>
-          <UiProviders>{children}</UiProviders>
+          <ServicesContext value={components as Services}>
+            <UiProviders>{children}</UiProviders>
+          </ServicesContext>
         </MediaUriContext>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

@@ -1,8 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { ActionSheet, Button } from '..';
+import {
+  pressButton,
+  setUpFakeTimers,
+} from '../../../dev/testing/screenActions';
 import { StoryProviders } from '../../../dev/testing/StoryProviders';
 
 function Menu({ onEdit = () => {} }) {
@@ -20,20 +24,8 @@ function Menu({ onEdit = () => {} }) {
   );
 }
 
-async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await finishAnimations();
-}
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+setUpFakeTimers();
+afterEach(() => jest.restoreAllMocks());
 
 test('runs the chosen action', async () => {
   const onEdit = jest.fn();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../theme/tokens';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 
@@ -26,11 +26,13 @@ export function Header({
 }: HeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // Equal widths on both sides keep the title centred.
+  const slotStyle = action ? styles.wideSlot : styles.slot;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
-        <View style={styles.slot}>
+        <View style={slotStyle}>
           {onBack && (
             <IconButton
               icon={BACK_ICONS[backIcon]}
@@ -51,7 +53,7 @@ export function Header({
             {title}
           </Text>
         )}
-        <View style={[styles.slot, styles.actionSlot]}>{action}</View>
+        <View style={[slotStyle, styles.actionSlot]}>{action}</View>
       </View>
     </View>
   );
@@ -70,8 +72,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
   },
-  // Equal widths keep the title centred beside a short action.
-  slot: { minWidth: 76 },
+  slot: { minWidth: MIN_TOUCH_SIZE },
+  wideSlot: { minWidth: 76 },
   actionSlot: { alignItems: 'flex-end', paddingRight: spacing.xs },
   title: { flex: 1 },
 });

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Longer than any animation, and shorter than a toast or the first retry. */
+const SETTLE_DURATION_MS = 1000;
+
+/** Call once at the top of a test file that uses these actions. */
+export function setUpFakeTimers(): void {
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.useRealTimers();
+  });
+}
+
+/** Runs `action`, then the requests, renders and animations that follow from it. */
+export async function runAndSettle(action?: () => unknown): Promise<void> {
+  await act(async () => {
+    await action?.();
+  });
+  // Effects that start requests run only when an act scope ends, hence two.
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS / 2));
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS / 2));
+}
+
+/** Presses the last match, which is the one in an open dialog or sheet. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const buttons = screen.getAllByRole('button', { name });
+  // The handler's promise is dropped: it may be waiting for a dialog's answer.
+  await runAndSettle(() => {
+    fireEvent.press(buttons.at(-1)!);
+  });
+}
+
+export async function openTab(name: string): Promise<void> {
+  const tab = screen.getAllByLabelText(new RegExp(`^${name}(, |$)`)).at(-1)!;
+  await runAndSettle(() => fireEvent.press(tab));
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  await runAndSettle(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
