@@ -40,7 +40,7 @@ describe.each(stopVectors)('$name', vector => {
     const route = computeStops(vector.steps).map(stop => stop.position);
     expect(computeRouteDistanceKm(route)).toBeCloseTo(
       vector.expectedDistanceKm,
-      1,
+      5,
     );
   });
 });

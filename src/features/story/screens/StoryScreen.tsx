@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +24,7 @@ import type { TripState } from '../../../sync';
 import { CommentsSheet } from '../../comments';
 import { MissingStep } from '../components/MissingStep';
 import { type PlaybackProps, StoryVideo } from '../components/StoryVideo';
-import { useIsOnScreen } from '../hooks/useIsOnScreen';
+import { useIsForeground } from '../hooks/useIsForeground';
 import { useStepVisit } from '../hooks/useStepVisit';
 import { StoryView } from './StoryScreen.view';
 
@@ -53,7 +54,8 @@ function LoadedStory({
   const { t } = useTranslation(['story', 'common']);
   const client = useSyncClient();
   const confirm = useConfirm();
-  const isOnScreen = useIsOnScreen();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const commentCount = useCommentCount(tripId, stepId);
   const isServerOutdated = useServerInfo(tripId)?.isOutdated;
   useStepVisit(tripId, stepId);
@@ -83,7 +85,7 @@ function LoadedStory({
         pageId={pageId}
         commentCount={commentCount}
         canEdit={canEditStep(state.viewer, entry.step) && !isServerOutdated}
-        isPaused={!isOnScreen || showsComments}
+        isPaused={!isFocused || !isForeground || showsComments}
         renderVideo={(media, playback) => (
           <TripVideo {...playback} tripId={tripId} mediaId={media.id} />
         )}
@@ -100,7 +102,8 @@ function LoadedStory({
         viewer={state.viewer}
         isEnded={state.isEnded}
         subtitle={joinLabels(entry.step.placeName, formatDayLabel(entry.day))}
-        isOpen={showsComments}
+        // A sheet is drawn above every screen, including one that covers this story.
+        isOpen={showsComments && isFocused}
         onClose={() => navigation.setParams({ showsComments: false })}
       />
     </>

@@ -62,7 +62,7 @@ export function TripEditorScreen({
 
   async function deleteTrip() {
     const isConfirmed = await confirm({
-      title: t('editor.deleteTitle', { title: trip?.title }),
+      title: t('editor.deleteTitle', { title: form.getValues('title') }),
       message: t('editor.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,

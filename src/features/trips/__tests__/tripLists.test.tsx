@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createJournal,
+  getCurrentRoute,
+  openApp,
+  openRoute,
+  setUpJournalTests,
+} from '../../../../dev/testing/journalHarness';
+import {
+  pressButton,
+  runAndSettle,
+} from '../../../../dev/testing/screenActions';
+import { revokeShareLink } from '../../../api';
+
+setUpJournalTests();
+
+describe('the Trips tab', () => {
+  test('marks a running trip', async () => {
+    await openApp((await createJournal()).owner);
+    expect(screen.getByText('Travelling now')).toBeOnTheScreen();
+  });
+
+  test('opens a trip from its card', async () => {
+    const { owner, tripId } = await createJournal();
+    await openApp(owner);
+    await pressButton(/Alps to Sicily/);
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Trip',
+      params: { tripId },
+    });
+  });
+
+  test('opens the outbox from the sync badge', async () => {
+    const { owner, tripId, addStep } = await createJournal();
+    owner.services.network.setState({ isConnected: false });
+    await addStep(1, {});
+    await openApp(owner);
+    await pressButton('On this phone');
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Outbox',
+      params: { tripId },
+    });
+  });
+
+  test('invites an owner without trips to create one', async () => {
+    const { owner, tripId } = await createJournal();
+    await owner.client.trips.deleteTrip(tripId);
+    await openApp(owner);
+    expect(screen.getByText('No trips yet – create one')).toBeOnTheScreen();
+  });
+
+  test('offers a co-author an invite code in place of a new trip', async () => {
+    const { addCoauthor } = await createJournal();
+    await openApp(await addCoauthor());
+    expect(screen.queryByRole('button', { name: 'New trip' })).toBeNull();
+    await pressButton('Enter an invite code');
+    expect(getCurrentRoute().name).toBe('ServerConnect');
+  });
+
+  test('loads a change on pull to refresh', async () => {
+    const { server, owner, tripId } = await createJournal();
+    await openApp(owner);
+    const trip = server.database.trips.get(tripId);
+    Object.assign(trip, { title: 'Southbound', revision: trip.revision + 1 });
+    await runAndSettle(() =>
+      fireEvent(screen.getByText('Alps to Sicily'), 'refresh'),
+    );
+    expect(screen.getByText('Southbound')).toBeOnTheScreen();
+  });
+});
+
+describe('the Following tab', () => {
+  test('asks for a link while empty', async () => {
+    await openApp((await createJournal()).owner);
+    await openRoute('Tabs', { screen: 'Following' });
+    await pressButton('Open a trip link');
+    expect(getCurrentRoute().name).toBe('LinkEntry');
+  });
+
+  test('marks a trip as ended once its link is revoked', async () => {
+    const { owner, tripId, addFollower } = await createJournal();
+    await openApp(await addFollower());
+    await openRoute('Tabs', { screen: 'Following' });
+    await runAndSettle(() =>
+      revokeShareLink(owner.client.getTripAccess(tripId).api, tripId),
+    );
+    expect(screen.getByText('Ended')).toBeOnTheScreen();
+  });
+});
