@@ -28,6 +28,8 @@ WORKDIR /app
 COPY --from=python-packages /app/.venv .venv
 COPY server .
 COPY --from=reader /build/server/reader/static/reader reader/static/reader
+# The base image has no bytecode, and the photo decoder starts Python once per photo.
+RUN python -m compileall -q -x '\.venv|site-packages|lib2to3' /usr/local/lib/python3.11 /app
 
 ENV PATH=/app/.venv/bin:$PATH \
     DATA_DIR=/data \

@@ -1,5 +1,6 @@
 import logging
 import os
+from threading import Thread
 from typing import Any
 
 from celery import Celery, Task, beat, signals
@@ -34,4 +35,5 @@ def enqueue_on_commit(task: "Task[Any, Any]", *args: str | int) -> None:
 def start_scheduler(**kwargs: Any) -> None:
     """Run Celery beat in a thread. `worker --beat` would fork a process, which costs 35 MB."""
     if settings.RUN_SCHEDULER:
-        beat.EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler).start()
+        service = beat.Service(app, scheduler_cls=app.conf.beat_scheduler)
+        Thread(target=service.start, name="scheduler", daemon=True).start()

@@ -6,7 +6,6 @@ from collections.abc import AsyncIterator
 from contextlib import closing
 from typing import IO
 
-from django.db import connection
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, StreamingHttpResponse
 from django.utils.cache import get_conditional_response
 
@@ -59,9 +58,6 @@ def build_file_response(request: HttpRequest, media: Media, variant: Variant) ->
     if request.method == "HEAD":
         return HttpResponse(status=status, headers=headers)
 
-    # Django releases the pooled connection only when the response ends, which may take minutes.
-    if not connection.in_atomic_block:
-        connection.close()
     key = build_variant_key(media.id, variant)
     try:
         file = get_media_storage().open_from_offset(key, byte_range.start)

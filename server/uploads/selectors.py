@@ -3,9 +3,10 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Expression, QuerySet, TextField, Value
-from django.db.models.functions import Cast, NullIf
+from django.db.models import Expression, QuerySet, Value
+from django.db.models.functions import NullIf
 
+from common.rows import cast_to_text, format_instant
 from uploads.models import Media, MediaKind, Variant
 from uploads.storage import build_variant_key
 
@@ -18,12 +19,12 @@ def list_media_by_step(
     A full sync holds thousands of rows, so this is one query that builds no model or UUID.
     """
     columns: dict[str, str | Expression] = {
-        "id": Cast("id", TextField()),
+        "id": cast_to_text("id"),
         "kind": "kind",
         "width": "width",
         "height": "height",
         "durationSec": "duration_sec",
-        "takenAt": "taken_at",
+        "takenAt": format_instant("taken_at"),
         "order": "order",
         "dominantColor": NullIf("dominant_color", Value("")),
         "processingState": "processing_state",
@@ -38,7 +39,7 @@ def list_media_by_step(
     rows = (
         visible_media.filter(step_id__in=step_ids)
         .order_by("order", "id")
-        .values_list(Cast("step_id", TextField()), *columns.values())
+        .values_list(cast_to_text("step_id"), *columns.values())
     )
     media_by_step = defaultdict(list)
     for step_id, *values in rows:

@@ -1,8 +1,19 @@
 import io
+from collections.abc import Mapping
+from contextlib import suppress
+from typing import Any
 
-from PIL import Image, ImageCms
+from PIL import Image, ImageCms, ImageFilter
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+
+Matrix = tuple[tuple[float, float, float], ...]
+# Linear RGB to linear sRGB, by ITU-T H.273 colour primaries: 9 is BT.2020, 12 is Display P3.
+MATRIX_BY_PRIMARIES: dict[int, Matrix] = {
+    9: ((1.6605, -0.5876, -0.0728), (-0.1246, 1.1329, -0.0083), (-0.0182, -0.1006, 1.1187)),
+    12: ((1.2249, -0.2249, 0), (-0.0421, 1.0421, 0), (-0.0196, -0.0786, 1.0983)),
+}
+GAMMA = 2.2
 
 
 def convert_to_8_bit(image: Image.Image) -> Image.Image:
@@ -14,17 +25,30 @@ def convert_to_8_bit(image: Image.Image) -> Image.Image:
     return image.convert("RGB") if image.mode in ("1", "P") else image
 
 
-def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
-    """Return opaque sRGB pixels. Transparent areas become white."""
+def convert_to_srgb(image: Image.Image, info: Mapping[Any, Any]) -> Image.Image:
+    """Return opaque sRGB pixels, given the file's `info`. Transparent areas become white."""
     if image.mode == "RGBA":
         background = Image.new("RGB", image.size, "white")
         background.paste(image, mask=image)
         image = background
-    try:
-        return apply_icc_profile(image, icc_profile) if icc_profile else image.convert("RGB")
-    except (OSError, ImageCms.PyCMSError):
+    if icc_profile := info.get("icc_profile"):
         # Like browsers, read a file with a damaged or mismatched profile as sRGB.
-        return image.convert("RGB")
+        with suppress(OSError, ImageCms.PyCMSError):
+            return apply_icc_profile(image, icc_profile)
+    # A HEIF file may name its primaries instead of embedding a profile.
+    matrix = MATRIX_BY_PRIMARIES.get(info.get("nclx_profile", {}).get("color_primaries"))
+    return apply_matrix(image.convert("RGB"), matrix) if matrix else image.convert("RGB")
+
+
+def apply_matrix(image: Image.Image, matrix: Matrix) -> Image.Image:
+    def convert_color(*color: float) -> tuple[float, ...]:
+        linear_color = [
+            sum(weight * value**GAMMA for weight, value in zip(row, color, strict=True))
+            for row in matrix
+        ]
+        return tuple(max(0, value) ** (1 / GAMMA) for value in linear_color)
+
+    return image.filter(ImageFilter.Color3DLUT.generate(17, convert_color))
 
 
 def apply_icc_profile(image: Image.Image, icc_profile: bytes) -> Image.Image:

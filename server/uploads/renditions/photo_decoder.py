@@ -111,7 +111,7 @@ def decode_preview(image: Image.Image, orientation: int) -> Image.Image:
     # ratio and an image that is not loaded yet, so the transposition comes last.
     image.draft(None, preview_size)
     resized = convert_to_8_bit(image).resize(preview_size, Image.Resampling.LANCZOS, reducing_gap=2)
-    preview = convert_to_srgb(resized, image.info.get("icc_profile"))
+    preview = convert_to_srgb(resized, image.info)
     # The JPEG encoder would copy some entries of `info`, such as the comment.
     preview.info.clear()
     if orientation in TRANSPOSE_BY_ORIENTATION:

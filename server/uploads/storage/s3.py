@@ -15,6 +15,8 @@ TRANSFER_CONFIG = TransferConfig(use_threads=False)
 
 
 class S3MediaStorage(S3Storage):
+    bucket_name: str
+
     @cached_property
     def client(self) -> Any:
         # S3Storage builds a connection per thread, and under ASGI each request has a new thread.

@@ -112,6 +112,15 @@ def test_converts_icc_profile_to_srgb(render, image_format):
     assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED[::-1])
 
 
+def test_converts_display_p3_that_is_named_without_a_profile(render):
+    red_in_display_p3 = (184, 56, 49)
+    image = Image.new("RGB", (64, 64), red_in_display_p3)
+
+    photo = render(encode_image(image, "HEIF", quality=95, color_primaries=12))
+
+    assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED, tolerance=6)
+
+
 @pytest.mark.parametrize("options", [{"icc_profile": b"garbage"}, {"exif": b"Exif\0\0garbage"}])
 def test_damaged_metadata_does_not_fail_the_photo(render, options):
     photo = render(encode_image(draw_test_card(), **options))
