@@ -1,0 +1,59 @@
+import subprocess
+
+import psutil
+import pytest
+
+from system_tests.support.author import Author
+from system_tests.support.deployment import (
+    SERVER_DIRECTORY,
+    START_SCRIPT,
+    build_environment,
+    run_deployment,
+)
+
+
+@pytest.fixture
+def environment(tmp_path, postgres):
+    return build_environment(tmp_path, postgres.create_database())
+
+
+def test_restart_keeps_sessions_and_media_and_prints_no_second_code(
+    tmp_path, environment, photo_content
+):
+    with run_deployment(tmp_path, environment) as deployment:
+        author = deployment.sign_in_as_owner()
+        upload = author.upload_media(photo_content)
+
+    with run_deployment(tmp_path, environment) as deployment:
+        Author(author.url, author.token, author.trip_id).assert_intact(upload)
+        assert len(deployment.find_owner_codes()) == 1
+
+
+def test_sigterm_ends_every_process(tmp_path, environment):
+    with run_deployment(tmp_path, environment) as deployment:
+        processes = deployment.list_processes()
+
+    _, remaining_processes = psutil.wait_procs(processes, timeout=10)
+    assert [process for process in remaining_processes if process.status() != "zombie"] == []
+    assert deployment.process.returncode == 0
+
+
+@pytest.mark.parametrize("name", ["PUBLIC_URL", "DATABASE_URL"])
+def test_missing_setting_is_named(environment, name):
+    result = subprocess.run(
+        [START_SCRIPT], env=environment | {name: ""}, capture_output=True, text=True, timeout=60
+    )
+
+    assert result.returncode == 1
+    assert name in result.stderr
+    assert "Traceback" not in result.stderr
+
+
+def test_dockerfile_passes_hadolint():
+    hadolint_path = SERVER_DIRECTORY / ".venv" / "bin" / "hadolint"
+
+    result = subprocess.run(
+        [hadolint_path, "Dockerfile"], cwd=SERVER_DIRECTORY.parent, capture_output=True, text=True
+    )
+
+    assert result.returncode == 0, result.stdout
