@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { runAndSettle, setUpFakeTimers } from '../../dev/testing/screenActions';
 import { StoryProviders } from '../../dev/testing/StoryProviders';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
@@ -11,8 +12,7 @@ const storyFiles = readdirSync(SOURCE_DIRECTORY, { recursive: true }).filter(
   file => file.endsWith('.stories.tsx'),
 );
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 describe.each(storyFiles)('%s', file => {
   const { default: meta, ...stories } = require(
@@ -26,7 +26,7 @@ describe.each(storyFiles)('%s', file => {
       wrapper: StoryProviders,
     });
     // Sheets present, and lists measure, on the next animation frames.
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await runAndSettle();
 
     expect(screen.UNSAFE_getByType(Story).children).not.toHaveLength(0);
   });

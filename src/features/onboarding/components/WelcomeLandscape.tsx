@@ -49,14 +49,14 @@ export function WelcomeLandscape() {
           fill={palette.ground}
         />
         <Path
-          d="M352 298c18-14 4-34-16-42s-30-22-16-38 10-30-2-52"
+          d="M336 296c16-14 12-32-2-44s-20-22-10-38 6-28-6-48"
           fill="none"
           stroke={colors.onDark}
           strokeWidth={3.2}
           strokeLinecap="round"
           strokeDasharray="0.1 9"
         />
-        <Circle cx={352} cy={298} r={5} fill={colors.onDark} />
+        <Circle cx={336} cy={296} r={5} fill={colors.onDark} />
         <Path
           d="M308 78a15 15 0 0 0-15 15c0 10 15 24 15 24s15-14 15-24a15 15 0 0 0-15-15z"
           fill={colors.onDark}
