@@ -222,14 +222,14 @@ describe('following', () => {
     expect(owner.getComments(stepId)).toMatchObject([{ text: 'Lovely' }]);
   });
 
-  it('reports an unknown link as no longer valid', async () => {
+  it('tells an unknown link from a revoked one', async () => {
     const server = new InMemoryServer();
     const client = await startClient(server);
     const link = { serverUrl: server.url, shareToken: 'abc', stepId: null };
 
     await expect(
       client.following.followTrip({ link, name: 'Mia' }),
-    ).rejects.toMatchObject({ code: 'link_revoked' });
+    ).rejects.toMatchObject({ code: 'invalid_token' });
   });
 
   it('refuses a trip whose id is no UUID', async () => {

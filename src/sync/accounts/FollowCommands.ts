@@ -4,7 +4,6 @@ import {
   ApiError,
   followTrip,
   getSharedTrip,
-  toApiError,
   type TripRecord,
 } from '../../api';
 import type { ShareLink } from '../../domain/links';
@@ -22,19 +21,11 @@ export class FollowCommands {
     private readonly refresher: Refresher,
   ) {}
 
-  /** Rejects with `link_revoked` for an unknown share token too. */
-  async previewTrip({ serverUrl, shareToken }: ShareLink): Promise<TripRecord> {
-    const api = this.context.accounts.createDetachedApi(serverUrl, {
-      shareToken,
-    });
-    try {
-      return await getSharedTrip(api);
-    } catch (error) {
-      const { code, message } = toApiError(error);
-      throw code === 'invalid_token'
-        ? new ApiError('link_revoked', message)
-        : error;
-    }
+  /** Rejects with `invalid_token` for an unknown share token, and `link_revoked` for an old one. */
+  previewTrip({ serverUrl, shareToken }: ShareLink): Promise<TripRecord> {
+    return getSharedTrip(
+      this.context.accounts.createDetachedApi(serverUrl, { shareToken }),
+    );
   }
 
   /** Resolves to the trip id. An author of the trip does not become a follower. */
