@@ -154,6 +154,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /email-subscription:
+    get:
+      operationId: getEmailSubscription
+      description: '`email` is null without a subscription.'
+      tags:
+      - email-subscription
+      security:
+      - credential: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailSubscription'
+          description: ''
+        default:
+          description: An error. docs/api.md lists the status of each code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: saveEmailSubscription
+      description: Sends a confirmation mail unless `email` is confirmed. Answers
+        403 without EMAIL_URL.
+      tags:
+      - email-subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubscribeRequest'
+        required: true
+      security:
+      - credential: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailSubscription'
+          description: ''
+        default:
+          description: An error. docs/api.md lists the status of each code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteEmailSubscription
+      tags:
+      - email-subscription
+      security:
+      - credential: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error. docs/api.md lists the status of each code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /follow:
     post:
       operationId: followTrip
@@ -1238,6 +1301,17 @@ components:
       - isCurrent
       - lastSeenAt
       - name
+    EmailSubscription:
+      type: object
+      properties:
+        email:
+          type: string
+          nullable: true
+        isConfirmed:
+          type: boolean
+      required:
+      - email
+      - isConfirmed
     Error:
       type: object
       properties:
@@ -1883,6 +1957,16 @@ components:
       required:
       - day
       - deviceId
+    SubscribeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     SyncPage:
       type: object
       properties:

@@ -1,8 +1,8 @@
 import logging
 import re
 
-# A path segment after /t/, a credential in a header, or a JSON Web Token anywhere.
-TOKEN_PATTERN = re.compile(r"(/t/|Bearer |Share )[^\s/\"']+|eyJ[\w-]+\.[\w-]+\.[\w-]+")
+# A path segment after /t/ or /email/, a credential in a header, or a JSON Web Token anywhere.
+TOKEN_PATTERN = re.compile(r"(/t/|/email/|Bearer |Share )[^\s/\"']+|eyJ[\w-]+\.[\w-]+\.[\w-]+")
 
 
 class RedactingFormatter(logging.Formatter):

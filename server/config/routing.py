@@ -12,6 +12,7 @@ from common.asgi_middleware import (
     PublicUrlMiddleware,
     SocketLimitMiddleware,
 )
+from reader.assets import ReaderAssetMiddleware
 from realtime.relay import EventRelay
 from realtime.server import EventServer
 
@@ -24,7 +25,9 @@ def create_application(django_application: Any) -> Application:
     )
     router: Any = ProtocolTypeRouter(
         {
-            "http": BodyLimitMiddleware(ConcurrencyLimitMiddleware(django_application)),
+            "http": BodyLimitMiddleware(
+                ReaderAssetMiddleware(ConcurrencyLimitMiddleware(django_application))
+            ),
             "websocket": SocketLimitMiddleware(socket_application),
             "lifespan": socket_application,
         }

@@ -8,6 +8,8 @@ urlpatterns = [
     path("", include("followers.urls")),
     path("", include("comments.urls")),
     path("", include("notifications.urls")),
+    path("", include("subscriptions.urls")),
+    path("", include("reader.urls")),
 ]
 
 handler404 = "common.error_handlers.handle_unknown_route"

@@ -66,6 +66,10 @@ ROUTE_STATUSES = {
     "POST /notifications/read":                      (204, 204, 204, 204, 410, 403, 204, 401),
     "PUT /push-token":                               (204, 204, 204, 204, 410, 403, 204, 401),
     "DELETE /push-token":                            (204, 204, 204, 204, 410, 403, 204, 401),
+
+    "GET /email-subscription":                       (403, 403, 403, 200, 410, 403, 200, 401),
+    "PUT /email-subscription":                       (403, 403, 403, 200, 410, 403, 200, 401),
+    "DELETE /email-subscription":                    (403, 403, 403, 204, 410, 403, 204, 401),
 }
 # fmt: on
 

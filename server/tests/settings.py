@@ -11,6 +11,8 @@ atexit.register(shutil.rmtree, data_directory, ignore_errors=True)
 os.environ.setdefault("DATABASE_URL", "postgres:///roampost")
 os.environ.update(
     DATA_DIR=data_directory,
+    # pytest-django replaces the mail backend, so nothing connects to this address.
+    EMAIL_URL="smtp://127.0.0.1:2525",
     PUBLIC_URL="http://testserver",
     REDIS_NAMESPACE=f"roampost-test-{os.getpid()}",
     TILE_URL="http://127.0.0.1/tiles/{z}/{x}/{y}.png",

@@ -65,6 +65,7 @@ def request_options(trip, step, photo, share_link):
         "POST /follow": {"shareToken": share_link.token, "name": "Ida"},
         "PUT /comments/{commentId}": {"stepId": step.id, "text": "Hello"},
         "POST /notifications/read": {"notificationIds": []},
+        "PUT /email-subscription": {"email": "mia@example.org"},
         "PUT /push-token": {"pushToken": "token"},
     }
     return {route: {"data": body} for route, body in bodies.items()} | {

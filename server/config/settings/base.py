@@ -3,7 +3,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 from config.secret_key import load_secret_key
-from config.settings.environment import DATA_DIR, DATABASE_URL, PUBLIC_URL, env
+from config.settings.environment import BASE_DIR, DATA_DIR, DATABASE_URL, PUBLIC_URL, env
 from config.settings.limits import DATABASE_POOL_SIZE
 
 SERVER_VERSION = "1.0.0"
@@ -24,6 +24,8 @@ INSTALLED_APPS = [
     "followers",
     "comments",
     "notifications",
+    "reader",
+    "subscriptions",
 ]
 
 MIDDLEWARE = [
@@ -35,6 +37,9 @@ MIDDLEWARE = [
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+READER_BUILD_DIR = BASE_DIR / "reader" / "static" / "reader"
 
 DATABASES: dict[str, Any] = {"default": {}}
 if DATABASE_URL.startswith(("postgres://", "postgresql://")):

@@ -44,6 +44,11 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "schedule": 60,
         "options": {"expires": 60},
     },
+    "send-due-mail": {
+        "task": "subscriptions.tasks.send_due_mail",
+        "schedule": 300,
+        "options": {"expires": 300},
+    },
     "delete-expired-media": {
         "task": "uploads.tasks.delete_expired_media",
         "schedule": crontab(hour=3, minute=10),
