@@ -130,6 +130,7 @@ export function MediaGrid(props: MediaGridProps) {
       />
       {menu && (
         <ActionSheet
+          key={menu.item.id}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
           title={menu.title}

@@ -1,0 +1,38 @@
+import { expect, type Locator } from '@playwright/test';
+
+import type { ApiAuthor, MediaFile } from '../../dev/api/ApiAuthor';
+import type { StepRecord, TripRecord } from '../../src/api';
+import type { Device } from '../support';
+
+export function getAssetTile(device: Device, file: MediaFile): Locator {
+  return device.page.getByRole('checkbox', { name: `${file.fileName},` });
+}
+
+/** From Trip View, picks `files` of the library and lands in the step editor. */
+export async function startStep(device: Device, files: MediaFile[]) {
+  await device.tapButton('Add step');
+  for (const file of files) {
+    await getAssetTile(device, file).tap();
+  }
+  await device.tapButton(/^Add \d/);
+  await device.getText('New step').waitFor();
+}
+
+/** Resolves to the server's steps once they have `mediaCounts` ready media, oldest first. */
+export async function waitForSteps(
+  api: ApiAuthor,
+  trip: TripRecord,
+  mediaCounts: number[],
+): Promise<StepRecord[]> {
+  let steps: StepRecord[] = [];
+  await expect
+    .poll(async () => {
+      ({ steps } = await api.getTripContent(trip.id));
+      steps.sort((first, second) =>
+        first.takenAt.localeCompare(second.takenAt),
+      );
+      return steps.map(step => step.media.map(media => media.processingState));
+    })
+    .toEqual(mediaCounts.map(count => Array(count).fill('ready')));
+  return steps;
+}
