@@ -7,6 +7,7 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { name as appName } from './app.json';
+import { startSystemNotifications } from './src/features/notifications';
 import { registerHeadlessTask } from './src/platform/native/backgroundScheduler';
 import { createNativeServices } from './src/platform/native/createNativeServices';
 import { getSyncClient } from './src/sync';
@@ -21,4 +22,7 @@ AppRegistry.registerComponent(appName, () => Root);
 
 // The system can start these two without mounting a component.
 notifee.onBackgroundEvent(services.notificationPresenter.handleEvent);
-registerHeadlessTask(() => getSyncClient(services).runBackgroundSync());
+registerHeadlessTask(() => {
+  startSystemNotifications(services);
+  return getSyncClient(services).runBackgroundSync();
+});

@@ -1,0 +1,1 @@
+export { CoauthorsScreen } from './screens/CoauthorsScreen';

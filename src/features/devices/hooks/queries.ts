@@ -1,0 +1,44 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { getProfile, listDevices, revokeDevice } from '../../../api';
+import { showErrorToast } from '../../../components';
+import { requireApi } from '../../../components/remote';
+import { useSession, useSessionApi } from '../../../hooks';
+
+const queryKeys = {
+  devices: (userId?: string) => ['devices', userId],
+  profile: (userId?: string) => ['profile', userId],
+};
+
+export function useDevices() {
+  const api = useSessionApi();
+  return useQuery({
+    queryKey: queryKeys.devices(useSession()?.userId),
+    queryFn: api ? () => listDevices(api) : skipToken,
+  });
+}
+
+export function useProfile(isEnabled = true) {
+  const api = useSessionApi();
+  return useQuery({
+    queryKey: queryKeys.profile(useSession()?.userId),
+    queryFn: api ? () => getProfile(api) : skipToken,
+    enabled: isEnabled,
+  });
+}
+
+export function useDeviceRevocation() {
+  const api = useSessionApi();
+  const queryKey = queryKeys.devices(useSession()?.userId);
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (deviceId: string) => revokeDevice(requireApi(api), deviceId),
+    onError: showErrorToast,
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  });
+}

@@ -1,0 +1,4 @@
+export { RecoveryOffer } from './components/RecoveryOffer';
+export { SignInCodeSheet } from './components/SignInCodeSheet';
+export { useCodeSheet } from './hooks/useCodeSheet';
+export { DevicesScreen } from './screens/DevicesScreen';

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, MediaImage, Text, Touchable } from '../../../components';
+import { useIsNarrow } from '../../../components/journal';
+import { joinLabels } from '../../../i18n/journalLabels';
+import { formatTimeAgo } from '../../../i18n/timeLabels';
+import type { AppNotification } from '../../../sync';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { formatAction } from '../notificationText';
+
+interface NotificationRowProps {
+  notification: AppNotification;
+  nowMs: number;
+  onOpen(notification: AppNotification): void;
+}
+
+export function NotificationRow({
+  notification,
+  nowMs,
+  onOpen,
+}: NotificationRowProps) {
+  const { t } = useTranslation('notifications');
+  const isNarrow = useIsNarrow();
+  const { actorName, commentText, coverMediaId, read } = notification;
+  const action = formatAction(notification);
+  const detail = joinLabels(
+    !commentText && notification.tripTitle,
+    formatTimeAgo(notification.createdAt, nowMs),
+  );
+  const detailColor = read ? colors.textMuted : colors.textSecondary;
+
+  return (
+    <Touchable
+      feedback="highlight"
+      accessibilityLabel={joinLabels(
+        !read && t('unread'),
+        `${actorName} ${action}`,
+        commentText,
+        detail,
+      )}
+      onPress={() => onOpen(notification)}
+      style={[styles.row, !read && styles.unreadRow]}
+    >
+      <Avatar name={actorName} size={isNarrow ? 32 : 40} />
+      <View style={styles.labels}>
+        <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" weight="semiBold">
+            {actorName}
+          </Text>{' '}
+          {action}
+        </Text>
+        {commentText !== null && (
+          <Text
+            variant="secondary"
+            color={colors.textSecondary}
+            numberOfLines={1}
+          >
+            {commentText}
+          </Text>
+        )}
+        <Text variant="caption" color={detailColor} numberOfLines={2}>
+          {detail}
+        </Text>
+      </View>
+      {coverMediaId !== null && (
+        <MediaImage
+          tripId={notification.tripId}
+          mediaId={coverMediaId}
+          variant="icon"
+          style={styles.cover}
+        />
+      )}
+      <View style={[styles.dot, !read && styles.unreadDot]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  unreadRow: { backgroundColor: colors.primaryTint },
+  labels: { flex: 1, gap: 2 },
+  cover: { width: 48, height: 48, borderRadius: 10 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+  unreadDot: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,6 @@
+export {
+  useFollowerRemoval,
+  useShareLinkCreation,
+  useTripStats,
+} from './hooks/queries';
+export { ShareScreen } from './screens/ShareScreen';

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MediaImage, ProgressBar, Text, Touchable } from '../../../components';
+import { Landscape } from '../../../components/journal';
+import { getDayNumber, getLocalDate } from '../../../domain/days';
+import { formatStepTitle } from '../../../i18n/journalLabels';
+import { colors, spacing } from '../../../theme/tokens';
+import type { RankedStep } from '../listItems';
+
+interface StepViewsRowProps extends RankedStep {
+  maxViewCount: number;
+  startDate: string;
+  onOpen(stepId: string): void;
+}
+
+export function StepViewsRow({
+  step,
+  viewCount,
+  maxViewCount,
+  startDate,
+  onOpen,
+}: StepViewsRowProps) {
+  const { t } = useTranslation('stats');
+  const date = getLocalDate(step);
+  const dayNumber = getDayNumber(date, startDate);
+  const title = formatStepTitle(step, { date, dayNumber });
+  const views = t('steps.viewCount', { count: viewCount });
+  const [cover] = step.media;
+
+  return (
+    <Touchable
+      feedback="highlight"
+      accessibilityLabel={`${title}, ${views}`}
+      onPress={() => onOpen(step.id)}
+      style={styles.row}
+    >
+      <View style={styles.cover}>
+        {cover ? (
+          <MediaImage
+            tripId={step.tripId}
+            mediaId={cover.id}
+            variant="icon"
+            dominantColor={cover.dominantColor}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Landscape />
+        )}
+      </View>
+      <View style={styles.details}>
+        <View style={styles.labels}>
+          <Text
+            variant="secondary"
+            weight="semiBold"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text variant="secondary" color={colors.textMuted}>
+            {views}
+          </Text>
+        </View>
+        <ProgressBar
+          fraction={viewCount / Math.max(maxViewCount, 1)}
+          accessibilityLabel={views}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  cover: { width: 44, height: 44, borderRadius: 10, overflow: 'hidden' },
+  details: { flex: 1, gap: 6 },
+  labels: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Skeleton, SkeletonGroup, Text } from '../../../components';
+import { useIsNarrow } from '../../../components/journal';
+import { colors, radii, spacing } from '../../../theme/tokens';
+
+const TOTAL_NAMES = ['followers', 'views', 'comments'] as const;
+
+type Totals = Record<(typeof TOTAL_NAMES)[number], number>;
+
+export function TotalTiles(totals: Totals) {
+  const { t } = useTranslation('stats');
+  const hasLongNumber = Math.max(...Object.values(totals)) >= 10_000;
+  const isCompact = useIsNarrow() || hasLongNumber;
+
+  return (
+    <View style={styles.row}>
+      {TOTAL_NAMES.map(name => {
+        const value = totals[name].toLocaleString();
+        const label = t(`totals.${name}`, { count: totals[name] });
+        return (
+          <Card key={name} isPadded={false} style={styles.tile}>
+            <View
+              accessible
+              role="img"
+              aria-label={`${value} ${label}`}
+              style={[styles.labels, isCompact && styles.compactLabels]}
+            >
+              <Text variant={isCompact ? 'heading' : 'title'}>{value}</Text>
+              <Text variant="secondary" color={colors.textMuted}>
+                {label}
+              </Text>
+            </View>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TotalTilesSkeleton() {
+  return (
+    <SkeletonGroup style={styles.row}>
+      {TOTAL_NAMES.map(name => (
+        <Skeleton
+          key={name}
+          height={84}
+          radius={radii.card}
+          style={styles.tile}
+        />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tiles wrap instead of cutting a number off under large text.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: '28%' },
+  labels: { padding: 14 },
+  compactLabels: { paddingHorizontal: 10 },
+});
