@@ -35,6 +35,7 @@ export function useMediaUri(
     const controller = new AbortController();
     void media
       .loadImage(tripId, mediaId, variant, controller.signal)
+      .catch(() => false)
       .then(isLoaded => {
         if (!isLoaded && !controller.signal.aborted) {
           setFailedKey(imageKey);

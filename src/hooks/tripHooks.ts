@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Comment, Step } from '../domain/types';
 import type {
@@ -9,11 +9,18 @@ import type {
 } from '../sync';
 import { useSyncClient, useSyncSelector } from './useSyncClient';
 
+/** A storage error reaches the error boundary instead of loading forever. */
 function useOpenTrip(tripId: string): void {
   const client = useSyncClient();
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   useEffect(() => {
-    void client.trips.openTrip(tripId);
+    client.trips
+      .openTrip(tripId)
+      .catch((error: unknown) => setFailure({ error }));
   }, [client, tripId]);
+  if (failure) {
+    throw failure.error;
+  }
 }
 
 export function useAuthoredTrips(): TripListEntry[] {
