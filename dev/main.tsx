@@ -33,4 +33,7 @@ async function startPhone(): Promise<void> {
   window.parent.postMessage('phone-started', location.origin);
 }
 
-void startPhone();
+startPhone().catch(error => {
+  document.body.textContent = `The preview could not start: ${error}`;
+  throw error;
+});

@@ -24,7 +24,6 @@ export default defineConfig({
     strictPort: true,
     proxy: devApiUrl ? { '^/dev/': devApiUrl } : {},
   },
-  preview: { host: '127.0.0.1', strictPort: true },
   build: {
     emptyOutDir: true,
     minify: false,

@@ -55,7 +55,7 @@ export class ApiAuthor extends ApiUser {
     for (const [order, file] of media.entries()) {
       await this.uploadMedia(await this.createMedia(step, file, order), file);
     }
-    return this.waitForProcessing(step);
+    return media.length > 0 ? this.waitForProcessing(step) : step;
   }
 
   /** Announces `file` without uploading it, and resolves to its media id. */
@@ -73,7 +73,7 @@ export class ApiAuthor extends ApiUser {
     return id;
   }
 
-  /** Resolves to `step` as it is once none of its media is pending. */
+  /** Resolves to `step` as it is once it has media and none of them is pending. */
   async waitForProcessing(step: StepRecord): Promise<StepRecord> {
     let currentStep = step;
     await pWaitFor(
@@ -84,8 +84,11 @@ export class ApiAuthor extends ApiUser {
           step.revision,
         );
         currentStep = steps.find(({ id }) => id === step.id) ?? step;
-        return currentStep.media.every(({ processingState }) =>
-          ['ready', 'failed'].includes(processingState),
+        return (
+          currentStep.media.length > 0 &&
+          currentStep.media.every(({ processingState }) =>
+            ['ready', 'failed'].includes(processingState),
+          )
         );
       },
       { interval: 150, timeout: PROCESSING_TIMEOUT_MS },

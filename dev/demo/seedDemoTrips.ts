@@ -4,11 +4,11 @@ import * as requests from '../../src/api';
 import type { ApiAuthor, MediaFile, NewStep } from '../api/ApiAuthor';
 import type { ApiUser } from '../api/ApiUser';
 import { ICELAND, ITALY, JAPAN, type Itinerary } from '../fixtures/itineraries';
-import { loadDemoPicture } from '../pictures/demoMedia';
+import { loadDemoPicture, loadNearbyPhoto } from '../pictures/demoMedia';
 import { writeExif } from '../pictures/exif';
 import { renderVideo } from '../pictures/renderVideo';
 import { hasFfmpeg } from '../stack/prerequisites';
-import { getDateDaysAgo } from './dates';
+import { addDays, getDateDaysAgo } from './dates';
 import { COAUTHOR_NAME } from './logins';
 
 const FOLLOWER_NAMES = ['Mia', 'Grandma Rose', 'Tomás'];
@@ -21,36 +21,53 @@ const REPLY = 'Come along next time!';
 
 interface DemoTrip {
   itinerary: Itinerary;
-  startDaysAgo: number;
+  startDate: string;
   dayCount: number;
   hasCoauthor: boolean;
 }
 
 const DEMO_TRIPS: DemoTrip[] = [
-  { itinerary: ICELAND, startDaysAgo: 480, dayCount: 10, hasCoauthor: false },
-  { itinerary: JAPAN, startDaysAgo: 210, dayCount: 16, hasCoauthor: false },
-  { itinerary: ITALY, startDaysAgo: 13, dayCount: 21, hasCoauthor: true },
+  {
+    itinerary: ICELAND,
+    startDate: '2025-09-18',
+    dayCount: 10,
+    hasCoauthor: false,
+  },
+  {
+    itinerary: JAPAN,
+    startDate: '2025-11-08',
+    dayCount: 16,
+    hasCoauthor: false,
+  },
+  {
+    itinerary: ITALY,
+    startDate: getDateDaysAgo(13),
+    dayCount: 21,
+    hasCoauthor: true,
+  },
 ];
 
 async function createStepFields(
-  { itinerary, startDaysAgo }: DemoTrip,
+  { itinerary, startDate }: DemoTrip,
   stepIndex: number,
 ): Promise<NewStep> {
   const { utcOffsetMinutes, steps } = itinerary;
   const { day, placeName, position, scene, text } = steps[stepIndex]!;
   const localMinutes = 8 * 60 + stepIndex * 73;
   const takenAt = new Date(
-    Date.parse(getDateDaysAgo(startDaysAgo - day + 1)) +
+    Date.parse(addDays(startDate, day - 1)) +
       (localMinutes - utcOffsetMinutes) * 60_000,
   ).toISOString();
 
   const media: MediaFile[] = [];
   for (let order = 0; order < 3 - (stepIndex % 3); order++) {
-    const picture = await loadDemoPicture({
-      seed: `${placeName}-${order}`,
-      scene,
-      ...(order === 1 ? { width: 1600, height: 1067 } : {}),
-    });
+    const picture =
+      (await loadNearbyPhoto(position, order)) ??
+      (await loadDemoPicture({
+        seed: `${placeName}-${order}`,
+        scene,
+        ...(order === 1 ? { width: 1600, height: 1067 } : {}),
+      }));
     const bytes = writeExif(picture, { takenAt, utcOffsetMinutes, position });
     media.push({ fileName: `${placeName}-${order}.jpg`, kind: 'photo', bytes });
   }
@@ -86,12 +103,12 @@ async function addReactions(
 }
 
 async function seedTrip(owner: ApiAuthor, demoTrip: DemoTrip): Promise<void> {
-  const { itinerary, startDaysAgo, dayCount, hasCoauthor } = demoTrip;
+  const { itinerary, startDate, dayCount, hasCoauthor } = demoTrip;
   const trip = await owner.createTrip({
     title: itinerary.title,
     description: itinerary.description,
-    startDate: getDateDaysAgo(startDaysAgo),
-    endDate: getDateDaysAgo(startDaysAgo - dayCount + 1),
+    startDate,
+    endDate: addDays(startDate, dayCount - 1),
   });
   const coauthor = hasCoauthor
     ? await owner.addCoauthor(trip.id, COAUTHOR_NAME)

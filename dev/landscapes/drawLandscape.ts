@@ -95,7 +95,7 @@ const SCENES = {
     drawWoodedRidges(painter, palette, painter.height * 0.64, 4);
   },
   lake(painter) {
-    const palette = pickRandom(painter, [noon, noon, dawn, golden]);
+    const palette = pickRandom(painter, [noon, noon, dawn]);
     drawDaySky(painter, palette, painter.height * 0.55);
     drawLakeShore(painter, palette, painter.height * 0.6);
   },

@@ -58,11 +58,9 @@ export async function startProcess(
   runningPids.add(pid);
   const exited = once(child, 'exit').then(() => runningPids.delete(pid));
 
-  let lastLine = '';
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
       if (line.trim()) {
-        lastLine = line;
         logLine(`[${name}] ${line}`);
       }
     });
@@ -72,7 +70,9 @@ export async function startProcess(
     await pWaitFor(
       () => {
         if (!runningPids.has(pid)) {
-          throw new Error(`Process ${name} exited during start: ${lastLine}`);
+          throw new Error(
+            `Process ${name} exited during start; its output is above`,
+          );
         }
         return isListening(port);
       },

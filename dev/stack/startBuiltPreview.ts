@@ -1,40 +1,34 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import getPort from 'get-port';
+import sirv from 'sirv';
 
-import { HOST, startProcess, type LineLogger } from './processes';
+import { listenOnPort } from './listen';
+import { HOST } from './processes';
 
 export const VITE_PATH = 'node_modules/.bin/vite';
 export const VITE_CONFIG_ARGS = ['--config', 'dev/vite.config.mts'];
 
 /** Builds the preview into a temporary directory and serves it. */
-export async function startBuiltPreview(logLine: LineLogger) {
+export async function startBuiltPreview() {
   const outputDirectory = await mkdtemp(
     path.join(tmpdir(), 'roampost-preview-'),
   );
-  const args = [...VITE_CONFIG_ARGS, '--outDir', outputDirectory];
-  await promisify(execFile)(VITE_PATH, ['build', ...args]);
-  const port = await getPort({ host: HOST });
-  const server = await startProcess({
-    name: 'preview',
-    command: [
-      VITE_PATH,
-      'preview',
-      ...args,
-      `--port=${port}`,
-      '--logLevel=warn',
-    ],
-    port,
-    logLine,
-  });
+  await promisify(execFile)(VITE_PATH, [
+    'build',
+    ...VITE_CONFIG_ARGS,
+    `--outDir=${outputDirectory}`,
+  ]);
+  const server = createServer(sirv(outputDirectory, { etag: true }));
   return {
-    url: `http://${HOST}:${port}`,
+    url: `http://${HOST}:${await listenOnPort(server)}`,
     async stop() {
-      await server.stop();
+      server.closeAllConnections();
+      server.close();
       await rm(outputDirectory, { recursive: true });
     },
   };

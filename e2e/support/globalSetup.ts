@@ -16,8 +16,8 @@ export default async function startSharedServers() {
   }
   if (!process.env.E2E_PREVIEW_URL) {
     const [preview] = await Promise.all([
-      startBuiltPreview(console.log),
-      promisify(execFile)('npm', ['run', '--if-present', 'build:reader']),
+      startBuiltPreview(),
+      promisify(execFile)('npm', ['run', 'build:reader']),
     ]);
     process.env.E2E_PREVIEW_URL = preview.url;
     servers.push(preview);
