@@ -97,6 +97,30 @@ test('a route from Tokyo to Honolulu crosses the Pacific', async ({
   await expect(ownerDevice.getButton('Pin: Honolulu')).toBeInViewport();
 });
 
+test('the offline banner leaves the route on the tiles that were cached', async ({
+  ownerApi,
+  ownerDevice,
+  trip,
+}) => {
+  await ownerApi.createStep(trip.id, { placeName: 'Florence' });
+  await ownerApi.createStep(trip.id, {
+    lat: 41.89,
+    lon: 12.49,
+    takenAt: '2026-06-11T10:00:00Z',
+  });
+  await openTrip(ownerDevice, trip);
+  const pin = ownerDevice.getButton('Pin: Florence');
+  // A trial tap waits until the pin has stopped moving.
+  await pin.tap({ trial: true });
+  const onlineBox = await pin.boundingBox();
+
+  await ownerDevice.setAirplaneMode(true);
+
+  await expect(ownerDevice.getText('You are offline')).toBeVisible();
+  await pin.tap({ trial: true });
+  expect(await pin.boundingBox()).toEqual(onlineBox);
+});
+
 test('swiping the cards selects the next step and centres its pin', async ({
   ownerApi,
   ownerDevice,

@@ -15,7 +15,9 @@ import { durationsMs } from '../../theme/tokens';
 
 /** The drag distance, in points, that decides between the two axes. */
 const AXIS_THRESHOLD = 12;
-/** A released drag settles on the page nearest to where it would be this much later. */
+/** A drag that starts this near the left edge is the system's back gesture. */
+const SWIPE_BACK_EDGE_WIDTH = 20;
+/** A released drag counts as if it had continued for this long. */
 const MOMENTUM_SEC = 0.25;
 /** A drag of this fraction of a page turns it without any momentum. */
 const TURN_FRACTION = 0.25;
@@ -150,7 +152,10 @@ export function Pager<Item>({
   const range: [number, number] = [-AXIS_THRESHOLD, AXIS_THRESHOLD];
   const gesture =
     axis === 'x'
-      ? pan.activeOffsetX(range).failOffsetY(range)
+      ? pan
+          .activeOffsetX(range)
+          .failOffsetY(range)
+          .hitSlop({ left: -SWIPE_BACK_EDGE_WIDTH })
       : pan.activeOffsetY(range).failOffsetX(range);
 
   const firstIndex = Math.max(0, index - neighborCount);

@@ -112,8 +112,9 @@ export const trips = {
   forget: {
     title: 'Forget “{{title}}”?',
     message:
-      'You stop following it, and it is removed from this phone. To read it again, you need its link.',
-    confirm: 'Forget',
+      'You stop following it, and its photos leave this phone. You need the link to follow it again.',
+    endedMessage:
+      'Its link is no longer valid, so you can’t get it back once it leaves this phone.',
   },
   editor: {
     newTitle: 'New trip',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../../components';
 import { reportSaveError } from '../../../components/journal';
+import { useCurrentTimeMs } from '../../../components/remote';
 import type { Viewer } from '../../../domain/permissions';
 import type { Comment, Step } from '../../../domain/types';
 import {
@@ -30,6 +31,7 @@ export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
   const client = useSyncClient();
   const confirm = useConfirm();
   const comments = useComments(tripId, stepId);
+  const nowMs = useCurrentTimeMs();
   const server = useServerInfo(tripId);
   const { isConnected } = useNetworkState();
 
@@ -59,7 +61,7 @@ export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
     <CommentsView
       {...props}
       comments={comments}
-      nowMs={Date.now()}
+      nowMs={nowMs}
       restriction={getRestriction()}
       draft={draftsByStepId.get(stepId) ?? ''}
       onDraftChange={text => draftsByStepId.set(stepId, text)}

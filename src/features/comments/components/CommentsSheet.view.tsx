@@ -34,7 +34,8 @@ export function CommentsView(props: CommentsViewProps) {
   const { t } = useTranslation('comments');
   const insets = useSafeAreaInsets();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
-  const keepsEndInView = useRef(false);
+  // The newest comment stays in view until the user scrolls away from it.
+  const keepsEndInView = useRef(true);
   const canWrite = restriction === null || restriction === 'offline';
 
   return (

@@ -238,7 +238,7 @@ describe('the menu', () => {
     await openTrip(follower, tripId);
     await pressButton('Trip menu');
     await pressButton('Forget this trip');
-    await pressButton('Forget');
+    await pressButton('Forget this trip');
     expect(follower.client.trips.getTripState(tripId).status).toBe('missing');
   });
 });

@@ -38,7 +38,13 @@ export function DayChips({ days, selectedIndex, onSelect }: DayChipsProps) {
         data={days}
         keyExtractor={day => day.date}
         renderItem={({ item, index }) => (
-          <View style={styles.chip}>
+          <View
+            style={[
+              styles.chip,
+              index === 0 && styles.firstChip,
+              index === days.length - 1 && styles.lastChip,
+            ]}
+          >
             <Chip
               isFloating
               label={formatDayLabel(item)}
@@ -50,13 +56,14 @@ export function DayChips({ days, selectedIndex, onSelect }: DayChipsProps) {
         initialScrollIndex={initialIndex}
         onLoad={() => setIsLoaded(true)}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md - 3 },
   chip: { paddingHorizontal: 3, paddingVertical: spacing.xs },
+  // `scrollToIndex` would scroll a padding of the list itself out of view.
+  firstChip: { paddingLeft: spacing.md },
+  lastChip: { paddingRight: spacing.md },
 });

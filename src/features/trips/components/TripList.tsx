@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../../components';
+import type { Refresh } from '../../../components/remote';
 import { compareTrips } from '../../../domain/tripSummary';
 import type { TripListEntry } from '../../../sync';
 import { radii, spacing } from '../../../theme/tokens';
-import type { Refresh } from '../hooks/useRefresh';
 import {
   RUNNING_TRIP_CARD_HEIGHT,
   TRIP_CARD_HEIGHT,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useRefresh } from '../../../components/remote';
 import { getDeviceDate } from '../../../domain/days';
 import { useSyncClient } from '../../../hooks';
 import type { TripListProps } from '../components/TripList';
-import { useRefresh } from './useRefresh';
 
 /** The props that the Trips and Following tabs share. */
 export function useTripListActions(): Omit<TripListProps, 'entries'> {

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
 import { reportSaveError } from '../../../components/journal';
 import { useTileSource } from '../../../components/map';
+import { useRefresh } from '../../../components/remote';
 import { getDeviceDate } from '../../../domain/days';
 import { canAddStep, isAuthor } from '../../../domain/permissions';
 import { buildTimeline } from '../../../domain/timeline';
@@ -17,7 +16,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import type { TripState } from '../../../sync';
 import { StepStatus } from '../components/StepStatus';
 import { TripPlaceholder } from '../components/TripPlaceholder';
-import { useRefresh } from '../hooks/useRefresh';
+import { useForgetTrip } from '../hooks/useForgetTrip';
 import { useViewCounts } from '../hooks/useViewCounts';
 import { listTripMenuItems, type TripMenuItem } from '../tripMenuItems';
 import { selectTripNotice } from '../tripNotice';
@@ -30,9 +29,8 @@ interface LoadedTripProps extends RootScreenProps<'Trip'> {
 function LoadedTrip({ navigation, route, state }: LoadedTripProps) {
   const { trip, steps, viewer, isEnded } = state;
   const tripId = trip.id;
-  const { t } = useTranslation('trips');
   const client = useSyncClient();
-  const confirm = useConfirm();
+  const forgetTrip = useForgetTrip(navigation.goBack);
   const server = useServerInfo(tripId);
   const tiles = useTileSource(tripId);
   const { isConnected } = useNetworkState();
@@ -59,24 +57,11 @@ function LoadedTrip({ navigation, route, state }: LoadedTripProps) {
     refreshErrorCode: state.refreshError?.code,
   });
 
-  async function forgetTrip() {
-    const isConfirmed = await confirm({
-      title: t('forget.title', { title: trip.title }),
-      message: t('forget.message'),
-      confirmLabel: t('forget.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.goBack();
-      await reportSaveError(client.following.forgetTrip(tripId));
-    }
-  }
-
   function runMenuItem(item: TripMenuItem) {
     if (item === 'refresh') {
       onRefresh();
     } else if (item === 'forget') {
-      void forgetTrip();
+      void forgetTrip(state);
     } else {
       navigation.navigate(item, { tripId });
     }

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,13 +28,13 @@ import { TripBanner } from '../components/TripBanner';
 import { TripHeader } from '../components/TripHeader';
 import { TripMenu } from '../components/TripMenu';
 import { useMapCamera } from '../hooks/useMapCamera';
+import { useMapPadding } from '../hooks/useMapPadding';
 import type { TripMenuItem } from '../tripMenuItems';
 import type { TripNotice } from '../tripNotice';
 import { styles } from './TripScreen.styles';
 
-/** Keeps the pins at the route's edges clear of the overlays, in points. */
-const PIN_CLEARANCE = 44;
-const ADD_STEP_CLEARANCE = { width: 150, height: 40 };
+/** The width, in points, that the attribution leaves to the add button. */
+const ADD_BUTTON_CLEARANCE = 150;
 
 export interface TripViewProps {
   trip: Trip;
@@ -66,8 +66,8 @@ export function TripView(props: TripViewProps) {
   const screenHeight = useWindowDimensions().height;
   const isNarrow = useIsNarrow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [topHeight, setTopHeight] = useState(0);
-  const [bottomHeight, setBottomHeight] = useState(0);
+  // An estimate until the first layout, so that the map starts near its final frame.
+  const [bottomHeight, setBottomHeight] = useState(screenHeight / 3);
 
   const requestedIndex = findEntryIndex(timeline, props.selectedStepId);
   const defaultIndex =
@@ -77,17 +77,7 @@ export function TripView(props: TripViewProps) {
   const stopIndex = entry ? findStopIndex(timeline, entry.step.id) : -1;
   const hasAddButton = entry !== undefined && onAddStep !== undefined;
 
-  const padding = useMemo(() => {
-    const freeHeight = screenHeight - topHeight - bottomHeight;
-    const clearance = Math.min(PIN_CLEARANCE, freeHeight / 6);
-    const buttonHeight = Math.min(ADD_STEP_CLEARANCE.height, clearance);
-    return {
-      top: topHeight + clearance,
-      bottom: bottomHeight + clearance + (hasAddButton ? buttonHeight : 0),
-      left: PIN_CLEARANCE,
-      right: PIN_CLEARANCE,
-    };
-  }, [screenHeight, topHeight, bottomHeight, hasAddButton]);
+  const padding = useMapPadding(bottomHeight, hasAddButton);
   const { camera, showRoute, showBounds } = useMapCamera(
     timeline,
     requestedIndex === -1 ? -1 : stopIndex,
@@ -113,7 +103,7 @@ export function TripView(props: TripViewProps) {
         isOffline={props.isOffline}
         attributionInsets={{
           left: spacing.md,
-          right: hasAddButton ? ADD_STEP_CLEARANCE.width : spacing.md,
+          right: hasAddButton ? ADD_BUTTON_CLEARANCE : spacing.md,
           bottom: bottomHeight + spacing.xs,
         }}
         selectedStep={entry?.step}
@@ -122,10 +112,7 @@ export function TripView(props: TripViewProps) {
         onShowBounds={showBounds}
       />
       <View style={styles.overlays}>
-        <View
-          onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
-          style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
-        >
+        <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
           <TripHeader
             title={trip.title}
             subtitle={props.isRefreshing ? t('view.refreshing') : summary}

@@ -8,6 +8,7 @@ import {
   useSession,
   useTripListStatus,
 } from '../../../hooks';
+import { RecoveryOffer } from '../../devices';
 import { useTripListActions } from '../hooks/useTripListActions';
 import { selectTripNotice } from '../tripNotice';
 import { TripsView } from './TripsScreen.view';
@@ -31,6 +32,7 @@ export function TripsScreen() {
       account={session?.role ?? (expiredSession ? 'expired' : 'none')}
       isLoading={isLoading}
       notice={notice}
+      offer={<RecoveryOffer />}
       onCreate={() => navigation.navigate('TripEditor')}
       onConnect={() => navigation.navigate('ServerConnect')}
       onOpenUpdateGuide={() =>

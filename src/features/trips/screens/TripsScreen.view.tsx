@@ -1,6 +1,7 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,6 +43,8 @@ interface TripsViewProps extends TripListProps {
   account: AuthorRole | 'expired' | 'none';
   isLoading: boolean;
   notice: TripNotice | null;
+  /** A one-time offer, shown under the title. */
+  offer?: ReactNode;
   onCreate(): void;
   onConnect(): void;
   onOpenUpdateGuide(): void;
@@ -51,6 +54,7 @@ export function TripsView({
   account,
   isLoading,
   notice,
+  offer,
   onCreate,
   onConnect,
   onOpenUpdateGuide,
@@ -118,6 +122,7 @@ export function TripsView({
           )
         }
       />
+      {offer}
       {renderContent()}
     </Screen>
   );
