@@ -1,0 +1,1 @@
+export { EmailUpdatesScreen } from './screens/EmailUpdatesScreen';

@@ -1,0 +1,25 @@
+import { refreshNotifications } from './notificationStore';
+import { syncTrip } from './tripStore';
+
+// Events are lost while the server's Redis is down or a proxy blocks WebSockets.
+const POLL_INTERVAL_MS = 60_000;
+
+export async function refreshAll(): Promise<void> {
+  await Promise.all([syncTrip(), refreshNotifications()]);
+}
+
+function refreshIfVisible(): void {
+  if (document.visibilityState === 'visible') {
+    void refreshAll();
+  }
+}
+
+/** Loads the rest of the trip, then keeps it current for the life of the page. */
+export function startRefreshing(): void {
+  window.addEventListener('online', refreshIfVisible);
+  document.addEventListener('visibilitychange', refreshIfVisible);
+  setInterval(refreshIfVisible, POLL_INTERVAL_MS);
+  void refreshAll()
+    .then(() => import('./liveUpdates'))
+    .then(({ startLiveUpdates }) => startLiveUpdates(refreshAll));
+}

@@ -1,0 +1,30 @@
+import { defineConfig } from 'vite';
+
+import { precompressAssets } from './bundler/precompressAssets';
+import { provideTokenStyles } from './bundler/tokenStyles';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  // Relative asset URLs work under any path in PUBLIC_URL.
+  base: './',
+  publicDir: false,
+  // At the default level, a build lists every font subset.
+  logLevel: 'warn',
+  plugins: [provideTokenStyles(), precompressAssets()],
+  build: {
+    outDir: '../server/reader/static/reader',
+    emptyOutDir: true,
+    // server/reader/assets.py reads the manifest to write the first HTML.
+    manifest: true,
+    // The Content-Security-Policy allows no data: font.
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    // The oldest browsers with the <dialog> element.
+    target: ['chrome87', 'firefox98', 'safari15.4'],
+    rolldownOptions: {
+      input: `${import.meta.dirname}/main.tsx`,
+      // The "use client" directives in libraries concern only server components.
+      checks: { moduleLevelDirective: false },
+    },
+  },
+});
