@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashScreen, MediaUriContext, SplashScreen } from './src/components';
+import { startSystemNotifications } from './src/features/notifications';
 import { SyncProvider, useMediaUri } from './src/hooks';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { QueryProvider } from './src/navigation/QueryProvider';
@@ -13,6 +15,8 @@ function renderCrashScreen({ resetErrorBoundary }: FallbackProps) {
 }
 
 export function App({ services }: { services: Services }) {
+  useEffect(() => startSystemNotifications(services), [services]);
+
   return (
     <SafeAreaProvider>
       <ServicesContext value={services}>

@@ -1,5 +1,9 @@
 import { useEffect, useRef } from 'react';
 
+import {
+  useNotificationPresses,
+  usePermissionPromptOnJoin,
+} from '../features/notifications';
 import { MediaImportHost } from '../features/steps';
 import { useHasAccount } from '../hooks';
 import { useAppLinks } from './appLinks';
@@ -20,6 +24,8 @@ function useWelcomeAfterLastAccount(): void {
 /** App-wide behaviour that navigates. It mounts once navigation is ready. */
 export function RootEffects() {
   useAppLinks();
+  useNotificationPresses();
+  usePermissionPromptOnJoin();
   useWelcomeAfterLastAccount();
   return <MediaImportHost />;
 }

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CoauthorsScreen } from '../features/coauthors';
+import { DevicesScreen } from '../features/devices';
+import { EmailUpdatesScreen } from '../features/email';
 import {
   HostingGuideScreen,
   LinkEntryScreen,
@@ -11,6 +14,8 @@ import {
 } from '../features/onboarding';
 import { OutboxScreen } from '../features/outbox';
 import { OfflineCacheScreen, ServerStatusScreen } from '../features/settings';
+import { ShareScreen } from '../features/sharing';
+import { StatsScreen } from '../features/stats';
 import {
   EditConflictScreen,
   LibraryPickerScreen,
@@ -54,6 +59,11 @@ export function RootNavigator() {
       <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
       <Stack.Screen name="EditConflict" component={EditConflictScreen} />
       <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+      <Stack.Screen name="Share" component={ShareScreen} />
+      <Stack.Screen name="Stats" component={StatsScreen} />
+      <Stack.Screen name="Coauthors" component={CoauthorsScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="EmailUpdates" component={EmailUpdatesScreen} />
       <Stack.Screen name="Outbox" component={OutboxScreen} />
       <Stack.Screen name="ServerStatus" component={ServerStatusScreen} />
       <Stack.Screen name="OfflineCache" component={OfflineCacheScreen} />

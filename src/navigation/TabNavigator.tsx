@@ -8,7 +8,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NotificationsScreen } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
 import { FollowingScreen, TripsScreen } from '../features/trips';
 import { useExpiredSession, useSession, useUnreadCount } from '../hooks';
@@ -17,6 +19,7 @@ import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const TAB_BAR_HEIGHT = 55;
 const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS = {
@@ -45,6 +48,7 @@ function createTabOptions(
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   const session = useSession();
   const expiredSession = useExpiredSession();
@@ -63,18 +67,20 @@ export function TabNavigator() {
       backBehavior="initialRoute"
       screenOptions={({ route }) => ({
         ...createTabOptions(route.name, t(`tabs.${route.name}`)),
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         ...(route.name === 'Notifications' && unreadCount > 0 && unreadOptions),
       })}
     >
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Following" component={FollowingScreen} />
+      <Tab.Screen name="Notifications" component={NotificationsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 13 },
+  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
   badge: {
     fontFamily: fonts.bold,
     fontSize: 11,

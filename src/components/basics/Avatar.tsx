@@ -1,14 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getAvatar } from '../../theme/avatar';
 import { radii, tones } from '../../theme/tokens';
 import { Text } from './Text';
-
-const AVATAR_TONES = [
-  tones.primary,
-  tones.success,
-  tones.accent,
-  tones.warning,
-];
 
 interface AvatarProps {
   name: string;
@@ -16,22 +10,20 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = 40 }: AvatarProps) {
-  const [initial = ''] = name.trim().toUpperCase();
-  const toneIndex = (initial.codePointAt(0) ?? 0) % AVATAR_TONES.length;
-  const tone = AVATAR_TONES[toneIndex] ?? tones.primary;
+  const { initial, tone } = getAvatar(name);
 
   return (
     <View
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: tone.background },
+        { width: size, height: size, backgroundColor: tones[tone].background },
       ]}
     >
       <Text
         variant={size > 40 ? 'body' : 'secondary'}
         weight="bold"
-        color={tone.text}
+        color={tones[tone].text}
         maxFontSizeMultiplier={1.3}
       >
         {initial}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
+  View,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
@@ -9,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScreenScrollProps {
   /** False when a tab bar or a footer already clears the home indicator. */
@@ -25,19 +27,28 @@ export function ScreenScroll({
   children,
 }: ScreenScrollProps) {
   const insets = useSafeAreaInsets();
+  const { scrollRef, contentRef, onLayout } = useFocusedInputScroll();
   const paddingBottom = spacing.lg + (hasBottomInset ? insets.bottom : 0);
 
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={onLayout}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+      contentContainerStyle={styles.container}
     >
-      {children}
+      <View
+        ref={contentRef}
+        style={[styles.content, { paddingBottom }, contentStyle]}
+      >
+        {children}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
 });

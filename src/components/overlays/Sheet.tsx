@@ -59,6 +59,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const presentation = useSheetPresentation(isOpen, onClose);
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+  } as const;
+
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -83,6 +89,8 @@ export function Sheet({
   return (
     <BottomSheetModal
       {...presentation}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       accessible={false}
       snapPoints={snapPoints}
       enableDynamicSizing={!snapPoints}
@@ -94,14 +102,14 @@ export function Sheet({
       handleComponent={Handle}
     >
       {snapPoints ? (
-        <View aria-modal style={styles.fill}>
+        <View {...dialogProps} style={styles.fill}>
           {header}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            aria-modal
+            {...dialogProps}
             style={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}
           >
             {header}

@@ -37,8 +37,6 @@ export function describeLinkError(error: unknown): string {
     case 'invalid_token':
     case 'not_found':
       return t('link.errors.unknown');
-    case 'server_outdated':
-      return t('link.errors.serverOutdated');
     default:
       return getErrorMessage(code);
   }

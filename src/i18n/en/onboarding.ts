@@ -131,7 +131,6 @@ export const onboarding = {
       insecure:
         'This link is not secure. Ask the travellers for an https link.',
       unknown: 'No trip has this link. Check that you copied all of it.',
-      serverOutdated: 'The travellers need to update their server first.',
     },
   },
   scan: {

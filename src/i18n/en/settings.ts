@@ -54,11 +54,6 @@ export const settings = {
     ended: 'Ended',
     forget: 'Forget this trip',
     forgetLabel: 'Forget this trip: {{title}}',
-    forgetTitle: 'Forget “{{title}}”?',
-    forgetMessage:
-      'You stop following it, and its photos leave this phone. You need the link to follow it again.',
-    forgetEndedMessage:
-      'Its link is no longer valid, so you can’t get it back once it leaves this phone.',
     emailUpdates: 'Email updates',
     emailUpdatesLabel: 'Email updates for {{title}}',
   },

@@ -23,7 +23,7 @@ export function LinkEntryScreen({
 }: RootScreenProps<'LinkEntry'>) {
   const { t } = useTranslation('onboarding');
   const client = useSyncClient();
-  const { clipboard, permissions } = useServices();
+  const { clipboard } = useServices();
   const { displayName } = useSettings();
   const form = useForm({
     resolver: zodResolver(followSchema),
@@ -93,7 +93,6 @@ export function LinkEntryScreen({
   async function followTrip({ link, name }: FollowValues) {
     try {
       openTrip(await client.following.followTrip({ link, name }), link);
-      void permissions.requestPermission('notifications');
     } catch (error) {
       setError('link', { message: describeLinkError(error) });
     }

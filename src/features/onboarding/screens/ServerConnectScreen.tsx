@@ -13,7 +13,6 @@ import {
   useSyncClient,
 } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useServices } from '../../../platform/ServicesContext';
 import { describeConnectError } from '../errorMessages';
 import { connectSchema, type ConnectValues } from '../formRules';
 import { useServerCheck } from '../hooks/queries';
@@ -37,7 +36,6 @@ export function ServerConnectScreen({
 }: RootScreenProps<'ServerConnect'>) {
   const { t } = useTranslation('onboarding');
   const client = useSyncClient();
-  const { permissions } = useServices();
   const confirm = useConfirm();
   const mode = useConnectMode();
   const { displayName } = useSettings();
@@ -106,7 +104,6 @@ export function ServerConnectScreen({
       return;
     }
     navigation.reset({ routes: [{ name: 'Tabs' }] });
-    void permissions.requestPermission('notifications');
   }
 
   return (

@@ -56,7 +56,7 @@ export function WelcomeView({
             variant="title"
             color={colors.onDark}
             accessibilityRole="header"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
           >
             {t('welcome.headline')}
           </Text>

@@ -12,7 +12,7 @@ import {
 import type { Trip } from '../../../domain/types';
 import { colors, spacing } from '../../../theme/tokens';
 
-export interface FollowedTrip {
+interface FollowedTrip {
   trip: Trip;
   isEnded: boolean;
   offersEmail: boolean;

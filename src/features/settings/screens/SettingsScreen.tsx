@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showToast, useConfirm } from '../../../components';
+import { showErrorToast, showToast } from '../../../components';
 import {
   useCacheByteSize,
   useFollowedTrips,
@@ -12,7 +12,7 @@ import {
   useSettings,
   useSyncClient,
 } from '../../../hooks';
-import type { FollowedTrip } from '../components/FollowingSection';
+import { useForgetTrip } from '../../trips';
 import { RenameSheet } from '../components/RenameSheet';
 import { useAccount } from '../hooks/useAccount';
 import { useNotificationSetting } from '../hooks/useNotificationSetting';
@@ -23,7 +23,7 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const client = useSyncClient();
-  const confirm = useConfirm();
+  const forgetTrip = useForgetTrip();
   const account = useAccount();
   const settings = useSettings();
   const notifications = useNotificationSetting();
@@ -40,20 +40,6 @@ export function SettingsScreen() {
       offersEmail: !isEnded && servers[serverUrl]?.emailEnabled === true,
     }),
   );
-
-  async function forgetTrip({ trip, isEnded }: FollowedTrip) {
-    const isConfirmed = await confirm({
-      title: t('following.forgetTitle', { title: trip.title }),
-      message: t(
-        isEnded ? 'following.forgetEndedMessage' : 'following.forgetMessage',
-      ),
-      confirmLabel: t('following.forget'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await client.following.forgetTrip(trip.id).catch(showErrorToast);
-    }
-  }
 
   async function saveName(name: string) {
     await client.session.rename(name);
