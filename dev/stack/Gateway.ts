@@ -108,7 +108,6 @@ export class Gateway {
 
   reset(): void {
     this.requests = [];
-    this.hasInjectedFault = false;
     this.selectFault = null;
   }
 

@@ -28,6 +28,7 @@ export async function startTemporaryStack(
 /** Returns a temporary stack to the state of a newly installed server. */
 export async function resetTemporaryStack(stack: ServerStack): Promise<void> {
   stack.gateway.reset();
+  stack.gateway.hasInjectedFault = false;
   stack.mailInbox.messages = [];
   await stack.admin.runCommand('flush', '--no-input');
   await stack.startProcesses();
