@@ -7,6 +7,7 @@ export type AuthRequest = Schemas['SignInRequest'];
 export type CommentRecord = Schemas['Comment'];
 export type CommentRequest = Schemas['CommentCreateRequest'];
 export type Device = Schemas['Device'];
+export type EmailSubscription = Schemas['EmailSubscription'];
 export type ErrorBody = Schemas['Error'];
 export type ExpiringCode = Schemas['IssuedCode'];
 export type FollowReply = Schemas['FollowerSession'];
@@ -32,8 +33,3 @@ export type TripRequest = Schemas['TripCreateRequest'];
 export type TripStats = Schemas['Stats'];
 export type UploadState = Schemas['MediaUpload'];
 export type ViewRequest = Schemas['StepViewRequest'];
-
-export interface EmailSubscription {
-  email: string | null;
-  isConfirmed: boolean;
-}
