@@ -1,4 +1,4 @@
-import { getDeviceDate } from '../domain/days';
+import { getDayNumber, getDeviceDate } from '../domain/days';
 import { computeElapsedTime, formatDate } from '../domain/formats';
 import { i18n } from './instance';
 
@@ -14,10 +14,17 @@ export function formatCalendarDate(instant: string, nowMs: number): string {
   );
 }
 
-/** "12 min ago" or "3 days ago"; the date after `MAX_RELATIVE_DAYS`. */
+/** "12 min ago", "yesterday" or "3 days ago"; the date after `MAX_RELATIVE_DAYS`. */
 export function formatTimeAgo(instant: string, nowMs: number): string {
   const { unit, count } = computeElapsedTime(instant, nowMs);
-  return unit === 'days' && count > MAX_RELATIVE_DAYS
+  if (unit !== 'days') {
+    return i18n.t(`notifications:timeAgo.${unit}`, { count });
+  }
+  // Calendar days: 30 hours before 01:00 is not "yesterday".
+  const today = getDeviceDate(new Date(nowMs));
+  const dayNumber = getDayNumber(today, getDeviceDate(new Date(instant))) ?? 0;
+  const dayCount = Math.max(dayNumber - 1, 1);
+  return dayCount > MAX_RELATIVE_DAYS
     ? formatCalendarDate(instant, nowMs)
-    : i18n.t(`notifications:timeAgo.${unit}`, { count });
+    : i18n.t('notifications:timeAgo.days', { count: dayCount });
 }

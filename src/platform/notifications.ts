@@ -36,6 +36,8 @@ export interface SystemNotification {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** Replaces a displayed notification without a second sound. */
+  isSilent?: boolean;
 }
 
 export interface NotificationPresenter {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../theme/tokens';
-import { Divider } from '../lists/ListSection';
 
 interface CardRowProps {
   isFirst: boolean;
@@ -14,7 +13,7 @@ interface CardRowProps {
 export function CardRow({ isFirst, isLast, children }: CardRowProps) {
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+      {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
   );
@@ -28,6 +27,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Darker than `Divider`, which disappears between tinted rows.
+  divider: { height: 1, opacity: 0.7, backgroundColor: colors.border },
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,

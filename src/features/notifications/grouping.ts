@@ -84,8 +84,9 @@ export function buildSystemNotifications(
     const earlier = listBurst(id, inbox).filter(
       entry => !messageIds.has(entry.id),
     );
-    const describe =
-      batch[0]?.type === 'new_step' ? describeSteps : describeComments;
-    return { id, ...describe([...earlier, ...batch]) };
+    const group = [...earlier, ...batch];
+    return batch[0]?.type === 'new_step'
+      ? { id, ...describeSteps(group), isSilent: earlier.length > 0 }
+      : { id, ...describeComments(group) };
   });
 }

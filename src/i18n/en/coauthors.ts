@@ -3,8 +3,7 @@ export const coauthors = {
   offline: 'Inviting and removing need a connection.',
   list: {
     title: 'Writing this trip',
-    footer:
-      'Co-authors add steps from their own phones, and edit only their own.',
+    footer: 'Co-authors add steps, and edit only their own.',
     owner: 'Owner',
     coauthor: 'Co-author',
     you: 'You',

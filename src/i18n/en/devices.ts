@@ -5,8 +5,7 @@ export const devices = {
   offlineWithDevices: 'Changes to your devices need a connection.',
   list: {
     title: 'Signed in on',
-    footer:
-      'Lost a phone? Sign it out here, and it can no longer reach your server.',
+    footer: 'Lost a phone? Sign it out here to end its access.',
     current: 'This phone',
     added: 'Added {{date}}',
     seen: 'Seen {{time}}',

@@ -12,7 +12,7 @@ export const notifications = {
     now: 'just now',
     minutes: '{{count}} min ago',
     hours: '{{count}} h ago',
-    days_one: '1 day ago',
+    days_one: 'yesterday',
     days_other: '{{count}} days ago',
   },
   empty: {

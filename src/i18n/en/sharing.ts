@@ -2,7 +2,7 @@ export const sharing = {
   title: 'Share',
   qrCode: 'QR code of the trip link',
   explanation:
-    'Anyone with this link can read and comment.\nThey need no account.',
+    'Anyone with this link can read and comment. They\u00a0need no account.',
   copyLink: 'Copy link',
   send: 'Send link',
   message: 'Follow “{{title}}” on Roampost: {{url}}',

@@ -35,7 +35,13 @@ function escapeText(text: string): string {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
 }
 
-async function display({ id, title, body, target }: SystemNotification) {
+async function display({
+  id,
+  title,
+  body,
+  target,
+  isSilent = false,
+}: SystemNotification) {
   const channelId = await notifee.createChannel({
     id: 'trip-activity',
     name: i18n.t('platform:notificationChannelName'),
@@ -57,9 +63,10 @@ async function display({ id, title, body, target }: SystemNotification) {
       channelId,
       smallIcon: 'ic_notification',
       color: colors.primary,
+      onlyAlertOnce: isSilent,
       pressAction: { id: 'default' },
     },
-    ios: { threadId: tripId, sound: 'default' },
+    ios: { threadId: tripId, ...(isSilent ? {} : { sound: 'default' }) },
   });
 }
 

@@ -6,6 +6,9 @@ import { formatCode } from '../../../domain/links';
 import { formatServerHost } from '../../../domain/serverHost';
 import { colors, radii, spacing } from '../../../theme/tokens';
 
+/** A longer code would wrap on a small phone. */
+const MAX_HEADING_LENGTH = 12;
+
 interface CodeBlockProps {
   code: string;
   serverUrl: string;
@@ -17,7 +20,12 @@ export function CodeBlock({ code, serverUrl }: CodeBlockProps) {
 
   return (
     <View style={styles.block}>
-      <Text selectable variant="heading" align="center" style={styles.code}>
+      <Text
+        selectable
+        variant={code.length > MAX_HEADING_LENGTH ? 'headline' : 'heading'}
+        align="center"
+        style={styles.code}
+      >
         {formatCode(code)}
       </Text>
       <Text variant="secondary" color={colors.textSecondary} align="center">
@@ -30,7 +38,8 @@ export function CodeBlock({ code, serverUrl }: CodeBlockProps) {
 const styles = StyleSheet.create({
   block: {
     gap: spacing.xs,
-    padding: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.page,
   },

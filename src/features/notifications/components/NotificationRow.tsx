@@ -44,7 +44,7 @@ export function NotificationRow({
     >
       <Avatar name={actorName} size={isNarrow ? 32 : 40} />
       <View style={styles.labels}>
-        <Text variant="secondary" numberOfLines={3}>
+        <Text variant="secondary" numberOfLines={4}>
           <Text variant="secondary" weight="semiBold">
             {actorName}
           </Text>{' '}
@@ -59,7 +59,7 @@ export function NotificationRow({
             {commentText}
           </Text>
         )}
-        <Text variant="caption" color={detailColor} numberOfLines={2}>
+        <Text variant="caption" color={detailColor}>
           {detail}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   firstSectionTitle: { paddingTop: spacing.xs },
 });

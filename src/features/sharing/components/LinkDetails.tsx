@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, QrCode, Text } from '../../../components';
+import { useIsNarrow } from '../../../components/journal';
 import { PrivateAddressNote } from '../../../components/remote';
 import { colors, radii, spacing } from '../../../theme/tokens';
 
@@ -13,11 +14,16 @@ interface LinkDetailsProps {
 
 export function LinkDetails({ url, onCopy }: LinkDetailsProps) {
   const { t } = useTranslation(['sharing', 'common']);
+  const isNarrow = useIsNarrow();
 
   return (
-    <View style={styles.details}>
+    <View style={[styles.details, isNarrow && styles.narrowDetails]}>
       <View style={styles.qrCode}>
-        <QrCode value={url} accessibilityLabel={t('qrCode')} />
+        <QrCode
+          size={isNarrow ? 148 : 196}
+          value={url}
+          accessibilityLabel={t('qrCode')}
+        />
       </View>
       <Text variant="secondary" color={colors.textMuted} align="center">
         {t('explanation')}
@@ -43,6 +49,8 @@ export function LinkDetails({ url, onCopy }: LinkDetailsProps) {
 
 const styles = StyleSheet.create({
   details: { padding: spacing.lg, gap: spacing.lg },
+  // Keeps the send button on screen.
+  narrowDetails: { padding: spacing.md, gap: spacing.md },
   qrCode: { alignItems: 'center', paddingTop: spacing.sm },
   link: {
     flexDirection: 'row',

@@ -30,11 +30,12 @@ export function useShareLink(tripId: string) {
   });
 }
 
-export function useTripStats(tripId: string) {
+/** Only authors may request them. */
+export function useTripStats(tripId: string, isEnabled = true) {
   const api = useTripApi(tripId);
   return useQuery({
     queryKey: queryKeys.stats(tripId),
-    queryFn: api ? () => getTripStats(api, tripId) : skipToken,
+    queryFn: api && isEnabled ? () => getTripStats(api, tripId) : skipToken,
   });
 }
 
