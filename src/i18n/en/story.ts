@@ -30,7 +30,7 @@ export const story = {
     action: 'Back to the trip',
   },
   unreachable: {
-    title: 'This step is not on your phone yet',
+    title: 'Not on this phone yet',
     message:
       'The server can’t be reached. Check your connection and try again.',
   },

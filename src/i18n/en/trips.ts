@@ -22,6 +22,7 @@ export const trips = {
     running: 'Travelling now',
     upcoming: 'Coming up',
     ended: 'Ended',
+    loadFailed: 'Could not load your trips',
     ownerEmpty: {
       title: 'No trips yet – create one',
       message:

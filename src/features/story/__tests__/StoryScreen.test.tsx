@@ -215,9 +215,7 @@ describe('a step that is not cached', () => {
     const follower = await journal.addFollower();
     follower.services.network.setState({ isConnected: false });
     await openStory(follower, await journal.addStep(6, { placeName: 'Rome' }));
-    expect(
-      screen.getByText('This step is not on your phone yet'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
     await runAndSettle(() =>
       follower.services.network.setState({ isConnected: true }),
     );

@@ -8,11 +8,13 @@ import { View } from 'react-native';
 import {
   Banner,
   EmptyState,
+  ErrorState,
   IconButton,
   LargeTitle,
   Screen,
 } from '../../../components';
 import type { AuthorRole } from '../../../domain/types';
+import { getErrorMessage } from '../../../i18n';
 import { TripBanner } from '../components/TripBanner';
 import {
   TripList,
@@ -87,6 +89,15 @@ export function TripsView({
   function renderContent() {
     if (listProps.entries.length > 0) {
       return <TripList {...listProps} header={banner} />;
+    }
+    if (notice?.type === 'refreshFailed') {
+      return (
+        <ErrorState
+          title={t('list.loadFailed')}
+          message={getErrorMessage(notice.errorCode)}
+          onRetry={listProps.onRefresh}
+        />
+      );
     }
     if (isLoading && !notice) {
       return <TripListSkeleton />;
