@@ -119,7 +119,7 @@ test('"Approximate" sends only the rounded position', async () => {
   await openPickerForPhoto(FLORENCE);
 
   await runAndSettle(() =>
-    fireEvent(screen.getByRole('switch'), 'valueChange', true),
+    fireEvent(screen.getByLabelText('Approximate'), 'valueChange', true),
   );
   await pressButton(CONFIRM_LABEL);
   await pressButton('Done');

@@ -207,6 +207,16 @@ describe('text', () => {
     expect(screen.getByText('Use at most 5,000 characters.')).toBeVisible();
   });
 
+  test('over the limit is dropped once the author agrees to leave', async () => {
+    await typeText(TEXT_LABEL, LONG_TEXT);
+
+    await pressButton('Done');
+    await pressButton('Leave');
+    await app.openScreen('StepEditor', { stepId });
+
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('First draft');
+  });
+
   test('that could not be stored is reported and can be saved again', async () => {
     const spies = ['setItem', 'setMany'].map(method =>
       jest

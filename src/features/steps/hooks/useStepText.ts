@@ -100,6 +100,10 @@ export function useStepText(step: Step): StepText {
     retrySave: () => {
       void saveEdits(edits);
     },
-    discardUnsavedText: () => storage.removeItem(overflowKey),
+    discardUnsavedText: () => {
+      setEdits({});
+      setHasSaveFailed(false);
+      return storage.removeItem(overflowKey);
+    },
   };
 }

@@ -60,8 +60,8 @@ function StepEditor({
       isDestructive: true,
     });
     if (isConfirmed) {
-      navigation.dispatch(data.action);
       await text.discardUnsavedText().catch(showSaveFailure);
+      navigation.dispatch(data.action);
     }
   });
 
