@@ -41,6 +41,17 @@ describe('start', () => {
   });
 });
 
+test('the Bell tab counts unread notifications', async () => {
+  const services = createFakeServices({ server: owner.server });
+  await connectFollower(services, owner.client, owner.tripId);
+  await owner.client.steps.createStep(owner.tripId, STEP_FIELDS);
+  await owner.client.outbox.flushOutbox();
+
+  await renderApp(services);
+
+  expect(screen.getByLabelText('Bell, 1 unread')).toBeOnTheScreen();
+});
+
 describe('app links', () => {
   let services;
 

@@ -9,12 +9,19 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, durationsMs, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { useSheetPresentation } from './useSheetPresentation';
+
+// The default spring never recovers when a sheet opens before its first layout.
+const ANIMATION = {
+  duration: durationsMs.slow,
+  easing: Easing.out(Easing.cubic),
+};
 
 export interface SheetProps {
   isOpen: boolean;
@@ -92,6 +99,7 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       accessible={false}
+      animationConfigs={ANIMATION}
       snapPoints={snapPoints}
       enableDynamicSizing={!snapPoints}
       topInset={insets.top}

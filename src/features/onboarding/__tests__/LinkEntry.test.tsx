@@ -5,6 +5,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
 import {
   pressButton,
+  runAndSettle,
   setUpFakeTimers,
   typeText,
 } from '../../../../dev/testing/screenActions';
@@ -90,6 +91,17 @@ test('names a revoked link before asking for a name', async () => {
   await typeText('Trip link', owner.shareUrl);
 
   expect(screen.getByText('Link no longer valid')).toBeOnTheScreen();
+});
+
+test('the connection error leaves when the network returns', async () => {
+  services.network.setState({ isConnected: false });
+  await openForm();
+  await typeText('Trip link', owner.shareUrl);
+  expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+
+  await runAndSettle(() => services.network.setState({ isConnected: true }));
+
+  expect(screen.queryByText(/Can’t reach the server/)).toBeNull();
 });
 
 test('sends no request while a link is typed by hand', async () => {

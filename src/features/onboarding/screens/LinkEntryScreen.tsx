@@ -29,7 +29,7 @@ export function LinkEntryScreen({
     resolver: zodResolver(followSchema),
     defaultValues: { link: '', name: displayName },
   });
-  const { setError, setValue } = form;
+  const { clearErrors, setError, setValue } = form;
   const [previewedLink, setPreviewedLink] = useState<ShareLink | null>(null);
   const previousLength = useRef(0);
   const preview = useTripPreview(previewedLink);
@@ -55,14 +55,16 @@ export function LinkEntryScreen({
   useEffect(() => {
     if (preview.error) {
       setError('link', { message: describeLinkError(preview.error) });
+    } else if (preview.data) {
+      clearErrors('link');
     }
-  }, [preview.error, setError]);
+  }, [preview.error, preview.data, clearErrors, setError]);
 
   // A half-edited address must not receive the token, so typing waits for blur.
   function handleLinkChange(text: string) {
     const isPasted = text.length - previousLength.current > 1;
     previousLength.current = text.length;
-    form.clearErrors('link');
+    clearErrors('link');
     setPreviewedLink(isPasted ? parseLinkOrNull(text) : null);
   }
 

@@ -47,7 +47,7 @@ export function ServerConnectScreen({
     resolver: zodResolver(connectSchema),
     defaultValues: { serverUrl: currentUrl ?? '', code: '', name: displayName },
   });
-  const { getValues, reset, setError } = form;
+  const { clearErrors, getValues, reset, setError } = form;
   const [checkedUrl, setCheckedUrl] = useState(currentUrl ?? null);
   const serverCheck = useServerCheck(checkedUrl);
 
@@ -63,8 +63,10 @@ export function ServerConnectScreen({
     if (serverCheck.error) {
       const { field, message } = describeConnectError(serverCheck.error);
       setError(field, { message });
+    } else if (serverCheck.data?.isOutdated === false) {
+      clearErrors('serverUrl');
     }
-  }, [serverCheck.error, setError]);
+  }, [serverCheck.error, serverCheck.data, clearErrors, setError]);
 
   function checkServerUrl() {
     const result = parseServerUrl(getValues('serverUrl'));
@@ -115,7 +117,7 @@ export function ServerConnectScreen({
       isSubmitting={form.formState.isSubmitting}
       onServerUrlChange={() => {
         setCheckedUrl(null);
-        form.clearErrors('serverUrl');
+        clearErrors('serverUrl');
       }}
       onServerUrlBlur={checkServerUrl}
       onFocusField={form.setFocus}
