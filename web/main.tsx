@@ -9,6 +9,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { LoadFailure } from './components/LoadFailure';
 import { startRefreshing } from './data/refresh';
+import { preloadDialogs } from './lazyComponents';
 import { TripPage } from './trip/TripPage';
 
 createRoot(document.getElementById('root')!).render(
@@ -16,7 +17,7 @@ createRoot(document.getElementById('root')!).render(
     <TripPage />
   </ErrorBoundary>,
 );
-startRefreshing();
+void startRefreshing().then(preloadDialogs);
 
 // base.css declares only the Latin subset. A browser downloads the others as text needs them.
 void import('pretendard/dist/web/variable/pretendardvariable-dynamic-subset.css');

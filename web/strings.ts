@@ -15,8 +15,8 @@ const reader = {
     new: 'New',
     newCount_one: '1 new step',
     newCount_other: '{{count, number}} new steps',
-    first: 'Go to the first step',
-    latest: 'Go to the latest step',
+    first: 'Start',
+    latest: 'Latest',
     loading: 'Loading the rest of the trip…',
     moreMedia: '+{{count}}',
     openMedia: '{{label}}, {{position}}',
@@ -35,6 +35,7 @@ const reader = {
   story: {
     play: 'Play the video',
     pause: 'Pause the video',
+    unreachable: 'This step could not be loaded',
     photoFailed: 'This photo could not be loaded.',
   },
   comments: {

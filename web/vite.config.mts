@@ -1,7 +1,7 @@
 import { defineConfig } from 'vite';
 
-import { precompressAssets } from './bundler/precompressAssets';
-import { provideTokenStyles } from './bundler/tokenStyles';
+import { precompressAssets } from './bundler/precompressAssets.mts';
+import { provideTokenStyles } from './bundler/tokenStyles.mts';
 
 export default defineConfig({
   root: import.meta.dirname,

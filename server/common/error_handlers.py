@@ -24,6 +24,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
             name: _flatten_messages(detail) for name, detail in exception.detail.items()
         }
     response = Response(body, status=error.status_code, headers=error.headers)
+    # Browsers would cache a 410 indefinitely, and repeat it for the credential of a new link.
+    response["Cache-Control"] = "no-store"
     if isinstance(error, errors.InvalidTokenError):
         response["WWW-Authenticate"] = "Bearer"
     return response

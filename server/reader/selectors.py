@@ -18,7 +18,9 @@ def get_first_page(trip: "TripSummary", *, linked_step: Step | None) -> dict[str
     Its size does not depend on the trip's length. The reader then syncs the rest.
     """
     steps = trip.steps.filter(deleted_at=None)
-    step_ids = list(steps.order_by("taken_at", "id").values_list("id", flat=True)[:FIRST_STEP_COUNT])
+    step_ids = list(
+        steps.order_by("taken_at", "id").values_list("id", flat=True)[:FIRST_STEP_COUNT]
+    )
     if linked_step:
         step_ids.append(linked_step.id)
     comments = trip.comments.filter(step_id__in=step_ids, deleted_at=None).order_by("created_at")

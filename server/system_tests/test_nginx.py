@@ -39,6 +39,16 @@ def test_link_reader_seeks_in_a_video(author, tmp_path):
     assert response.content == httpx.get(url).content[5000:6000]
 
 
+def test_reader_page_keeps_the_path(author):
+    share_url = author.get_share_link()["url"]
+
+    response = httpx.get(share_url)
+
+    assert response.status_code == 200
+    assert f'property="og:url" content="{share_url}"' in response.text
+    assert '"basePath": "/trips"' in response.text
+
+
 def test_live_updates_arrive(author):
     with author.open_socket() as socket:
         step = author.create_step()

@@ -58,7 +58,8 @@ export function CommentForm({ stepId }: { stepId: string }) {
   });
 
   function handleKeyDown(event: KeyboardEvent): void {
-    const isShortcut = event.key === 'Enter' && (event.metaKey || event.ctrlKey);
+    const isShortcut =
+      event.key === 'Enter' && (event.metaKey || event.ctrlKey);
     if (isShortcut && !isSubmitting) {
       void submitComment();
     }

@@ -15,11 +15,11 @@ function refreshIfVisible(): void {
 }
 
 /** Loads the rest of the trip, then keeps it current for the life of the page. */
-export function startRefreshing(): void {
+export async function startRefreshing(): Promise<void> {
   window.addEventListener('online', refreshIfVisible);
   document.addEventListener('visibilitychange', refreshIfVisible);
   setInterval(refreshIfVisible, POLL_INTERVAL_MS);
-  void refreshAll()
-    .then(() => import('./liveUpdates'))
-    .then(({ startLiveUpdates }) => startLiveUpdates(refreshAll));
+  await refreshAll();
+  const { startLiveUpdates } = await import('./liveUpdates');
+  startLiveUpdates(refreshAll);
 }

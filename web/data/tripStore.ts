@@ -70,7 +70,9 @@ function recordVisit(): void {
     (newestMs, step) => Math.max(newestMs, Date.parse(step.createdAt)),
     0,
   );
-  useVisitorStore.setState({ newestStepMs });
+  if (document.visibilityState === 'visible') {
+    useVisitorStore.setState({ newestStepMs });
+  }
   useTripStore.setState({ newSinceMs: newSinceMs ?? newestStepMs });
 }
 

@@ -1,5 +1,5 @@
 import { Bell } from 'lucide-react';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 
 import { Button } from '../components/Button';
 import {
@@ -7,11 +7,8 @@ import {
   useNotificationStore,
 } from '../data/notificationStore';
 import { selectFollower, useVisitorStore } from '../data/visitorStore';
+import { FollowSheets } from '../lazyComponents';
 import { t } from '../strings';
-
-const FollowSheets = lazy(async () => ({
-  default: (await import('./FollowSheets')).FollowSheets,
-}));
 
 /** "Follow" for a link reader, the bell for a follower. */
 export function FollowButton() {

@@ -41,7 +41,11 @@ function NotificationRow({ notification, onOpen }: NotificationRowProps) {
         onClick={onOpen}
       >
         {coverMediaId ? (
-          <img src={buildMediaUrl(coverMediaId, 'icon')} alt="" loading="lazy" />
+          <img
+            src={buildMediaUrl(coverMediaId, 'icon')}
+            alt=""
+            loading="lazy"
+          />
         ) : (
           <Avatar name={actorName} />
         )}
@@ -75,7 +79,9 @@ interface UpdatesSheetProps {
 export function UpdatesSheet({ follower, onClose }: UpdatesSheetProps) {
   const { notifications, error } = useNotificationStore();
   const [isStopping, setIsStopping] = useState(false);
-  const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
+  const unreadIds = notifications
+    .filter(({ read }) => !read)
+    .map(({ id }) => id);
 
   function openNotification({ id }: AppNotification): void {
     void markRead([id]);

@@ -20,7 +20,13 @@ interface PhotoPinProps {
   onClick(): void;
 }
 
-export function PhotoPin({ map, cluster, step, title, onClick }: PhotoPinProps) {
+export function PhotoPin({
+  map,
+  cluster,
+  step,
+  title,
+  onClick,
+}: PhotoPinProps) {
   const [element] = useState(() => document.createElement('div'));
   const { lat, lon } = cluster.position;
   const { isSelected } = cluster;

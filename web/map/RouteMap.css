@@ -19,6 +19,13 @@
   font: inherit;
 }
 
+/* At a fractional zoom, tiles must overlap slightly or their seams show. */
+.route-map .leaflet-container img.leaflet-tile {
+  width: 256.5px !important;
+  height: 256.5px !important;
+  mix-blend-mode: normal;
+}
+
 .route-map__controls {
   position: absolute;
   inset: var(--space-md) var(--space-md) auto auto;

@@ -120,9 +120,14 @@ export function RouteMap({ timeline, currentStepId }: RouteMapProps) {
     const bounds = computeClusterBounds(cluster);
     if (bounds && cluster.members.length > 1 && !cluster.isSelected) {
       // The route may lie in another copy of the world than the cluster's bounds.
-      const shift = 360 * Math.round((cluster.position.lon - bounds.west) / 360);
+      const shift =
+        360 * Math.round((cluster.position.lon - bounds.west) / 360);
       const { west, east } = bounds;
-      showCluster(leafletMap, { ...bounds, west: west + shift, east: east + shift });
+      showCluster(leafletMap, {
+        ...bounds,
+        west: west + shift,
+        east: east + shift,
+      });
     } else {
       pushRoute({ stepId: step.id });
     }

@@ -50,7 +50,9 @@ export function showRoute(
   isAnimated = true,
 ): void {
   if (!bounds) {
-    const worldZoom = Math.log2(Math.max(map.getSize().x, map.getSize().y) / 256);
+    const worldZoom = Math.log2(
+      Math.max(map.getSize().x, map.getSize().y) / 256,
+    );
     map.setView(WORLD_CENTER, Math.ceil(worldZoom));
     return;
   }

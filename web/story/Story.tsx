@@ -1,25 +1,19 @@
 import './Story.css';
 
-import { lazy, Suspense, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Timeline } from '../../src/domain/timeline';
 import { getStepAuthorName } from '../../src/domain/tripSummary';
 import type { Trip } from '../../src/domain/types';
 import { formatDayLabel, joinLabels } from '../../src/i18n/journalLabels';
 import { sortComments } from '../../src/sync/trips/tripContent';
-import { Button } from '../components/Button';
-import { Message } from '../components/Message';
-import { Sheet } from '../components/Sheet';
+import { CommentsSheet } from '../comments/CommentsSheet';
 import { leaveRoute, type StoryRoute } from '../data/routeStore';
 import { recordStepView } from '../data/stepCommands';
 import { useTripStore } from '../data/tripStore';
-import { t } from '../strings';
+import { MissingStep } from './MissingStep';
 import { findStoryPosition } from './storyNavigation';
 import { StoryViewer } from './StoryViewer';
-
-const CommentsSheet = lazy(async () => ({
-  default: (await import('../comments/CommentsSheet')).CommentsSheet,
-}));
 
 interface StoryProps {
   trip: Trip;
@@ -53,18 +47,8 @@ export function Story({ trip, timeline, route }: StoryProps) {
     }
   }, [hasStep, stepId]);
 
-  // The first HTML holds the step of its URL, so a step that is missing was deleted.
   if (!position) {
-    return (
-      <Sheet title={trip.title} onClose={closeStory}>
-        <Message
-          title={t('story:missing.title')}
-          message={t('story:missing.message')}
-        >
-          <Button onClick={closeStory}>{t('story:missing.action')}</Button>
-        </Message>
-      </Sheet>
-    );
+    return <MissingStep key={stepId} title={trip.title} onClose={closeStory} />;
   }
 
   const { step } = position.page;
@@ -77,14 +61,12 @@ export function Story({ trip, timeline, route }: StoryProps) {
         onClose={closeStory}
       />
       {route.hasComments && (
-        <Suspense>
-          <CommentsSheet
-            stepId={stepId}
-            subtitle={joinLabels(step.placeName, formatDayLabel(position.day))}
-            comments={comments}
-            onClose={() => leaveRoute({ stepId, mediaId })}
-          />
-        </Suspense>
+        <CommentsSheet
+          stepId={stepId}
+          subtitle={joinLabels(step.placeName, formatDayLabel(position.day))}
+          comments={comments}
+          onClose={() => leaveRoute({ stepId, mediaId })}
+        />
       )}
     </>
   );

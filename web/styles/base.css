@@ -105,6 +105,15 @@ dialog:focus-visible {
   content: '';
 }
 
+/* White text would lack contrast on the drawn sky. */
+.landscape + .brand {
+  padding: var(--space-xs) var(--space-md) var(--space-xs) var(--space-xs);
+  border-radius: var(--space-md);
+  background: var(--color-card);
+  color: var(--color-text);
+  text-shadow: none;
+}
+
 .skeleton {
   display: block;
   border-radius: var(--radius-badge);

@@ -77,5 +77,4 @@
 .message-page__picture .brand {
   position: absolute;
   inset: var(--space-lg) auto auto var(--space-lg);
-  text-shadow: none;
 }

@@ -1,4 +1,4 @@
-import { ArrowDown, ArrowDownToLine, ArrowUp, ArrowUpToLine } from 'lucide-react';
+import { ArrowDown, ArrowUp } from 'lucide-react';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import { getDeviceDate } from '../../src/domain/days';
@@ -6,7 +6,7 @@ import type { TimelineEntry } from '../../src/domain/timeline';
 import { getStepAuthorName, getTripPhase } from '../../src/domain/tripSummary';
 import type { Step, Trip } from '../../src/domain/types';
 import { groupBy } from '../../src/sync/util/groupBy';
-import { Button, IconButton } from '../components/Button';
+import { Button } from '../components/Button';
 import { useRouteStore } from '../data/routeStore';
 import { useTripStore } from '../data/tripStore';
 import { t } from '../strings';
@@ -104,6 +104,7 @@ export const StepList = memo(function StepListContent({
   }, [storyStepId, isComplete, entries, currentIndex, virtualizer]);
 
   const lastIndex = entries.length - 1;
+  const canJumpToLast = isComplete && lastIndex - endIndex >= MIN_JUMP_DISTANCE;
   const unvisitedIndex = unvisitedEntries[0]
     ? entries.indexOf(unvisitedEntries[0])
     : null;
@@ -153,21 +154,23 @@ export const StepList = memo(function StepListContent({
             </Button>
           )}
         </div>
-        {startIndex >= MIN_JUMP_DISTANCE && (
-          <IconButton
-            icon={ArrowUpToLine}
-            variant="floating"
-            label={t('reader:timeline.first')}
+        {unvisitedIndex === null && startIndex >= MIN_JUMP_DISTANCE && (
+          <Button
+            icon={ArrowUp}
+            variant="secondary"
             onClick={() => virtualizer.scrollToOffset(0)}
-          />
+          >
+            {t('reader:timeline.first')}
+          </Button>
         )}
-        {isComplete && lastIndex - endIndex >= MIN_JUMP_DISTANCE && (
-          <IconButton
-            icon={ArrowDownToLine}
-            variant="floating"
-            label={t('reader:timeline.latest')}
+        {unvisitedIndex === null && canJumpToLast && (
+          <Button
+            icon={ArrowDown}
+            variant="secondary"
             onClick={() => jumpToIndex(lastIndex)}
-          />
+          >
+            {t('reader:timeline.latest')}
+          </Button>
         )}
       </div>
     </>

@@ -3,11 +3,12 @@ import './TripHeader.css';
 import { getDeviceDate } from '../../src/domain/days';
 import { countTripDays } from '../../src/domain/tripSummary';
 import type { Trip } from '../../src/domain/types';
+import { formatTripDates, joinLabels } from '../../src/i18n/journalLabels';
 import { Landscape } from '../components/Landscape';
 import { buildMediaUrl } from '../data/pageData';
 import { FollowButton } from '../follow/FollowButton';
 import { t } from '../strings';
-import { formatByline, OpenInAppLink } from './TripIntro';
+import { formatAuthorNames, OpenInAppLink } from './TripIntro';
 
 function TripTotals({ trip }: { trip: Trip }) {
   const { stepCount } = trip;
@@ -53,7 +54,12 @@ export function TripHeader({ trip }: { trip: Trip }) {
       </div>
       <div className="trip-header__title">
         <h1>{trip.title}</h1>
-        <p>{formatByline(trip)}</p>
+        <p>
+          {joinLabels(
+            formatAuthorNames(trip),
+            formatTripDates(trip, getDeviceDate()),
+          )}
+        </p>
       </div>
       <TripTotals trip={trip} />
       <div className="trip-header__actions">

@@ -1,22 +1,19 @@
 import { getDeviceDate } from '../../src/domain/days';
 import { buildFollowAppLink } from '../../src/domain/links';
 import type { Trip } from '../../src/domain/types';
-import { formatTripDates, joinLabels } from '../../src/i18n/journalLabels';
+import { formatTripDates } from '../../src/i18n/journalLabels';
 import { shareUrl } from '../data/pageData';
 import { t } from '../strings';
 import { ExpandableText } from './ExpandableText';
 
 const DESCRIPTION_EXCERPT_LENGTH = 120;
 
-/** "Lea and Jonas · 1 – 20 June" */
-export function formatByline(trip: Trip): string {
+/** "Lea and Jonas" */
+export function formatAuthorNames(trip: Trip): string {
   const names = trip.authors
     .filter(author => author.isActive)
     .map(author => author.name);
-  return joinLabels(
-    new Intl.ListFormat(document.documentElement.lang).format(names),
-    formatTripDates(trip, getDeviceDate()),
-  );
+  return new Intl.ListFormat(document.documentElement.lang).format(names);
 }
 
 export function OpenInAppLink({ className }: { className: string }) {
@@ -27,12 +24,15 @@ export function OpenInAppLink({ className }: { className: string }) {
   );
 }
 
-/** In a wide window the byline and the link are in the header instead. */
+/** In a wide window the names, dates and link are in the header instead. */
 export function TripIntro({ trip }: { trip: Trip }) {
   return (
     <>
       <div className="intro">
-        <p>{formatByline(trip)}</p>
+        <p>
+          <b>{formatAuthorNames(trip)}</b>
+          {formatTripDates(trip, getDeviceDate())}
+        </p>
         <OpenInAppLink className="button button--text" />
       </div>
       {trip.description && (

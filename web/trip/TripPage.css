@@ -30,14 +30,22 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 48px;
-  padding-left: var(--space-xs);
+  gap: var(--space-sm);
+  min-height: 64px;
+  padding: var(--space-md) 0 var(--space-md) var(--space-xs);
   color: var(--color-text-secondary);
   font: var(--font-secondary);
 }
 
+.intro b {
+  display: block;
+  color: var(--color-text);
+  font-weight: 600;
+}
+
 .intro .button {
   flex: none;
+  margin-block: calc(-1 * var(--space-xs));
   font-size: inherit;
 }
 
@@ -91,7 +99,9 @@
   position: absolute;
 }
 
-.jump-bar button {
+.jump-bar .button {
+  padding-inline: 14px var(--space-lg);
+  border: 0;
   border-radius: var(--radius-pill);
   box-shadow: var(--shadow-floating);
   pointer-events: auto;

@@ -1,6 +1,6 @@
 import './TripPage.css';
 
-import { lazy, Suspense, useEffect, useMemo, useState } from 'react';
+import { Suspense, useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { buildTimeline } from '../../src/domain/timeline';
@@ -11,17 +11,11 @@ import { Message } from '../components/Message';
 import { refreshAll } from '../data/refresh';
 import { useRouteStore } from '../data/routeStore';
 import { useTripStore } from '../data/tripStore';
+import { RouteMap, Story } from '../lazyComponents';
 import { t } from '../strings';
 import { StepList } from './StepList';
 import { TripHeader } from './TripHeader';
 import { TripIntro } from './TripIntro';
-
-const RouteMap = lazy(async () => ({
-  default: (await import('../map/RouteMap')).RouteMap,
-}));
-const Story = lazy(async () => ({
-  default: (await import('../story/Story')).Story,
-}));
 
 export function TripPage() {
   const trip = useTripStore(state => state.trip);

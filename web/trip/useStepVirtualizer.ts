@@ -1,5 +1,11 @@
 import { useWindowVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import type { TimelineEntry } from '../../src/domain/timeline';
 import { spacing } from '../../src/theme/tokens';
@@ -57,7 +63,8 @@ export function useStepVirtualizer(entries: TimelineEntry[]) {
       const readingLine =
         coveredHeight + (innerHeight - coveredHeight) * READING_LINE_FRACTION;
       return (
-        virtualizer.getVirtualItemForOffset(scrollY + readingLine)?.index ?? null
+        virtualizer.getVirtualItemForOffset(scrollY + readingLine)?.index ??
+        null
       );
     }
     const updateCurrentIndex = () => setCurrentIndex(findCurrentIndex());

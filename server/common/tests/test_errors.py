@@ -46,3 +46,9 @@ def test_log_of_a_server_error_holds_no_token(caplog, owner, share_link, anonymo
     assert "/t/[redacted]/media" in caplog.text
     assert share_link.token not in caplog.text
     assert session_token not in caplog.text
+
+
+def test_link_revoked_reply_is_not_cacheable(revoked_follower_client):
+    response = revoked_follower_client.get("/notifications")
+
+    assert (response.status_code, response["Cache-Control"]) == (410, "no-store")

@@ -1,13 +1,14 @@
 """Mail for followers. `subscriptions.checks` validates these settings at start-up."""
 
 from contextlib import suppress
+from typing import Any
 from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.environment import EMAIL_URL, PUBLIC_URL, env
 
-_smtp = {}
+_smtp: dict[str, Any] = {}
 _public_host = None
 with suppress(ValueError, ImproperlyConfigured):
     _public_host = urlsplit(PUBLIC_URL).hostname
@@ -25,7 +26,9 @@ EMAIL_TIMEOUT = 20
 
 # Most providers accept only the account's own address as the sender.
 _default_sender = EMAIL_HOST_USER if "@" in EMAIL_HOST_USER else f"roampost@{_public_host}"
-DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM", default="").strip() or f"Roampost <{_default_sender}>"
+DEFAULT_FROM_EMAIL: str = (
+    env.str("EMAIL_FROM", default="").strip() or f"Roampost <{_default_sender}>"
+)
 
 # Confirmation mails in 24 hours. Anyone who holds a link can name any address.
 MAX_CONFIRMATIONS_PER_ADDRESS = 5

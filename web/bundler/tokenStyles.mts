@@ -1,7 +1,8 @@
-import type { Plugin } from 'vite';
+import { type Plugin, runnerImport } from 'vite';
 
-import * as tokens from '../../src/theme/tokens';
+type Tokens = typeof import('../../src/theme/tokens');
 
+const TOKENS_PATH = `${import.meta.dirname}/../../src/theme/tokens.ts`;
 const MODULE_ID = 'virtual:tokens.css';
 const PIXELS_PER_REM = 16;
 
@@ -21,7 +22,7 @@ function formatPixels(value: number): string {
 }
 
 /** `colors.textMuted` becomes `--color-text-muted`, and so on for every token. */
-function buildTokenStyles(): string {
+function buildTokenStyles(tokens: Tokens): string {
   const declarations = [
     ...declareProperties('color', tokens.colors),
     ...declareProperties('tone', tokens.tones, tone => tone.text),
@@ -47,6 +48,13 @@ export function provideTokenStyles(): Plugin {
   return {
     name: 'token-styles',
     resolveId: id => (id === MODULE_ID ? `\0${MODULE_ID}` : null),
-    load: id => (id === `\0${MODULE_ID}` ? buildTokenStyles() : null),
+    async load(id) {
+      if (id !== `\0${MODULE_ID}`) {
+        return null;
+      }
+      this.addWatchFile(TOKENS_PATH);
+      const { module: tokens } = await runnerImport<Tokens>(TOKENS_PATH);
+      return buildTokenStyles(tokens);
+    },
   };
 }
