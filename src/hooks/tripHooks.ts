@@ -72,6 +72,13 @@ export function useCommentCount(tripId: string, stepId: string): number {
   return useComments(tripId, stepId).length;
 }
 
+export function useTripCommentCount(tripId: string): number {
+  useOpenTrip(tripId);
+  return useSyncSelector(client =>
+    client.selectors.trips.countComments(tripId),
+  );
+}
+
 export function useRestoreReports(): RestoreReport[] {
   return useSyncSelector(client => client.selectors.app.listRestoreReports());
 }

@@ -74,11 +74,12 @@ export class AppSelectors {
 
   /** Changes whenever a download that failed may now succeed. */
   getDownloadConditions(tripId: string): unknown[] {
-    const { accounts, tripCache } = this.context;
+    const { accounts, outbox, tripCache } = this.context;
     return this.memo.stabilizeValue(`downloadConditions/${tripId}`, [
       this.getNetworkState(),
       accounts.getTripAccount(tripId),
       tripCache.getHeader(tripId),
+      outbox.getItems().length,
       this.refresher.errors.getState(),
     ]);
   }

@@ -8,7 +8,7 @@ export type {
   Settings,
 } from '../store';
 export type { Account as TripAccess } from './accounts/Accounts';
-export { getAlbumDirectory, getAlbumPath } from './media/paths';
+export { getAlbumDirectory, getAlbumPath, getAlbumStem } from './media/paths';
 export { createServerPushChannel } from './notifications/serverPushChannel';
 export { getSyncClient, type SyncClient } from './SyncClient';
 export { buildAssetId } from './trips/findLibraryAssets';

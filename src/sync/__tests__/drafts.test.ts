@@ -151,6 +151,28 @@ describe('importing media', () => {
     ]);
   });
 
+  it('shows an imported photo while earlier copies still run', async () => {
+    const { owner, tripId } = await createHeldDraft();
+    jest
+      .spyOn(owner.services.photoLibrary, 'copyOriginal')
+      .mockReturnValue(new Promise(() => {}));
+    await owner.addMedia(STEP_ID, [{ bytes: createBytes(100) }]);
+    owner.services.fileSystem.writeFile('shared-media/photo', createBytes(100));
+    const source = {
+      type: 'file',
+      kind: 'photo',
+      file: { path: 'shared-media/photo', fileName: null },
+    };
+
+    const [mediaId] = await owner.client.steps.addMedia(tripId, STEP_ID, [
+      { source },
+    ]);
+
+    expect(
+      owner.client.media.getImageUri(tripId, mediaId, 'preview'),
+    ).toContain('pending-media/');
+  });
+
   it('takes over an imported file before resolving', async () => {
     const { owner, tripId } = await createHeldDraft();
     const { fileSystem } = owner.services;

@@ -78,6 +78,19 @@ describe('the trip cache', () => {
     expect(coauthor.getTripState()).toEqual({ status: 'missing' });
   });
 
+  it('leaves the comments of a deleted step out of the count', async () => {
+    const { owner, tripId } = await createScenario();
+    const steps = [await owner.addStep(), await owner.addStep()];
+    for (const { stepId } of steps) {
+      await owner.client.comments.addComment(tripId, stepId, 'Lovely');
+    }
+    await advanceTime();
+
+    await owner.client.steps.deleteStep(tripId, steps[0].stepId);
+
+    expect(owner.client.selectors.trips.countComments(tripId)).toBe(1);
+  });
+
   it('refuses storage of an unknown format version', async () => {
     const { owner } = await createScenario();
     owner.stopApp();
@@ -202,6 +215,20 @@ describe('images', () => {
     expect(
       server.requests.filter(({ path }) => path.endsWith('/preview')),
     ).toHaveLength(1);
+  });
+
+  it('requests no image of a medium that is still being processed', async () => {
+    const { owner, addCoauthor, server, tripId } = await createScenario({
+      isProcessingPaused: true,
+    });
+    const { mediaIds } = await owner.addStep({}, [{ bytes: createBytes(10) }]);
+    const coauthor = await addCoauthor();
+
+    await coauthor.client.media.loadImage(tripId, mediaIds[0], 'preview');
+
+    expect(
+      server.requests.filter(({ path }) => path.endsWith('/preview')),
+    ).toEqual([]);
   });
 
   it('does not cache the page of a captive portal', async () => {

@@ -11,6 +11,10 @@ import { getCachePath, isVideoPath } from './paths';
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const VARIANTS_BY_SIZE: ImageVariant[] = ['preview', 'thumbnail', 'icon'];
 
+function hasLocalFile(upload: UploadItem): boolean {
+  return upload.source.type === 'file' || upload.byteSize !== null;
+}
+
 /** Finds the file to show for a medium, and downloads it when the phone has none. */
 export class MediaLoader {
   private readonly downloads = new DownloadQueue();
@@ -24,11 +28,7 @@ export class MediaLoader {
     variant: ImageVariant,
   ): string | null {
     const upload = this.findUpload(mediaId);
-    if (
-      upload &&
-      upload.byteSize !== null &&
-      getMediaKind(upload) === 'photo'
-    ) {
+    if (upload && hasLocalFile(upload) && getMediaKind(upload) === 'photo') {
       return this.toUri(upload.path);
     }
     if (upload?.source.type === 'library') {
@@ -52,7 +52,7 @@ export class MediaLoader {
     const { accounts, device, mediaCache } = this.context;
     const upload = this.findUpload(mediaId);
     const localUri = this.toUri(
-      upload?.byteSize
+      upload && hasLocalFile(upload)
         ? upload.path
         : (mediaCache.findAlbumFile(tripId, mediaId, 'playback') ??
             mediaCache.findAlbumFile(tripId, mediaId, 'original')),
@@ -117,7 +117,11 @@ export class MediaLoader {
   ): Promise<boolean> {
     const { accounts, device, mediaCache, services } = this.context;
     const account = accounts.getTripAccount(tripId);
-    if (!account || !device.getState().network.isConnected) {
+    if (
+      !account ||
+      !device.getState().network.isConnected ||
+      this.lacksRenditions(tripId, mediaId)
+    ) {
       return false;
     }
     const path = getCachePath(tripId, mediaId, variant);
@@ -138,6 +142,22 @@ export class MediaLoader {
       (await services.fileSystem.getByteSize(path)) ?? 0,
     );
     return true;
+  }
+
+  private lacksRenditions(tripId: string, mediaId: string): boolean {
+    const steps = this.context.tripCache.getContent(tripId)?.steps;
+    const unfinishedIds = this.memo.getValue(
+      `unfinished/${tripId}`,
+      [steps],
+      () =>
+        [...(steps?.values() ?? [])]
+          .flatMap(step => step.media)
+          .filter(media => media.processingState !== 'ready')
+          .map(media => media.id),
+    );
+    return (
+      unfinishedIds.includes(mediaId) || this.findUpload(mediaId) !== undefined
+    );
   }
 
   private findImageFile(

@@ -155,6 +155,22 @@ export class TripSelectors {
     );
   }
 
+  /** Counts the comments of the steps that are not deleted. */
+  countComments(tripId: string): number {
+    const inputs = [
+      this.context.tripCache.getContent(tripId),
+      this.outboxSelectors.getStatuses(),
+    ];
+    return this.memo.getValue(
+      `commentCount/${tripId}`,
+      inputs,
+      () =>
+        this.listAllComments(tripId).filter(({ stepId }) =>
+          this.getStep(tripId, stepId),
+        ).length,
+    );
+  }
+
   private listSteps(tripId: string): Step[] {
     return this.memo.getValue(
       `steps/${tripId}`,

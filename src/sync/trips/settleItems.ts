@@ -24,20 +24,24 @@ export async function settleItems(
   epoch: string,
 ): Promise<void> {
   const { outbox, tripCache } = context;
-  const settledItems: OutboxItem[] = [];
+  const settledIds = new Set<string>();
+  const readyUploads: OutboxItem[] = [];
   for (const item of acknowledgedItems) {
     if (item.acknowledgedEpoch !== epoch) {
       // The backup that was restored since may not contain this write.
       await outbox.patchItem(item, { acknowledgedEpoch: null });
     } else if (item.operation !== 'uploadMedia') {
-      settledItems.push(item);
+      settledIds.add(item.id);
     } else {
       const { steps } = await tripCache.loadContent(item.tripId);
       const media = steps
         .get(item.stepId)
         ?.media.find(({ id }) => id === item.recordId);
-      if (!media || media.processingState === 'ready') {
-        settledItems.push(item);
+      if (!media) {
+        settledIds.add(item.id);
+      } else if (media.processingState === 'ready') {
+        settledIds.add(item.id);
+        readyUploads.push(item);
       } else if (media.processingState === 'failed') {
         await recordFailure(outbox, item.id, toFailureCode(media.failureCode));
       } else if (media.processingState === 'uploading') {
@@ -46,13 +50,10 @@ export async function settleItems(
     }
   }
 
-  const settledIds = new Set(settledItems.map(item => item.id));
   await outbox.removeItems(item => settledIds.has(item.id));
   // The author's own photos stay visible offline once their originals are gone.
-  for (const { operation, tripId, recordId } of settledItems) {
-    if (operation === 'uploadMedia') {
-      mediaLoader.prefetchMedia(tripId, recordId, 'thumbnail');
-    }
+  for (const { tripId, recordId } of readyUploads) {
+    mediaLoader.prefetchMedia(tripId, recordId, 'thumbnail');
   }
 }
 
