@@ -21,9 +21,9 @@ export interface ScreenedMedia {
   refusals: Refusal[];
 }
 
-export const NO_CAPTURE: Capture = { position: null, captureTime: null };
+const NO_CAPTURE: Capture = { position: null, captureTime: null };
 
-export function getAssetCapture(asset: LibraryAsset): Capture {
+function getAssetCapture(asset: LibraryAsset): Capture {
   return {
     position: createPosition(asset.position?.lat, asset.position?.lon),
     captureTime: isPlausibleTime(asset.createdAtMs)
