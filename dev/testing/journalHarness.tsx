@@ -123,7 +123,14 @@ export async function createJournal(
           bytes: new Uint8Array(100),
         }),
       },
-      details: { ...stepFields, kind, width: 3, height: 4, durationSec: null },
+      details: {
+        ...stepFields,
+        kind,
+        width: 3,
+        height: 4,
+        durationSec: null,
+        captureTime: null,
+      },
     }));
     await client.steps.addMedia(tripId, stepId, items);
     await jest.advanceTimersByTimeAsync(UPLOAD_DURATION_MS);

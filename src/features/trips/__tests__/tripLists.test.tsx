@@ -50,6 +50,15 @@ describe('the Trips tab', () => {
     expect(screen.getByText('No trips yet – create one')).toBeOnTheScreen();
   });
 
+  test('reports a failed load instead of claiming that there are no trips', async () => {
+    const { server, owner, tripId } = await createJournal();
+    await owner.client.trips.deleteTrip(tripId);
+    await openApp(owner);
+    server.setFault(() => 'timeout');
+    await runAndSettle(() => owner.client.trips.refreshAll());
+    expect(screen.getByText('Could not load your trips')).toBeOnTheScreen();
+  });
+
   test('offers a co-author an invite code in place of a new trip', async () => {
     const { addCoauthor } = await createJournal();
     await openApp(await addCoauthor());

@@ -1,18 +1,27 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
-import { getTripStats, type TripStats } from '../../../api';
-import { useTripApi } from '../../../hooks';
+import { isAuthor, type Viewer } from '../../../domain/permissions';
+import { useTripStats } from '../../sharing';
 
-function indexViewCounts(stats: TripStats): Map<string, number> {
-  return new Map(stats.steps.map(step => [step.stepId, step.viewCount]));
+interface ViewCounts {
+  /** Empty for a follower, who may not request the stats. */
+  countsByStepId: Map<string, number>;
+  refetchCounts(): void;
 }
 
-/** View counts by step id. Only authors may request them. */
-export function useViewCounts(tripId: string, isEnabled: boolean) {
-  const api = useTripApi(tripId);
-  return useQuery({
-    queryKey: ['tripStats', tripId],
-    queryFn: api && isEnabled ? () => getTripStats(api, tripId) : skipToken,
-    select: indexViewCounts,
-  });
+export function useViewCounts(tripId: string, viewer: Viewer): ViewCounts {
+  const isEnabled = isAuthor(viewer);
+  const { data: stats, refetch } = useTripStats(tripId, isEnabled);
+  const countsByStepId = useMemo(
+    () => new Map(stats?.steps.map(step => [step.stepId, step.viewCount])),
+    [stats],
+  );
+  return {
+    countsByStepId,
+    refetchCounts: () => {
+      if (isEnabled) {
+        void refetch();
+      }
+    },
+  };
 }

@@ -34,11 +34,9 @@ function LoadedTrip({ navigation, route, state }: LoadedTripProps) {
   const server = useServerInfo(tripId);
   const tiles = useTileSource(tripId);
   const { isConnected } = useNetworkState();
-  const viewCounts = useViewCounts(tripId, isAuthor(viewer));
+  const { countsByStepId, refetchCounts } = useViewCounts(tripId, viewer);
   const { isRefreshing, onRefresh } = useRefresh(() => {
-    if (isAuthor(viewer)) {
-      void viewCounts.refetch();
-    }
+    refetchCounts();
     return client.trips.refreshTrip(tripId);
   });
   const timeline = useMemo(
@@ -85,10 +83,7 @@ function LoadedTrip({ navigation, route, state }: LoadedTripProps) {
       isOffline={!isConnected}
       isRefreshing={isRefreshing}
       renderStepStatus={step => (
-        <StepStatus
-          step={step}
-          viewCount={viewCounts.data?.get(step.id) ?? 0}
-        />
+        <StepStatus step={step} viewCount={countsByStepId.get(step.id) ?? 0} />
       )}
       onSelectStep={stepId => navigation.setParams({ stepId })}
       onOpenStep={stepId => navigation.navigate('Story', { tripId, stepId })}
