@@ -2,9 +2,21 @@ import '../dev/preview/setUpReactNativeWeb';
 import './preview.css';
 
 import type { Preview } from '@storybook/react-native-web-vite';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { browserComponents } from '../dev/components';
 import { StoryProviders } from '../dev/testing/StoryProviders';
+
+/** A sheet that opens before its provider has been measured gets no height. */
+function AfterLayout({ children }: { children: ReactNode }) {
+  const [isMeasured, setIsMeasured] = useState(false);
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={() => setIsMeasured(true)}>
+      {isMeasured && children}
+    </View>
+  );
+}
 
 const preview: Preview = {
   parameters: {
@@ -21,7 +33,9 @@ const preview: Preview = {
   decorators: [
     Story => (
       <StoryProviders components={browserComponents}>
-        <Story />
+        <AfterLayout>
+          <Story />
+        </AfterLayout>
       </StoryProviders>
     ),
   ],

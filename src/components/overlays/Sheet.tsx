@@ -17,7 +17,6 @@ import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { useSheetPresentation } from './useSheetPresentation';
 
-// The default spring never recovers when a sheet opens before its first layout.
 const ANIMATION = {
   duration: durationsMs.slow,
   easing: Easing.out(Easing.cubic),
