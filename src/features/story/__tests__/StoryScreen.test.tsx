@@ -12,6 +12,7 @@ import {
   pressButton,
   runAndSettle,
 } from '../../../../dev/testing/screenActions';
+import { revokeShareLink } from '../../../api';
 
 setUpJournalTests();
 
@@ -209,6 +210,16 @@ describe('a step that is not cached', () => {
       journal.owner.client.steps.deleteStep(journal.tripId, stepIds.venice),
     );
     expect(screen.getByText('This step was deleted')).toBeOnTheScreen();
+  });
+
+  test('is not reported as deleted after the link was revoked', async () => {
+    const { owner, tripId, addFollower, addStep } = journal;
+    const follower = await addFollower();
+    await revokeShareLink(owner.client.getTripAccess(tripId).api, tripId);
+    await openStory(follower, await addStep(6, {}));
+    expect(
+      screen.getByRole('header', { name: 'Link no longer valid' }),
+    ).toBeOnTheScreen();
   });
 
   test('is not reported as deleted offline, and opens on reconnect', async () => {

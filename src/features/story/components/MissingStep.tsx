@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useTripEntry } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useStepLookup } from '../hooks/useStepLookup';
 import { StoryPlaceholder } from './StoryPlaceholder';
@@ -17,6 +18,7 @@ export function MissingStep({
   isTripMissing,
 }: MissingStepProps) {
   const navigation = useNavigation<RootScreenProps<'Story'>['navigation']>();
+  const isEnded = useTripEntry(tripId)?.isEnded;
   const { data: result, isFetching, refetch } = useStepLookup(tripId, stepId);
 
   function getStatus() {
@@ -25,6 +27,9 @@ export function MissingStep({
     }
     if (isTripMissing) {
       return 'tripMissing';
+    }
+    if (isEnded) {
+      return 'linkRevoked';
     }
     return result === 'deleted' ? 'stepDeleted' : 'unreachable';
   }

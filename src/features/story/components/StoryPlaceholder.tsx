@@ -14,7 +14,8 @@ import {
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/tokens';
 
 interface StoryPlaceholderProps {
-  status: 'loading' | 'stepDeleted' | 'tripMissing' | 'unreachable';
+  status:
+    'loading' | 'stepDeleted' | 'tripMissing' | 'linkRevoked' | 'unreachable';
   onRetry(): void;
   onOpenTrip(): void;
   onClose(): void;
@@ -80,6 +81,14 @@ export function StoryPlaceholder({
           title={t('trips:view.missing.title')}
           message={t('trips:view.missing.message')}
           action={{ label: t('common:actions.back'), onPress: onClose }}
+        />
+      )}
+      {status === 'linkRevoked' && (
+        <EmptyState
+          illustration="link"
+          title={t('trips:banner.ended.title')}
+          message={t('trips:banner.ended.message')}
+          action={{ label: t('missing.action'), onPress: onOpenTrip }}
         />
       )}
       {status === 'unreachable' && (

@@ -122,7 +122,8 @@ export const LongTextOnly: Story = {
 };
 
 function createPlaceholderStory(
-  status: 'loading' | 'stepDeleted' | 'tripMissing' | 'unreachable',
+  status:
+    'loading' | 'stepDeleted' | 'tripMissing' | 'linkRevoked' | 'unreachable',
 ): Story {
   return {
     render: ({ onClose }) => (
@@ -139,4 +140,5 @@ function createPlaceholderStory(
 export const Loading = createPlaceholderStory('loading');
 export const StepDeleted = createPlaceholderStory('stepDeleted');
 export const TripDeleted = createPlaceholderStory('tripMissing');
+export const LinkRevoked = createPlaceholderStory('linkRevoked');
 export const Unreachable = createPlaceholderStory('unreachable');
