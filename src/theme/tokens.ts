@@ -32,7 +32,7 @@ export const tones = {
   primary: { text: colors.primary, background: colors.primaryTint },
   success: { text: '#15803D', background: '#F0FDF4' },
   warning: { text: '#B45309', background: '#FFFBEB' },
-  danger: { text: '#DC2626', background: '#FEF2F2' },
+  danger: { text: '#D42020', background: '#FEF2F2' },
   accent: { text: '#6D28D9', background: '#F5F3FF' },
 } as const;
 
