@@ -79,7 +79,7 @@ test('a notification that starts the app opens a step that was not cached', asyn
   await followerDevice.restart({
     launchTarget: { tripId: trip.id, stepId: step.id },
   });
-  await followerDevice.getText('This step is not on your phone yet').waitFor();
+  await followerDevice.getText('Not on this phone yet').waitFor();
 
   await followerDevice.setAirplaneMode(false);
 

@@ -1,16 +1,6 @@
 import { getTripStats } from '../src/api';
-import { expect, test, type Device } from './support';
-
-function openTab(device: Device, name: string) {
-  return device.page.getByRole('tab', { name }).tap();
-}
-
-function confirmDialog(device: Device, name: string) {
-  return device.page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .tap();
-}
+import { confirmDialog, openTab } from './flows/social';
+import { expect, test } from './support';
 
 test('the owner sees the version and free space of the server', async ({
   ownerDevice,

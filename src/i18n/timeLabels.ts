@@ -18,7 +18,7 @@ export function formatCalendarDate(instant: string, nowMs: number): string {
 export function formatTimeAgo(instant: string, nowMs: number): string {
   const { unit, count } = computeElapsedTime(instant, nowMs);
   if (unit !== 'days') {
-    return i18n.t(`notifications:timeAgo.${unit}`, { count });
+    return i18n.t(`timeAgo.${unit}`, { count });
   }
   // Calendar days: 30 hours before 01:00 is not "yesterday".
   const today = getDeviceDate(new Date(nowMs));
@@ -26,5 +26,5 @@ export function formatTimeAgo(instant: string, nowMs: number): string {
   const dayCount = Math.max(dayNumber - 1, 1);
   return dayCount > MAX_RELATIVE_DAYS
     ? formatCalendarDate(instant, nowMs)
-    : i18n.t('notifications:timeAgo.days', { count: dayCount });
+    : i18n.t('timeAgo.days', { count: dayCount });
 }

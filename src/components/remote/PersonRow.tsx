@@ -21,7 +21,7 @@ export function PersonRow({
   isBusy = false,
   onOpenMenu,
 }: PersonRowProps) {
-  const { t } = useTranslation('stats');
+  const { t } = useTranslation();
 
   return (
     <View style={styles.row}>
@@ -40,7 +40,7 @@ export function PersonRow({
       {!isBusy && onOpenMenu && (
         <IconButton
           icon={Ellipsis}
-          accessibilityLabel={t('followers.more', { name })}
+          accessibilityLabel={t('actions.moreFor', { name })}
           onPress={onOpenMenu}
         />
       )}

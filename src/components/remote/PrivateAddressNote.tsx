@@ -6,7 +6,7 @@ import { Text } from '../basics/Text';
 
 /** Renders only when `url` cannot be opened from the internet. */
 export function PrivateAddressNote({ url }: { url: string }) {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation();
   const host = parseHttpUrl(url)?.host;
 
   if (host === undefined || !isPrivateHost(host)) {

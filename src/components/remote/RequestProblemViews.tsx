@@ -21,7 +21,7 @@ export function RequestFallback({
   offlineMessage,
   onRetry,
 }: RequestProblemProps) {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation();
 
   if (problem === 'offline') {
     return <OfflineState message={offlineMessage} />;

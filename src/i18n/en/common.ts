@@ -15,6 +15,7 @@ export const common = {
     retry: 'Retry',
     copy: 'Copy',
     more: 'More',
+    moreFor: 'More for {{name}}',
     discard: 'Discard',
     allowAccess: 'Allow access',
     openSettings: 'Open settings',
@@ -45,6 +46,18 @@ export const common = {
     title: 'You are offline',
     message: 'This needs a connection. Try again once you are back online.',
     mediaUnavailable: 'Not saved on this phone yet',
+  },
+  tripUnsent: {
+    title: 'This trip is still on your phone',
+    message: 'This screen fills as soon as the trip reaches your server.',
+  },
+  privateAddress: 'This address opens only on your server’s own network.',
+  timeAgo: {
+    now: 'just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: 'yesterday',
+    days_other: '{{count}} days ago',
   },
   byteSize: {
     kilobytes: '{{value, number}} kB',

@@ -8,13 +8,6 @@ export const notifications = {
     new_comment: 'commented on {{placeName}}',
     new_comment_unnamed: 'commented on a step',
   },
-  timeAgo: {
-    now: 'just now',
-    minutes: '{{count}} min ago',
-    hours: '{{count}} h ago',
-    days_one: 'yesterday',
-    days_other: '{{count}} days ago',
-  },
   empty: {
     title: 'Nothing new yet',
     message: 'New steps and comments from all your trips appear here.',

@@ -7,7 +7,6 @@ export const sharing = {
   send: 'Send link',
   message: 'Follow “{{title}}” on Roampost: {{url}}',
   followers: 'Followers',
-  privateAddress: 'This address opens only on your server’s own network.',
   offline:
     'The link comes from your server. It appears once you are back online.',
   offlineWithLink: 'You can pass the link on, but not change it.',
@@ -24,9 +23,5 @@ export const sharing = {
       'The old one no longer works. Followers who open a new link carry on where they left off.',
     coauthorMessage: 'The trip’s owner revoked it, and can create a new one.',
     create: 'Create a new link',
-  },
-  tripUnsent: {
-    title: 'This trip is still on your phone',
-    message: 'This screen fills as soon as the trip reaches your server.',
   },
 } as const;

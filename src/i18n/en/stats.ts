@@ -22,7 +22,6 @@ export const stats = {
   followers: {
     title: 'Followers',
     activity: 'Joined {{joined}} · seen {{seen}}',
-    more: 'More for {{name}}',
     emptyTitle: 'Nobody follows yet',
     emptyMessage: 'Send the link to the people at home.',
     share: 'Share this trip',

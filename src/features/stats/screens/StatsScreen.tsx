@@ -7,12 +7,11 @@ import {
 } from '../../../components/remote';
 import { canManageTrip } from '../../../domain/permissions';
 import type { Step } from '../../../domain/types';
-import { useSyncClient, useTrip } from '../../../hooks';
+import { useSyncClient, useTrip, useTripCommentCount } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useTripStats } from '../../sharing';
 import { FollowerRemovalSheet } from '../components/FollowerRemovalSheet';
 import { useRemovalSheet } from '../hooks/useRemovalSheet';
-import { useTotalCommentCount } from '../hooks/useTotalCommentCount';
 import { rankSteps } from '../listItems';
 import { StatsView } from './StatsScreen.view';
 
@@ -38,7 +37,7 @@ export function StatsScreen({ navigation, route }: RootScreenProps<'Stats'>) {
     () => rankSteps(steps, stepStats ?? []),
     [steps, stepStats],
   );
-  const commentCount = useTotalCommentCount(steps);
+  const commentCount = useTripCommentCount(tripId);
   const summary =
     isReady && stats.data
       ? {

@@ -107,3 +107,9 @@ test('ignores a dismissal', async () => {
   });
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('replaces a notification without a sound when it is silent', async () => {
+  const { android, ios } = await displayNotification({ isSilent: true });
+  expect(android.onlyAlertOnce).toBe(true);
+  expect(ios).not.toHaveProperty('sound');
+});
