@@ -109,6 +109,15 @@ def anonymous_client(db):
 
 
 @pytest.fixture
+def media_directory(settings, tmp_path):
+    """An empty media storage that no other test has written to."""
+    directory = tmp_path / "stored-media"
+    storage = settings.STORAGES["default"] | {"OPTIONS": {"location": directory}}
+    settings.STORAGES = settings.STORAGES | {"default": storage}
+    return directory
+
+
+@pytest.fixture
 def asgi_server(transactional_db):
     """The ASGI application on a loopback port."""
     with LiveServer() as server:

@@ -107,6 +107,10 @@ def _resolve_user(invite: Invite, *, name: str, earlier_device: Device | None) -
         return invite.user
     if invite.kind == InviteKind.OWNER:
         owner, _ = User.objects.get_or_create(role=Role.OWNER, defaults={"name": name})
+        if owner.name == DEFAULT_NAME:
+            # An import may have created the owner before the first sign-in.
+            owner.name = name
+            owner.save(update_fields=["name"])
         return owner
     if earlier_device:
         return earlier_device.user

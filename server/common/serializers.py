@@ -12,6 +12,11 @@ from common.errors import ErrorCode
 UNPAIRED_SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
 
 
+def sanitize_text(text: str) -> str:
+    """Drop NUL and replace unpaired surrogates, neither of which PostgreSQL stores."""
+    return UNPAIRED_SURROGATE_PATTERN.sub("\ufffd", text.replace("\0", ""))
+
+
 class CamelCaseSerializer(serializers.Serializer[Any]):
     # Fields are snake_case in Python, including `validated_data`, and camelCase in JSON.
     # This is no docstring, because every subclass would inherit it as its OpenAPI description.
@@ -29,14 +34,14 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
 class TextField(serializers.CharField):
     """Typed or pasted text. `max_length` counts code points.
 
-    PostgreSQL stores neither NUL nor an unpaired surrogate (half of a truncated emoji). They are
-    dropped and replaced, because a refusal would strand a write that was made offline.
+    NUL and half of a truncated emoji are sanitized, because a refusal would strand a write that
+    was made offline.
     A nullable field stores blank text as null.
     """
 
     def run_validation(self, data: Any = serializers.empty) -> Any:
         if isinstance(data, str):
-            data = UNPAIRED_SURROGATE_PATTERN.sub("\ufffd", data.replace("\0", ""))
+            data = sanitize_text(data)
         text = super().run_validation(data)
         return None if self.allow_null and text == "" else text
 

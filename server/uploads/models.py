@@ -70,6 +70,8 @@ class Media(models.Model):
     failure_code = models.CharField(max_length=20, choices=FailureCode, default="")
     # Jobs that started and never ended, because the decoder or the worker died.
     crash_count = models.PositiveSmallIntegerField(default=0)
+    # An import adds thousands of jobs at once, which must not delay a phone's uploads.
+    is_imported = models.BooleanField(default=False, db_default=False)
 
     # Read from the content. The size is the upright original's.
     mime_type = models.CharField(max_length=32, default="application/octet-stream")

@@ -6,20 +6,17 @@ Each chunk is its own file in the media storage, so any web process can take the
 import hashlib
 import shutil
 from contextlib import closing, suppress
-from datetime import datetime
 from pathlib import Path
 from typing import IO
-from uuid import UUID, uuid4
 
 from django.utils import timezone
 
 from common.errors import ChecksumMismatchError, InvalidRequestError, OffsetMismatchError
 from config.celery import enqueue_on_commit
-from trips.models import Step
 from uploads.limits import MAX_BYTE_SIZE
 from uploads.locks import acquire_lock
 from uploads.models import Media, ProcessingState, Variant
-from uploads.services import create_media, update_media
+from uploads.services import update_media
 from uploads.storage import (
     build_chunk_directory_key,
     build_chunk_key,
@@ -55,37 +52,20 @@ def append_chunk(*, media: Media, offset: int, chunk: IO[bytes]) -> None:
             _save_upload_offset(media, end_offset)
 
 
-def import_media(
-    *,
-    step: Step,
-    file: IO[bytes],
-    kind: str,
-    order: int,
-    taken_at: datetime | None = None,
-    asset_id: str | None = None,
-    media_id: UUID | None = None,
-) -> Media:
-    """Add a medium from an open file and queue its renditions. Raises LimitExceededError.
+def import_original(*, media: Media, file: IO[bytes]) -> None:
+    """Store `file` as the original of the unsaved `media`, and set the fields that describe it.
 
-    A step created with `should_notify=False` notifies nobody when the medium becomes ready.
-    A repeat with the same `media_id` changes nothing.
+    The caller has checked the size, saves the row, and then enqueues `process_imported_media`.
     """
     with create_work_directory() as work_directory:
         path = work_directory / "original"
-        byte_size = _copy_to_path(file, path, max_bytes=MAX_BYTE_SIZE[kind])
-        media = create_media(
-            media_id=media_id or uuid4(),
-            step=step,
-            kind=kind,
-            byte_size=byte_size,
-            sha256=_compute_sha256(path),
-            order=order,
-            taken_at=taken_at,
-            asset_id=asset_id,
-        )
-        if media.processing_state == ProcessingState.UPLOADING:
-            _store_original(media, path)
-    return media
+        media.byte_size = _copy_to_path(file, path, max_bytes=MAX_BYTE_SIZE[media.kind])
+        media.sha256 = _compute_sha256(path)
+        get_media_storage().move_from_path(build_variant_key(media.id, Variant.ORIGINAL), path)
+    media.upload_offset = media.byte_size
+    media.variant_sizes = {Variant.ORIGINAL: media.byte_size}
+    media.processing_state = ProcessingState.PROCESSING
+    media.is_imported = True
 
 
 def _copy_to_path(source: IO[bytes], path: Path, *, max_bytes: int) -> int:

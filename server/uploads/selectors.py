@@ -67,6 +67,11 @@ def list_manifest_entries(*, trip_id: UUID, is_author: bool) -> list[dict[str, A
                 "variant": variant.value,
                 "byteSize": variant_sizes[variant],
                 "mimeType": get_mime_type(variant, original_mime_type),
+                "otherRenditions": [
+                    {"variant": rendition, "byteSize": byte_size}
+                    for rendition, byte_size in variant_sizes.items()
+                    if rendition not in (variant, Variant.ORIGINAL)
+                ],
             }
         )
     return entries

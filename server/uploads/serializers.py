@@ -43,6 +43,11 @@ class MediaUpdateSerializer(CamelCaseSerializer):
     order = serializers.IntegerField(min_value=0, max_value=MAX_ORDER)
 
 
+class RenditionSerializer(CamelCaseSerializer):
+    variant = serializers.ChoiceField(Variant.choices)
+    byte_size = serializers.IntegerField()
+
+
 class MediaManifestEntrySerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     step_id = serializers.UUIDField()
@@ -50,3 +55,6 @@ class MediaManifestEntrySerializer(CamelCaseSerializer):
     variant = serializers.ChoiceField(Variant.choices)
     byte_size = serializers.IntegerField()
     mime_type = serializers.CharField()
+    other_renditions = RenditionSerializer(
+        many=True, help_text="Every rendition except `variant`, for reading offline."
+    )

@@ -26,6 +26,8 @@ INSTALLED_APPS = [
     "notifications",
     "reader",
     "subscriptions",
+    "archives",
+    "backups",
 ]
 
 MIDDLEWARE = [

@@ -7,7 +7,8 @@ import uuid
 from asgiref.sync import async_to_sync
 
 from uploads import jobs
-from uploads.originals import import_media
+from uploads.originals import append_chunk
+from uploads.services import create_media
 
 
 def build_media_fields(step, content, **fields):
@@ -49,7 +50,16 @@ async def read_body(response):
 
 
 def create_pending_media(step, content, kind="photo", order=0):
-    return import_media(step=step, file=io.BytesIO(content), kind=kind, order=order)
+    media = create_media(
+        media_id=uuid.uuid4(),
+        step=step,
+        kind=kind,
+        byte_size=len(content),
+        sha256=hashlib.sha256(content).hexdigest(),
+        order=order,
+    )
+    append_chunk(media=media, offset=0, chunk=io.BytesIO(content))
+    return media
 
 
 def run_jobs(media):

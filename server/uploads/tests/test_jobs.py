@@ -1,14 +1,13 @@
 import errno
 import socket
 import subprocess
-from contextlib import closing, contextmanager
 from unittest.mock import Mock
 
 import pytest
-from django.db import connection
 
 from notifications.models import Notification
 from tests import factories
+from tests.locks import hold_lock_in_another_session
 from uploads import jobs, tasks
 from uploads.renditions import photos
 from uploads.tests.client import create_pending_media, create_ready_media, run_jobs
@@ -24,14 +23,6 @@ def pending_photo(step):
 def pending_hevc_video(step, tmp_path):
     content = create_video(tmp_path, video_arguments=HEVC_ARGUMENTS).read_bytes()
     return create_pending_media(step, content, "video")
-
-
-@contextmanager
-def hold_lock_in_another_session(name):
-    with closing(connection.copy()) as other_connection, other_connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_lock(hashtextextended(%s, 0))", [name])
-        yield
-        cursor.execute("SELECT pg_advisory_unlock_all()")
 
 
 def test_first_ready_medium_notifies_followers_once(step, follower):

@@ -63,3 +63,22 @@ def test_manifest_lists_the_best_file_of_each_ready_medium(
     for entry in entries:
         body = read_body(client.get(f"/media/{entry['id']}/{entry['variant']}"))
         assert len(body) == entry["byteSize"]
+
+
+@pytest.mark.parametrize(
+    ("client_name", "expected_variants"),
+    [
+        ("owner_client", {"icon", "thumbnail", "preview"}),
+        ("follower_client", {"icon", "thumbnail"}),
+    ],
+)
+def test_manifest_lists_the_other_renditions(request, trip, step, client_name, expected_variants):
+    client = request.getfixturevalue(client_name)
+    create_ready_media(step, create_photo())
+
+    (entry,) = client.get(f"/trips/{trip.id}/media-manifest").json()
+
+    assert {file["variant"]: file["byteSize"] for file in entry["otherRenditions"]} == {
+        variant: len(read_body(client.get(f"/media/{entry['id']}/{variant}")))
+        for variant in expected_variants
+    }

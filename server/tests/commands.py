@@ -1,0 +1,14 @@
+import io
+
+from django.core.management import call_command
+
+
+def run_command(name, *arguments):
+    """Run a management command and return what it prints."""
+    output = io.StringIO()
+    call_command(name, *map(str, arguments), stdout=output)
+    return output.getvalue()
+
+
+def list_files(directory):
+    return sorted(path for path in directory.rglob("*") if path.is_file())
