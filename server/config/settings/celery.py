@@ -53,4 +53,12 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "uploads.tasks.delete_expired_media",
         "schedule": crontab(hour=3, minute=10),
     },
+    "purge-deleted-content": {
+        "task": "backups.tasks.purge_deleted_content",
+        "schedule": crontab(hour=3, minute=20),
+    },
+    "create-nightly-dump": {
+        "task": "backups.tasks.create_nightly_dump",
+        "schedule": crontab(hour=3, minute=30),
+    },
 }

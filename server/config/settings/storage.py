@@ -8,6 +8,9 @@ S3_BUCKET: str = env.str("S3_BUCKET", default="").strip()
 MEDIA_WORK_DIR = DATA_DIR / "tmp"
 MIN_FREE_DISK_BYTES: int = env.int("MIN_FREE_DISK_MB", default=500) * 1_000_000
 
+NIGHTLY_DUMP_DIR = DATA_DIR / "dumps"
+NIGHTLY_DUMP_COUNT = 14
+
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "uploads.storage.local.LocalMediaStorage",
