@@ -1555,11 +1555,17 @@ components:
           type: integer
         mimeType:
           type: string
+        otherRenditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rendition'
+          description: Every rendition except `variant`, for reading offline.
       required:
       - byteSize
       - id
       - kind
       - mimeType
+      - otherRenditions
       - stepId
       - variant
     MediaUpload:
@@ -1751,6 +1757,16 @@ components:
           type: string
       required:
       - code
+    Rendition:
+      type: object
+      properties:
+        variant:
+          $ref: '#/components/schemas/Variant'
+        byteSize:
+          type: integer
+      required:
+      - byteSize
+      - variant
     Role:
       enum:
       - owner

@@ -16,6 +16,11 @@ import { listMedia, listSteps } from '../serializers';
 import { announceStep } from './notifications';
 import { getEditableStep, markStepChanged } from './steps';
 
+const RENDITIONS = {
+  photo: ['icon', 'thumbnail', 'preview'],
+  video: ['icon', 'thumbnail', 'preview', 'playback'],
+} as const;
+
 function getMedia({ database, getCaller, id }: RouteContext): MediaRow {
   const caller = getCaller();
   const media = database.media.get(id);
@@ -152,6 +157,9 @@ export const mediaRoutes: Routes = {
           byteSize,
           variant,
           mimeType: getMimeType(media, variant),
+          otherRenditions: RENDITIONS[kind]
+            .filter(other => other !== variant)
+            .map(other => ({ variant: other, byteSize })),
         };
       }),
     );
