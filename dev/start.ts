@@ -8,6 +8,7 @@ import { runAsOwner } from './demo/logins';
 import { seedDemoTrips } from './demo/seedDemoTrips';
 import { startDevApi } from './demo/startDevApi';
 import { DATA_DIRECTORY } from './paths';
+import { startPhotoServer } from './photo-server/startPhotoServer';
 import { hasFfmpeg, PrerequisiteError } from './stack/prerequisites';
 import { HOST, startProcess } from './stack/processes';
 import { ServerStack } from './stack/ServerStack';
@@ -18,6 +19,7 @@ import { startTileServer } from './stack/startTileServer';
 const PREFERRED_PORTS = {
   server: 8000,
   tiles: 8001,
+  photoServer: 2283,
   metro: 8081,
   preview: 5173,
 };
@@ -85,6 +87,10 @@ async function startDevelopment(): Promise<void> {
     tileUrl,
     logLine,
   });
+  const { photoServer } = await startPhotoServer(
+    process.env.IMMICH_VERSION,
+    await getPort({ host: HOST, port: PREFERRED_PORTS.photoServer }),
+  );
   const [previewUrl, metroUrl, readerUrl] = await Promise.all([
     startPreview(stack),
     startMetro(),
@@ -105,6 +111,7 @@ Roampost is running. Ctrl-C stops it.
   Metro        ${metroUrl}
   Server       ${stack.url}
   Owner code   ${formatCode(await stack.admin.createOwnerCode())}
+  Fake Immich  ${photoServer.url}, API key ${photoServer.apiKey}
 `);
 }
 

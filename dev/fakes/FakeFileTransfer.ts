@@ -52,7 +52,10 @@ export class FakeFileTransfer implements FileTransfer {
   }: FormUploadRequest): Promise<TransferResponse> {
     const body = {
       ...fields,
-      [file.fieldName]: this.fileSystem.readFile(file.path),
+      [file.fieldName]: {
+        name: file.name,
+        bytes: this.fileSystem.readFile(file.path),
+      },
     };
     return toTransferResponse(
       await this.network.sendRequest({ method: 'POST', url, headers, body }),

@@ -1,6 +1,10 @@
 import type { Services } from '../../src/platform/services';
 import { createServerPushChannel } from '../../src/sync';
-import { InMemoryNetwork, type InMemoryServer } from '../in-memory-server';
+import {
+  InMemoryNetwork,
+  type InMemoryServer,
+  type ReachableServer,
+} from '../in-memory-server';
 import {
   FakeAppLifecycle,
   FakeBackgroundScheduler,
@@ -20,7 +24,7 @@ import { FakeKeyValueStorage, FakeSecureStorage } from './storage';
 
 export interface FakeServicesOptions extends Partial<Services> {
   server?: InMemoryServer;
-  otherServers?: InMemoryServer[];
+  otherServers?: ReachableServer[];
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

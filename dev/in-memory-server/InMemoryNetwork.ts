@@ -19,6 +19,10 @@ type OutgoingRequest = Pick<HttpRequest, 'method'> &
     headers: Record<string, unknown>;
   };
 
+/** A Roampost server, or another HTTP server such as the fake photo server. */
+export type ReachableServer = Pick<InMemoryServer, 'url' | 'sendRequest'> &
+  Partial<Pick<InMemoryServer, 'sockets'>>;
+
 const UNREACHABLE_SOCKET: ServerSocket = {
   active: true,
   on: () => undefined,
@@ -30,7 +34,7 @@ const UNREACHABLE_SOCKET: ServerSocket = {
 /** Connects one device to in-memory servers. Any other address is unreachable. */
 export class InMemoryNetwork implements ServerTransport {
   constructor(
-    private readonly servers: InMemoryServer[],
+    private readonly servers: ReachableServer[],
     private readonly isConnected: () => boolean = () => true,
   ) {}
 
@@ -76,7 +80,7 @@ export class InMemoryNetwork implements ServerTransport {
     return (
       this.servers
         .find(({ url }) => url === serverUrl)
-        ?.sockets.openSocket(auth) ?? UNREACHABLE_SOCKET
+        ?.sockets?.openSocket(auth) ?? UNREACHABLE_SOCKET
     );
   }
 

@@ -1,3 +1,3 @@
 export { createErrorResponse, type HttpRequest } from './http';
-export { InMemoryNetwork } from './InMemoryNetwork';
+export { InMemoryNetwork, type ReachableServer } from './InMemoryNetwork';
 export { InMemoryServer, type Fault } from './InMemoryServer';

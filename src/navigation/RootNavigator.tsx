@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CoauthorsScreen } from '../features/coauthors';
 import { DevicesScreen } from '../features/devices';
 import { EmailUpdatesScreen } from '../features/email';
+import { ExportScreen, PhotoServerScreen } from '../features/export';
 import {
   HostingGuideScreen,
   LinkEntryScreen,
@@ -62,6 +63,8 @@ export function RootNavigator() {
       <Stack.Screen name="Share" component={ShareScreen} />
       <Stack.Screen name="Stats" component={StatsScreen} />
       <Stack.Screen name="Coauthors" component={CoauthorsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="PhotoServer" component={PhotoServerScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="EmailUpdates" component={EmailUpdatesScreen} />
       <Stack.Screen name="Outbox" component={OutboxScreen} />

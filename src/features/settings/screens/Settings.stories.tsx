@@ -35,6 +35,7 @@ export default {
     areVideosOnWifiOnly: false,
     cacheByteSize: 184e6,
     cacheByteLimit: 500e6,
+    photoServerStatus: 'Connected',
     unsentCount: 0,
     hasRestoreReport: false,
     onNotificationsChange() {},

@@ -12,6 +12,7 @@ import {
   useSettings,
   useSyncClient,
 } from '../../../hooks';
+import { usePhotoServerStatusLabel } from '../../export';
 import { useForgetTrip } from '../../trips';
 import { RenameSheet } from '../components/RenameSheet';
 import { useAccount } from '../hooks/useAccount';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
   const unsentCount = useOutboxEntries().length;
   const hasRestoreReport = useRestoreReports().length > 0;
   const servers = useServerInfos();
+  const photoServerStatus = usePhotoServerStatusLabel();
   const signOut = useSignOut();
   const [isRenaming, setIsRenaming] = useState(false);
   const followedTrips = useFollowedTrips().map(
@@ -57,6 +59,7 @@ export function SettingsScreen() {
         areVideosOnWifiOnly={settings.videosOnWifiOnly}
         cacheByteSize={cacheByteSize}
         cacheByteLimit={settings.cacheByteLimit}
+        photoServerStatus={photoServerStatus}
         unsentCount={unsentCount}
         hasRestoreReport={hasRestoreReport}
         onNotificationsChange={notifications.setEnabled}

@@ -32,6 +32,7 @@ interface SettingsViewProps extends AccountSectionProps, FollowingSectionProps {
   areVideosOnWifiOnly: boolean;
   cacheByteSize: number;
   cacheByteLimit: number;
+  photoServerStatus?: string;
   unsentCount: number;
   hasRestoreReport: boolean;
   onNotificationsChange(isEnabled: boolean): void;
@@ -101,6 +102,7 @@ export function SettingsView(props: SettingsViewProps) {
           <ListRow
             icon={Images}
             title={t('phone.photoServer')}
+            value={props.photoServerStatus}
             onPress={props.onOpenPhotoServer}
           />
         </ListSection>

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { showErrorToast, usePermission } from '../../../components';
+import { useServices } from '../../../platform/ServicesContext';
+import type { StoredMedia } from '../album/albumFiles';
+import type { LibraryAlbumModel } from '../components/LibraryAlbumRow';
+import { getExporter } from '../Exporter';
+
+export function useLibraryAlbum(
+  tripId: string,
+  albumName: string,
+  storedMedia: StoredMedia[],
+): LibraryAlbumModel {
+  const permission = usePermission('photoLibrary');
+  const { libraryAlbum } = getExporter(useServices()).getTripExports(tripId);
+  const { unsavedCount } = useStore(libraryAlbum.store);
+  const job = useStore(libraryAlbum.job.store);
+  const isBlocked = permission.status === 'blocked';
+
+  useEffect(() => {
+    libraryAlbum.loadUnsavedMedia(storedMedia).catch(showErrorToast);
+  }, [libraryAlbum, storedMedia]);
+
+  async function saveAlbum() {
+    if (isBlocked) {
+      await permission.openSettings();
+      return;
+    }
+    const status = permission.isGranted
+      ? 'granted'
+      : await permission.request();
+    if (status === 'granted' || status === 'limited') {
+      await libraryAlbum.saveAlbum(storedMedia, albumName);
+    }
+  }
+
+  return {
+    albumName,
+    storedCount: storedMedia.length,
+    unsavedCount: unsavedCount ?? storedMedia.length,
+    isBlocked,
+    job,
+    onSave: () => saveAlbum().catch(showErrorToast),
+    onStop: () => libraryAlbum.job.stopTask(),
+  };
+}

@@ -1,0 +1,3 @@
+export { usePhotoServerStatusLabel } from './hooks/usePhotoServerConnection';
+export { ExportScreen } from './screens/ExportScreen';
+export { PhotoServerScreen } from './screens/PhotoServerScreen';
