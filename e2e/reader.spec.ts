@@ -7,17 +7,18 @@ import {
 import {
   clickButton,
   createDailySteps,
+  DESKTOP,
   expectNoAxeViolations,
   followInReader,
   getDialog,
   getStepCard,
   openReader,
-  READER_WINDOWS,
+  PHONE,
   sendComment,
 } from './flows/reader';
 import { createPhoto, expect, test } from './support';
 
-for (const windowOptions of READER_WINDOWS) {
+for (const windowOptions of [PHONE, DESKTOP]) {
   test.describe(`at ${windowOptions.viewport.width} px`, () => {
     test.use(windowOptions);
 

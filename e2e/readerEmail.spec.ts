@@ -72,9 +72,15 @@ test('a reader confirms an address by the link in the mail', async ({
 
 test('the digest shows a picture and links to the step', async ({
   page,
+  server,
   digest,
 }) => {
-  await page.setContent(digest.html);
+  const mailUrl = `${server.url}/digest.html`;
+  await page.route(mailUrl, route =>
+    route.fulfill({ contentType: 'text/html', body: digest.html }),
+  );
+
+  await page.goto(mailUrl);
 
   await expect(page.getByText('<b>463</b> steps up the dome')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Florence' })).toHaveJSProperty(

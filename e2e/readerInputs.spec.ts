@@ -5,14 +5,14 @@ import {
   getDialog,
   getStepCard,
   openReader,
-  READER_WINDOWS,
+  PHONE,
   sendComment,
 } from './flows/reader';
 import { createPhoto, expect, test } from './support';
 
 const MARKUP = '</script><img src=x onerror=alert(1)>';
 
-test.use(READER_WINDOWS[0]);
+test.use(PHONE);
 
 function isTileUrl({ host }) {
   return host === new URL(process.env.E2E_TILE_URL).host;

@@ -2,11 +2,12 @@ import { deleteStep, getTripStats, removeFollower } from '../src/api';
 import {
   clickButton,
   createDailySteps,
+  DESKTOP,
   followInReader,
   getDialog,
   getStepCard,
   openReader,
-  READER_WINDOWS,
+  PHONE,
   sendComment,
 } from './flows/reader';
 import { createPhoto, createVideo, expect, test as baseTest } from './support';
@@ -22,36 +23,51 @@ const test = baseTest.extend({
   },
 });
 
-test.use(READER_WINDOWS[0]);
+test.use(PHONE);
 
 function getProgress(page, name) {
   return page.getByRole('dialog').getByRole('img', { name, exact: true });
 }
 
-for (const [input, showNextPhoto, showNextDay] of [
-  [
-    'swipes',
-    page => swipeAcross(page, 'left'),
-    page => swipeAcross(page, 'up'),
-  ],
-  [
-    'arrows',
-    page => clickButton(page, 'Next'),
-    page => clickButton(page, 'Next day: Day 9'),
-  ],
-  [
-    'keys',
-    page => page.keyboard.press('ArrowRight'),
-    page => page.keyboard.press('ArrowDown'),
-  ],
-]) {
-  test(`${input} move between photos and days`, async ({ page, stepUrl }) => {
+const INPUT_METHODS = [
+  {
+    name: 'swipes',
+    windowOptions: PHONE,
+    showNextPhoto: page => swipeAcross(page, 'left', page.getByRole('dialog')),
+    showNextDay: page => swipeAcross(page, 'up', page.getByRole('dialog')),
+  },
+  {
+    name: 'taps',
+    windowOptions: PHONE,
+    showNextPhoto: page => page.touchscreen.tap(360, 422),
+    showNextDay: page => page.getByRole('button', { name: 'Next day' }).tap(),
+  },
+  {
+    name: 'arrows',
+    windowOptions: DESKTOP,
+    showNextPhoto: page => clickButton(page, 'Next'),
+    showNextDay: page => clickButton(page, 'Next day: Day 9'),
+  },
+  {
+    name: 'keys',
+    windowOptions: DESKTOP,
+    showNextPhoto: page => page.keyboard.press('ArrowRight'),
+    showNextDay: page => page.keyboard.press('ArrowDown'),
+  },
+];
+
+for (const method of INPUT_METHODS) {
+  test(`${method.name} move between photos and days`, async ({
+    createPage,
+    stepUrl,
+  }) => {
+    const page = await createPage(method.windowOptions);
     await openReader(page, stepUrl);
     await expect(getProgress(page, '1 of 2')).toBeVisible();
 
-    await showNextPhoto(page);
+    await method.showNextPhoto(page);
     await expect(getProgress(page, '2 of 2')).toBeVisible();
-    await showNextDay(page);
+    await method.showNextDay(page);
 
     await expect(getDialog(page, 'Stop 2')).toBeVisible();
   });

@@ -4,10 +4,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { ApiAuthor, NewStep } from '../../dev/api/ApiAuthor';
 import type { ServerStack } from '../../dev/stack/ServerStack';
 
-export const READER_WINDOWS = [
-  { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
-  { viewport: { width: 1440, height: 900 } },
-];
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+};
+export const DESKTOP = {
+  viewport: { width: 1440, height: 900 },
+  hasTouch: false,
+  isMobile: false,
+};
 
 /** Resolves once the whole trip is loaded and the socket has joined its room. */
 export async function openReader(page: Page, url: string): Promise<void> {

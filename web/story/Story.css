@@ -152,6 +152,13 @@
   opacity: 0;
 }
 
+/* A thumb often starts its swipe on an arrow. A tap still turns the page, as any edge tap does. */
+@media (pointer: coarse) {
+  .story .story-arrow {
+    pointer-events: none;
+  }
+}
+
 .story-arrow--previous {
   left: calc(var(--story-padding) - var(--space-sm));
 }
@@ -169,9 +176,9 @@
 }
 
 .story-caption::before {
-  inset: -110px 0 0;
-  background: linear-gradient(transparent, var(--color-photo-background) 85%);
-  opacity: 0.75;
+  inset: -130px 0 0;
+  background: linear-gradient(transparent, var(--color-photo-background) 190px);
+  opacity: 0.7;
 }
 
 .story-caption > :not(dialog) {

@@ -83,14 +83,6 @@
     height: var(--cover-height);
   }
 
-  .cover::after {
-    position: absolute;
-    inset: 25% 0 0;
-    background: linear-gradient(transparent, var(--color-photo-background));
-    opacity: 0.75;
-    content: '';
-  }
-
   .cover .brand {
     inset: 20px auto auto var(--journal-padding);
   }
@@ -98,14 +90,18 @@
   .trip-header__title {
     position: relative;
     align-self: end;
-    padding-bottom: 20px;
+    margin-inline: calc(-1 * var(--journal-padding));
+    padding: 56px var(--journal-padding) 20px;
+    background:
+      linear-gradient(transparent, var(--color-backdrop) 70%),
+      linear-gradient(transparent 40%, var(--color-backdrop));
     color: var(--color-on-dark);
   }
 
   .trip-header__title h1 {
     display: -webkit-box;
     overflow: hidden;
-    font-size: clamp(1.75rem, 2.7vw, 2.5rem);
+    font-size: clamp(1.5rem, 2.6vw, 2.5rem);
     line-height: 1.15;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 3;

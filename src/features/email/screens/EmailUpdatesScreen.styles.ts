@@ -3,8 +3,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  summary: {
+  illustration: {
     alignItems: 'center',
+    marginBottom: spacing.sm,
+  },
+  summary: {
     gap: spacing.sm,
     padding: spacing.sm,
   },

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import type { ApiError } from '../../../api';
 import {
-  Badge,
   Button,
   ErrorState,
   FormScreen,
@@ -45,7 +44,7 @@ export interface EmailUpdatesViewProps {
 function EmailSkeleton() {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width={140} height={140} radius={radii.pill} />
+      <Skeleton width={176} height={120} radius={radii.photoCard} />
       <Skeleton width="65%" height={24} />
       <Skeleton width="85%" height={16} />
       <Skeleton width="100%" height={56} radius={radii.control} />
@@ -127,11 +126,19 @@ export function EmailUpdatesView({
   return (
     <FormScreen title={t('title')} onBack={onBack} footer={footer}>
       <View style={styles.summary} aria-live="polite">
-        <Illustration name={ILLUSTRATIONS[state.status]} />
+        <View style={styles.illustration}>
+          <Illustration name={ILLUSTRATIONS[state.status]} scale={0.8} />
+        </View>
         {trip && (
-          <View>
-            <Badge label={trip.title} tone="primary" />
-          </View>
+          <Text
+            variant="secondary"
+            weight="semiBold"
+            color={colors.primary}
+            align="center"
+            numberOfLines={2}
+          >
+            {trip.title}
+          </Text>
         )}
         <Text variant="heading" align="center" role="heading">
           {t(`${state.status}.title`)}
