@@ -23,16 +23,19 @@ class ChangePage:
 
 
 def list_changes(trip: Trip, *, since: int, is_author: bool) -> ChangePage:
-    """Return the first page of changes in `(since, trip.revision]`.
+    """Return the first page of changes after `since`.
 
-    `trip` was read before these rows, so a concurrent write has a later revision and arrives
-    with the next call.
+    `trip` was read before these rows, so a concurrent write has a later revision than the page
+    and arrives with the next call. The last page includes such a row too: leaving it out would
+    hide a step that existed at `trip.revision` from a client that stops there.
     """
     if since >= trip.revision:
         return ChangePage(revision=trip.revision)
 
     last_revision = _find_page_end(trip, since=since)
-    in_page = Q(revision__gt=since, revision__lte=last_revision)
+    in_page = Q(revision__gt=since)
+    if last_revision < trip.revision:
+        in_page &= Q(revision__lte=last_revision)
     steps, comments = trip.steps.filter(in_page), trip.comments.filter(in_page)
     return ChangePage(
         revision=last_revision,

@@ -109,6 +109,22 @@ def test_page_never_splits_a_revision(monkeypatch, trip, follower_client):
     assert len(get_page(follower_client, trip)["steps"]) == 4
 
 
+def test_last_page_includes_a_step_that_changes_during_the_read(trip, step):
+    trip.refresh_from_db()
+    update_step(step=step, changes={"text": "Edited"})
+
+    page = sync.list_changes(trip, since=0, is_author=False)
+
+    assert [row["text"] for row in page.steps] == ["Edited"]
+
+
+def test_page_revision_precedes_a_change_during_the_read(trip, step):
+    trip.refresh_from_db()
+    update_step(step=step, changes={"text": "Edited"})
+
+    assert sync.list_changes(trip, since=0, is_author=False).revision < step.revision
+
+
 def test_reply_is_compressed(trip, step, follower_client):
     response = follower_client.get(f"/trips/{trip.id}/sync", HTTP_ACCEPT_ENCODING="gzip")
 
