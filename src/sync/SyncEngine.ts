@@ -6,6 +6,7 @@ import { MediaImporter } from './media/MediaImporter';
 import { MediaLoader } from './media/MediaLoader';
 import { Uploader } from './media/Uploader';
 import { NotificationCenter } from './notifications/NotificationCenter';
+import { removeSupersededItems } from './outbox/deletion';
 import { createStatusSelector, type ItemStatuses } from './outbox/itemStatus';
 import { OutboxSender } from './outbox/OutboxSender';
 import { retryTransientFailures } from './outbox/retryPolicy';
@@ -166,6 +167,7 @@ export class SyncEngine {
       this.notifications.loadInboxes(),
     ]);
     await Promise.all([
+      removeSupersededItems(outbox),
       accounts.loadMissingTokens(),
       this.notifications.registration.setEnabled(
         stores.settings.getState().notificationsEnabled,

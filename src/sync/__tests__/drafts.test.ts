@@ -243,6 +243,19 @@ describe('concurrent edits', () => {
     ]);
   });
 
+  it('finishes a deletion that a restart interrupted during the conflict', async () => {
+    const { owner, coauthor, stepId, tripId } = await createConflict();
+    jest
+      .spyOn(coauthor.services.storage, 'removeMany')
+      .mockReturnValueOnce(new Promise(() => {}));
+    void coauthor.client.steps.deleteStep(tripId, stepId);
+    await advanceTime();
+
+    await coauthor.restartApp();
+
+    expect(owner.getSteps()).toEqual([]);
+  });
+
   it('detects an edit that arrived while the editor was open', async () => {
     const { owner, coauthor, stepId, getConflict } = await createSharedStep();
     const releaseHold = coauthor.client.steps.holdStep(stepId);

@@ -43,6 +43,28 @@ function mayExistOnServer(creation: OutboxItem): boolean {
   );
 }
 
+function belongsToRecord(
+  item: OutboxItem,
+  accountId: string,
+  recordId: string,
+): boolean {
+  return (
+    item.accountId === accountId &&
+    [item.recordId, item.stepId, item.tripId].includes(recordId)
+  );
+}
+
+/** Finishes each `queueDeletion` that the end of the process interrupted. */
+export function removeSupersededItems(outbox: Outbox): Promise<void> {
+  const deletions = outbox.getItems().filter(isDeletion);
+  return outbox.removeItems(item =>
+    deletions.some(
+      ({ accountId, recordId, sequence }) =>
+        item.sequence < sequence && belongsToRecord(item, accountId, recordId),
+    ),
+  );
+}
+
 /** Replaces the items of a record and of its children with the deletion. */
 export function queueDeletion(
   outbox: Outbox,
@@ -51,10 +73,8 @@ export function queueDeletion(
 ): Promise<void> {
   const { recordId } = deletion;
   return outbox.applyChange(items => {
-    const remove = items.filter(
-      item =>
-        item.accountId === owner.accountId &&
-        [item.recordId, item.stepId, item.tripId].includes(recordId),
+    const remove = items.filter(item =>
+      belongsToRecord(item, owner.accountId, recordId),
     );
     const creation = remove.find(
       item => item.recordId === recordId && getDeletionOf(item),
