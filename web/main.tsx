@@ -1,3 +1,4 @@
+import 'virtual:fonts.css';
 import 'virtual:tokens.css';
 import './styles/base.css';
 import './styles/controls.css';
@@ -18,6 +19,3 @@ createRoot(document.getElementById('root')!).render(
   </ErrorBoundary>,
 );
 void startRefreshing().then(preloadDialogs);
-
-// base.css declares only the Latin subset. A browser downloads the others as text needs them.
-void import('pretendard/dist/web/variable/pretendardvariable-dynamic-subset.css');

@@ -1,11 +1,3 @@
-@font-face {
-  font-family: 'Pretendard Variable';
-  font-weight: 45 920;
-  font-display: swap;
-  src: url('pretendard/dist/web/variable/woff2-dynamic-subset/PretendardVariable.subset.91.woff2')
-    format('woff2');
-}
-
 :root {
   --font-family: 'Pretendard Variable', system-ui, sans-serif;
   --border: 1px solid var(--color-border);

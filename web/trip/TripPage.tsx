@@ -21,6 +21,7 @@ export function TripPage() {
   const trip = useTripStore(state => state.trip);
   const steps = useTripStore(state => state.content.steps);
   const syncError = useTripStore(state => state.syncError);
+  const isComplete = useTripStore(state => state.isComplete);
   const story = useRouteStore(state => state.story);
   const [currentStepId, setCurrentStepId] = useState<string | null>(null);
   const timeline = useMemo(
@@ -28,6 +29,8 @@ export function TripPage() {
     [steps, trip.startDate],
   );
   const hasSteps = timeline.entries.length > 0;
+  // A map that followed every sync page would download tiles and pins for each.
+  const isMapDue = isComplete || syncError !== null;
   const placeName = story && (steps.get(story.stepId)?.placeName ?? null);
 
   useEffect(() => {
@@ -67,7 +70,9 @@ export function TripPage() {
         {/* The journal stays readable when the map's code fails to load. */}
         <ErrorBoundary fallback={null}>
           <Suspense>
-            <RouteMap timeline={timeline} currentStepId={currentStepId} />
+            {isMapDue && (
+              <RouteMap timeline={timeline} currentStepId={currentStepId} />
+            )}
           </Suspense>
         </ErrorBoundary>
       </aside>
