@@ -5,7 +5,11 @@ from typing import Any
 
 from PIL import Image, ImageCms, ImageFilter
 
+from uploads.renditions.hdr import compress_highlight, compute_weighted_sum, decode_hlg, decode_pq
+
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+# Whole names, because Android phones call Display P3 "sRGB EOTF with DCI-P3 Color Gamut".
+SRGB_PROFILE_NAMES = ("sRGB", "sRGB built-in", "sRGB IEC61966-2.1")
 
 Matrix = tuple[tuple[float, float, float], ...]
 # Linear RGB to linear sRGB, by ITU-T H.273 colour primaries: 9 is BT.2020, 12 is Display P3.
@@ -13,7 +17,11 @@ MATRIX_BY_PRIMARIES: dict[int, Matrix] = {
     9: ((1.6605, -0.5876, -0.0728), (-0.1246, 1.1329, -0.0083), (-0.0182, -0.1006, 1.1187)),
     12: ((1.2249, -0.2249, 0), (-0.0421, 1.0421, 0), (-0.0196, -0.0786, 1.0983)),
 }
+# By ITU-T H.273 transfer characteristics.
+HDR_DECODER_BY_TRANSFER = {16: decode_pq, 18: decode_hlg}
 GAMMA = 2.2
+SDR_LUT_SIZE = 17
+HDR_LUT_SIZE = 33
 
 
 def convert_to_8_bit(image: Image.Image) -> Image.Image:
@@ -35,25 +43,31 @@ def convert_to_srgb(image: Image.Image, info: Mapping[Any, Any]) -> Image.Image:
         # Like browsers, read a file with a damaged or mismatched profile as sRGB.
         with suppress(OSError, ImageCms.PyCMSError):
             return apply_icc_profile(image, icc_profile)
-    # A HEIF file may name its primaries instead of embedding a profile.
-    matrix = MATRIX_BY_PRIMARIES.get(info.get("nclx_profile", {}).get("color_primaries"))
-    return apply_matrix(image.convert("RGB"), matrix) if matrix else image.convert("RGB")
+    # A HEIF file may name its primaries and transfer function instead of embedding a profile.
+    return apply_nclx_profile(image.convert("RGB"), info.get("nclx_profile", {}))
 
 
-def apply_matrix(image: Image.Image, matrix: Matrix) -> Image.Image:
+def apply_nclx_profile(image: Image.Image, profile: Mapping[str, int]) -> Image.Image:
+    matrix = MATRIX_BY_PRIMARIES.get(profile.get("color_primaries", 0))
+    decode_hdr = HDR_DECODER_BY_TRANSFER.get(profile.get("transfer_characteristics", 0))
+    if not (matrix or decode_hdr):
+        return image
+
     def convert_color(*color: float) -> tuple[float, ...]:
-        linear_color = [
-            sum(weight * value**GAMMA for weight, value in zip(row, color, strict=True))
-            for row in matrix
-        ]
-        return tuple(max(0, value) ** (1 / GAMMA) for value in linear_color)
+        light = decode_hdr(color) if decode_hdr else [value**GAMMA for value in color]
+        if matrix:
+            light = [compute_weighted_sum(row, light) for row in matrix]
+        if decode_hdr:
+            light = [compress_highlight(value) for value in light]
+        return tuple(max(0, value) ** (1 / GAMMA) for value in light)
 
-    return image.filter(ImageFilter.Color3DLUT.generate(17, convert_color))
+    lut_size = HDR_LUT_SIZE if decode_hdr else SDR_LUT_SIZE
+    return image.filter(ImageFilter.Color3DLUT.generate(lut_size, convert_color))
 
 
 def apply_icc_profile(image: Image.Image, icc_profile: bytes) -> Image.Image:
     source_profile = ImageCms.ImageCmsProfile(io.BytesIO(icc_profile))
-    if ImageCms.getProfileDescription(source_profile).startswith("sRGB"):
+    if source_profile.profile.profile_description in SRGB_PROFILE_NAMES:
         return image.convert("RGB")
     return ImageCms.buildTransform(source_profile, SRGB_PROFILE, image.mode, "RGB").apply(image)
 

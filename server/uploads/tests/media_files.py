@@ -116,6 +116,17 @@ def create_hdr_video(directory, transfer):
     return create_video(directory, video_arguments=("-vf", to_hdr, *HEVC_ARGUMENTS, *tags))
 
 
+def convert_to_hdr(color, transfer):
+    """Return the 8-bit BT.2020 signal of an sRGB colour, as ffmpeg computes it."""
+    filters = (
+        f"color=#{bytes(color).hex()}:size=2x2,format=gbrp,"
+        "setparams=color_trc=iec61966-2-1:color_primaries=bt709:colorspace=gbr:range=full,"
+        f"zscale=t=linear,format=gbrpf32le,zscale=t={transfer}:p=bt2020:npl=203,format=gbrp"
+    )
+    output_arguments = ("-frames:v", 1, "-pix_fmt", "rgb24", "-f", "rawvideo", "pipe:")
+    return tuple(run_ffmpeg("-f", "lavfi", "-i", filters, *output_arguments)[:3])
+
+
 def set_clockwise_rotation_flag(path):
     """Replace the first track's matrix, as a phone held upright does. The pixels stay sideways."""
     content = bytearray(path.read_bytes())

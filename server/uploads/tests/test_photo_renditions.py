@@ -11,6 +11,7 @@ from uploads.tests.media_files import (
     CAMERA_NAME,
     RED,
     build_exif,
+    convert_to_hdr,
     create_noisy_photo,
     create_photo,
     decode_image,
@@ -43,10 +44,11 @@ def decode_preview(photo):
     return decode_image(photo.renditions[Variant.PREVIEW])
 
 
-def build_profile_with_red_and_blue_swapped():
+def build_profile_with_red_and_blue_swapped(name="sBGR built-in"):
+    """`name` has 13 characters, like the name that it replaces."""
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped = profile.replace(b"rXYZ", b"temp").replace(b"bXYZ", b"rXYZ").replace(b"temp", b"bXYZ")
-    return swapped.replace("sRGB".encode("utf-16-be"), "sBGR".encode("utf-16-be"))
+    return swapped.replace("sRGB built-in".encode("utf-16-be"), name.encode("utf-16-be"))
 
 
 @pytest.mark.parametrize(("image_format", "expected_mime_type"), MIME_TYPES.items())
@@ -110,6 +112,44 @@ def test_converts_icc_profile_to_srgb(render, image_format):
     photo = render(encode_image(draw_test_card(), image_format, icc_profile=profile))
 
     assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED[::-1])
+
+
+def test_converts_profile_whose_name_only_starts_with_srgb(render):
+    profile = build_profile_with_red_and_blue_swapped(name="sRGB EOTF P3 ")
+
+    photo = render(encode_image(draw_test_card(), icc_profile=profile))
+
+    assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED[::-1])
+
+
+@pytest.mark.parametrize(
+    ("transfer", "transfer_code", "color"),
+    [
+        ("smpte2084", 16, RED),
+        ("smpte2084", 16, (120, 120, 120)),
+        # zscale applies the HLG system gamma per channel, which equals BT.2100 only for greys.
+        ("arib-std-b67", 18, (60, 60, 60)),
+        ("arib-std-b67", 18, (180, 180, 180)),
+    ],
+)
+def test_hdr_still_keeps_its_colors(render, transfer, transfer_code, color):
+    image = Image.new("RGB", (64, 64), convert_to_hdr(color, transfer))
+    tags = {"color_primaries": 9, "transfer_characteristics": transfer_code}
+
+    photo = render(encode_image(image, "HEIF", quality=95, **tags))
+
+    assert is_close_color(decode_preview(photo).getpixel((20, 20)), color)
+
+
+def test_hdr_highlights_are_not_clipped(render):
+    # PQ signals of about 250 and 1,000 nits, both brighter than diffuse white.
+    image = Image.new("RGB", (64, 64), (154, 154, 154))
+    image.paste((192, 192, 192), (32, 0, 64, 64))
+
+    photo = render(encode_image(image, "HEIF", color_primaries=9, transfer_characteristics=16))
+
+    preview = decode_preview(photo).convert("L")
+    assert 220 < preview.getpixel((8, 8)) < preview.getpixel((56, 8)) - 10
 
 
 def test_converts_display_p3_that_is_named_without_a_profile(render):
