@@ -4,7 +4,6 @@ A job may be started any number of times: it does nothing unless the medium is s
 no other process is working on it.
 """
 
-import errno
 import io
 import logging
 import socket
@@ -15,6 +14,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from common.errors import DISK_FULL_ERRNOS
 from notifications.services import announce_step
 from uploads.limits import MAX_BYTE_SIZE
 from uploads.locks import try_acquire_lock
@@ -147,7 +147,7 @@ def _count_crash(media: Media) -> Iterator[None]:
     try:
         yield
     except OSError as error:
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+        if error.errno in DISK_FULL_ERRNOS:
             row.update(crash_count=media.crash_count)
         raise
     row.update(crash_count=media.crash_count)

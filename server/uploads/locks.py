@@ -1,7 +1,8 @@
 """PostgreSQL advisory locks: they hold across machines and end with the process that took them."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
+from uuid import UUID
 
 from django.db import connection
 
@@ -13,6 +14,10 @@ def acquire_lock(name: str) -> Iterator[None]:
         yield
     finally:
         call_lock_function("pg_advisory_unlock", name)
+
+
+def acquire_upload_lock(media_id: UUID) -> AbstractContextManager[None]:
+    return acquire_lock(f"upload:{media_id}")
 
 
 @contextmanager

@@ -14,7 +14,7 @@ from django.utils import timezone
 from common.errors import ChecksumMismatchError, InvalidRequestError, OffsetMismatchError
 from config.celery import enqueue_on_commit
 from uploads.limits import MAX_BYTE_SIZE
-from uploads.locks import acquire_lock
+from uploads.locks import acquire_upload_lock
 from uploads.models import Media, ProcessingState, Variant
 from uploads.services import update_media
 from uploads.storage import (
@@ -31,7 +31,7 @@ COPY_BLOCK_BYTES = 128 * 1024
 
 def append_chunk(*, media: Media, offset: int, chunk: IO[bytes]) -> None:
     """Store `chunk` and advance `media.upload_offset`. The last chunk completes the upload."""
-    with acquire_lock(f"upload:{media.id}"), create_work_directory() as work_directory:
+    with acquire_upload_lock(media.id), create_work_directory() as work_directory:
         media.refresh_from_db(fields=["upload_offset"])
         if offset != media.upload_offset:
             raise OffsetMismatchError(

@@ -9,6 +9,7 @@ from common.errors import InvalidRequestError, LimitExceededError, NotFoundError
 from trips.models import MAX_MEDIA_PER_STEP, Step
 from trips.revisions import lock_trip, mark_step_changed
 from uploads.limits import ABANDONED_UPLOAD_RETENTION, DELETED_MEDIA_RETENTION, MAX_BYTE_SIZE
+from uploads.locks import acquire_upload_lock
 from uploads.models import Media, ProcessingState
 from uploads.storage import build_media_directory_key, get_media_storage
 
@@ -88,7 +89,14 @@ def expire_abandoned_uploads() -> None:
         last_chunk_at__lt=timezone.now() - ABANDONED_UPLOAD_RETENTION,
     )
     for media in abandoned_media.select_related("step"):
-        delete_media_files(media=media)
-        with transaction.atomic():
-            mark_step_changed(media.step)
-            media.delete()
+        with acquire_upload_lock(media.id):
+            # The phone may have resumed since the list was read.
+            if abandoned_media.filter(id=media.id).exists():
+                _delete_upload(media)
+
+
+def _delete_upload(media: Media) -> None:
+    delete_media_files(media=media)
+    with transaction.atomic():
+        mark_step_changed(media.step)
+        media.delete()

@@ -5,6 +5,7 @@ import pytest
 from django.core.files.storage import default_storage
 from django.utils import timezone
 
+from uploads import services
 from uploads.models import Media
 from uploads.selectors import list_stored_keys
 from uploads.storage import build_chunk_key
@@ -32,6 +33,20 @@ def test_abandoned_upload_expires_after_30_days(owner_client, step, age_days, is
 
     assert Media.objects.exists() == is_kept
     assert default_storage.exists(build_chunk_key(media.id, 0)) == is_kept
+
+
+def test_upload_that_resumes_during_the_expiry_is_kept(owner_client, step, monkeypatch):
+    register_media(owner_client, step, b"0123")
+    register_media(owner_client, step, b"4567")
+    Media.objects.update(last_chunk_at=timezone.now() - timedelta(days=31))
+
+    def resume_other_upload(*, media):
+        Media.objects.exclude(id=media.id).update(last_chunk_at=timezone.now())
+
+    monkeypatch.setattr(services, "delete_media_files", resume_other_upload)
+    delete_expired_media()
+
+    assert Media.objects.count() == 1
 
 
 @for_ages
