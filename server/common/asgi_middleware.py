@@ -41,11 +41,12 @@ class PublicUrlMiddleware:
         await self.application(scope, receive, send)
 
     def _remove_prefix(self, path: str) -> str:
-        if not self.prefix or not path.startswith(f"{self.prefix}/"):
+        if not self.prefix or not f"{path}/".startswith(f"{self.prefix}/"):
             return path
-        suffix = path.removeprefix(self.prefix)
+        suffix = path.removeprefix(self.prefix) or "/"
         # Under the prefix /trips, /trips/<id>/sync is a route that the proxy has already stripped.
-        is_already_stripped = is_valid_path(path) and not is_valid_path(suffix)
+        # So is /trips itself.
+        is_already_stripped = is_valid_path(path) and (suffix == "/" or not is_valid_path(suffix))
         return path if is_already_stripped else suffix
 
 

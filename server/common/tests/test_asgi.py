@@ -95,6 +95,14 @@ def test_routes_work_under_a_sub_path(settings, trip, owner, prefix):
     assert reply == {"tripId": str(trip.id)}
 
 
+@pytest.mark.parametrize("path", ["/journal", "/journal/"])
+def test_sub_path_itself_shows_the_root_page(settings, path):
+    settings.PUBLIC_URL = "https://example.com/journal"
+
+    with LiveServer() as server:
+        assert server.http.get(path).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("headers", "expected_status"),
     [({}, 200), ({"X-Forwarded-Proto": "https"}, 200), ({"X-Forwarded-Proto": "http"}, 301)],

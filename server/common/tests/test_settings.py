@@ -8,21 +8,27 @@ from django.core.exceptions import ImproperlyConfigured
 
 from common.checks import check_environment
 from config.secret_key import load_secret_key
+from config.settings.environment import read_integer
 
 
-def run_deploy_check(data_directory, **variables):
+def run_command_in_production(data_directory, *arguments, **variables):
     environment = os.environ | {
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "DATA_DIR": str(data_directory),
         "PUBLIC_URL": "https://example.com/trips/",
     }
     return subprocess.run(
-        [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+        [sys.executable, "manage.py", *arguments],
         cwd=django_settings.BASE_DIR,
         env=environment | variables,
         capture_output=True,
         text=True,
     )
+
+
+def run_deploy_check(data_directory, **variables):
+    arguments = ("check", "--deploy", "--fail-level", "WARNING")
+    return run_command_in_production(data_directory, *arguments, **variables)
 
 
 def test_production_settings_pass_the_deploy_check(tmp_path):
@@ -55,6 +61,28 @@ def test_bad_setting_is_named(settings, name, value):
     setattr(settings, name, value)
 
     assert [error.msg.split()[0] for error in check_environment()] == [name]
+
+
+def test_redirect_to_https_keeps_the_sub_path(tmp_path):
+    script = "from django.test import Client; print(Client().get('/t/00ff').url)"
+
+    result = run_command_in_production(tmp_path, "shell", "--no-imports", "--command", script)
+
+    assert result.stdout.strip() == "https://example.com/trips/t/00ff", result.stderr
+
+
+@pytest.mark.parametrize(("text", "expected_value"), [("", 500), (" 200 ", 200)])
+def test_integer_setting_may_be_blank_or_padded(monkeypatch, text, expected_value):
+    monkeypatch.setenv("MIN_FREE_DISK_MB", text)
+
+    assert read_integer("MIN_FREE_DISK_MB", default=500) == expected_value
+
+
+def test_bad_integer_setting_is_named(monkeypatch):
+    monkeypatch.setenv("MIN_FREE_DISK_MB", "1GB")
+
+    with pytest.raises(ImproperlyConfigured, match="MIN_FREE_DISK_MB is '1GB'"):
+        read_integer("MIN_FREE_DISK_MB", default=500)
 
 
 def test_secret_key_is_generated_once(tmp_path):

@@ -1,6 +1,5 @@
 from contextlib import suppress
 from typing import Any
-from urllib.parse import urlsplit
 
 from config.secret_key import load_secret_key
 from config.settings.environment import BASE_DIR, DATA_DIR, DATABASE_URL, PUBLIC_URL, env
@@ -71,7 +70,8 @@ CSRF_COOKIE_SECURE = True
 SECURE_REFERRER_POLICY = "strict-origin"
 if PUBLIC_URL.lower().startswith("https://"):
     SECURE_SSL_REDIRECT = True
-    SECURE_SSL_HOST = urlsplit(PUBLIC_URL).netloc
+    # With the path of PUBLIC_URL, which PublicUrlMiddleware removes from every request.
+    SECURE_SSL_HOST = PUBLIC_URL.partition("://")[2]
     SECURE_HSTS_SECONDS = 180 * 24 * 60 * 60
 # HSTS for subdomains and HSTS preloading would bind the operator's other services.
 SILENCED_SYSTEM_CHECKS = ["security.W005", "security.W021"]

@@ -4,7 +4,7 @@ from typing import Any
 
 from celery.schedules import crontab
 
-from config.settings.environment import REDIS_NAMESPACE, REDIS_URL, env
+from config.settings.environment import REDIS_NAMESPACE, REDIS_URL, env, read_integer
 from config.settings.limits import DATABASE_POOL_SIZE
 
 CELERY_BROKER_URL = REDIS_URL
@@ -23,7 +23,7 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_POOL = "threads"
 # At least two, because one video transcode may occupy a thread for minutes.
 CELERY_WORKER_CONCURRENCY = min(
-    max(2, env.int("WORKER_CONCURRENCY", default=3)), DATABASE_POOL_SIZE
+    max(2, read_integer("WORKER_CONCURRENCY", default=3)), DATABASE_POOL_SIZE
 )
 CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
@@ -49,16 +49,17 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "schedule": 300,
         "options": {"expires": 300},
     },
+    # These three are idempotent and run hourly, because a home machine may sleep at night.
     "delete-expired-media": {
         "task": "uploads.tasks.delete_expired_media",
-        "schedule": crontab(hour=3, minute=10),
+        "schedule": crontab(minute=10),
     },
     "purge-deleted-content": {
         "task": "backups.tasks.purge_deleted_content",
-        "schedule": crontab(hour=3, minute=20),
+        "schedule": crontab(minute=20),
     },
     "create-nightly-dump": {
         "task": "backups.tasks.create_nightly_dump",
-        "schedule": crontab(hour=3, minute=30),
+        "schedule": crontab(minute=30),
     },
 }

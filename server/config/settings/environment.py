@@ -3,11 +3,20 @@
 from pathlib import Path
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
 
+
+def read_integer(name: str, *, default: int) -> int:
+    text = env.str(name, default="").strip() or str(default)
+    if not text.isdecimal():
+        raise ImproperlyConfigured(f"{name} is {text!r}. It must be a whole number.")
+    return int(text)
+
+
 BASE_DIR = Path(__file__).resolve().parents[2]
-DATA_DIR = Path(env.str("DATA_DIR", default=str(BASE_DIR.parent / ".data"))).resolve()
+DATA_DIR = Path(env.str("DATA_DIR", default="").strip() or BASE_DIR.parent / ".data").resolve()
 
 PUBLIC_URL: str = env.str("PUBLIC_URL", default="").strip().rstrip("/")
 DATABASE_URL: str = env.str("DATABASE_URL", default="").strip()

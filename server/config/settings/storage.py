@@ -2,11 +2,11 @@
 
 from typing import Any
 
-from config.settings.environment import DATA_DIR, env
+from config.settings.environment import DATA_DIR, env, read_integer
 
 S3_BUCKET: str = env.str("S3_BUCKET", default="").strip()
 MEDIA_WORK_DIR = DATA_DIR / "tmp"
-MIN_FREE_DISK_BYTES: int = env.int("MIN_FREE_DISK_MB", default=500) * 1_000_000
+MIN_FREE_DISK_BYTES: int = read_integer("MIN_FREE_DISK_MB", default=500) * 1_000_000
 
 NIGHTLY_DUMP_DIR = DATA_DIR / "dumps"
 NIGHTLY_DUMP_COUNT = 14
