@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from accounts.codes import generate_code, hash_code
 from accounts.models import Device, Invite, InviteKind, Role, User
+from accounts.services import rename_user
 from common.errors import InvalidCodeError
 from common.hashing import REQUEST_REPEAT_WINDOW, hash_secret
 from trips.models import Trip
@@ -109,8 +110,7 @@ def _resolve_user(invite: Invite, *, name: str, earlier_device: Device | None) -
         owner, _ = User.objects.get_or_create(role=Role.OWNER, defaults={"name": name})
         if owner.name == DEFAULT_NAME:
             # An import may have created the owner before the first sign-in.
-            owner.name = name
-            owner.save(update_fields=["name"])
+            rename_user(user=owner, name=name)
         return owner
     if earlier_device:
         return earlier_device.user

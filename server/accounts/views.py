@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from accounts import invite_services, services
 from accounts.authentication import EarlierTokenAuthentication
-from accounts.models import User
+from accounts.models import Role, User
 from accounts.permissions import HasCredential
 from accounts.principals import (
     AuthorPrincipal,
@@ -109,7 +109,9 @@ class SignInCodeView(APIView):
     @extend_schema(operation_id="createSignInCode", request=None, responses=IssuedCodeSerializer)
     def post(self, request: Request, user_id: UUID) -> Response:
         require_owner(get_principal(request))
-        code = invite_services.create_sign_in_code(user=get_object_or_404(User, id=user_id))
+        # A week-long code for the owner would outlive the revocation of a lost phone.
+        coauthor = get_object_or_404(User, id=user_id, role=Role.COAUTHOR)
+        code = invite_services.create_sign_in_code(user=coauthor)
         return Response(IssuedCodeSerializer(code).data)
 
 

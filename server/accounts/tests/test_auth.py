@@ -36,6 +36,16 @@ def test_later_owner_code_signs_in_to_the_same_owner(owner):
     assert (session["userId"], session["name"]) == (str(owner.id), "Lena")
 
 
+def test_name_that_replaces_the_default_reaches_readers(trip, step, follower_client):
+    User.objects.update(name="Traveller")
+    revision = factories.create_comment(step, User.objects.get()).revision
+
+    sign_in(create_owner_invite().code, name="Lena")
+
+    page = follower_client.get(f"/trips/{trip.id}/sync?since={revision}").json()
+    assert [comment["authorName"] for comment in page["comments"]] == ["Lena"]
+
+
 def test_coauthor_code_gives_access_to_its_trip_only(trip, other_trip):
     session = sign_in(create_coauthor_invite(trip=trip).code, name="Jonas").json()
 

@@ -1,23 +1,16 @@
 import re
 from datetime import datetime, timedelta
-from io import StringIO
 
 import pytest
-from django.core.management import call_command
 from django.utils import timezone
 
 from accounts.tests.test_auth import sign_in
+from tests.commands import run_command
 
 
 def get_lifetime_minutes(issued_code):
     lifetime = datetime.fromisoformat(issued_code["expiresAt"]) - timezone.now()
     return round(lifetime / timedelta(minutes=1))
-
-
-def run_owner_invite_command(*arguments):
-    output = StringIO()
-    call_command("create_owner_invite", *arguments, stdout=output)
-    return output.getvalue()
 
 
 def test_invite_has_eight_characters_and_lasts_a_week(trip, owner_client):
@@ -41,6 +34,10 @@ def test_sign_in_code_signs_in_as_the_coauthor(coauthor, owner_client):
     code = owner_client.post(f"/users/{coauthor.id}/sign-in-codes").json()["code"]
 
     assert sign_in(code).json()["userId"] == str(coauthor.id)
+
+
+def test_sign_in_code_is_not_issued_for_the_owner(owner, owner_client):
+    assert owner_client.post(f"/users/{owner.id}/sign-in-codes").status_code == 404
 
 
 def test_recovery_code_signs_in_as_its_creator(owner, owner_client):
@@ -69,10 +66,10 @@ def test_profile_has_a_recovery_code_until_it_is_used(owner_client):
 @pytest.mark.django_db
 @pytest.mark.parametrize("arguments", [(), ("--if-no-owner",)])
 def test_command_prints_an_owner_code_as_its_last_line(arguments):
-    code = run_owner_invite_command(*arguments).splitlines()[-1]
+    code = run_command("create_owner_invite", *arguments).splitlines()[-1]
 
     assert sign_in(code).json()["role"] == "owner"
 
 
 def test_command_with_if_no_owner_prints_nothing_once_an_owner_exists(owner):
-    assert run_owner_invite_command("--if-no-owner") == ""
+    assert run_command("create_owner_invite", "--if-no-owner") == ""
