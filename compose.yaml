@@ -6,6 +6,10 @@ services:
     restart: unless-stopped
     env_file: .env
     environment:
+      # Fixed here, because .env could otherwise move them away from the volume and port below.
+      DATA_DIR: /data
+      HOST: 0.0.0.0
+      PORT: 8000
       DATABASE_URL: postgres://roampost@postgres/roampost
       # Outside the URL, the password may contain any character.
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}

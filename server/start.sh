@@ -14,6 +14,8 @@ export PYTHONUNBUFFERED=1
 export MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=262144
 
 run_web() {
+  # MAX_SOCKETS exceeds the 1,024 open files that systemd and Docker allow by default.
+  ulimit -S -n 8192 || true
   # An access log would record the share tokens in URLs. Django reads the proxy headers itself.
   exec python -m uvicorn config.asgi:application \
     --host "${HOST:-127.0.0.1}" --port "${PORT:-8000}" \
