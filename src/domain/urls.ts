@@ -16,6 +16,7 @@ const IPV4_PATTERN = /^(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(?:\.|$)){4}$/;
 const NUMERIC_HOST_PATTERN = /(?:^|\.)(?:\d+|0x[\da-f]*)$/;
 const MAX_PORT = 65535;
 
+// iOS allows HTTP only to the hosts that ios/Roampost/Info.plist also lists.
 const PRIVATE_HOST_PATTERNS = [
   /^[\w-]+$/,
   /\.(?:local|localhost|lan|home|internal|home\.arpa)$/,
