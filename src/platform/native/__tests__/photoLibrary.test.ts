@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { NativeModules } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { photoLibrary } from '../files/photoLibrary';
@@ -20,7 +23,6 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: {
     getPhotos: jest.fn(),
-    iosGetImageDataById: jest.fn(),
     saveAsset: jest.fn(),
   },
 }));
@@ -102,27 +104,28 @@ describe('listAssets', () => {
 });
 
 describe('copyOriginal', () => {
-  test('copies the unconverted file on iOS', async () => {
+  test('copies the asset with its local identifier on iOS', async () => {
     setPlatform('ios');
-    createFile(`${TemporaryDirectoryPath}/IMG 1.HEIC`, 'heic');
-    const filepath = `file://${TemporaryDirectoryPath}/IMG%201.HEIC#fragment`;
-    CameraRoll.iosGetImageDataById.mockResolvedValue({
-      node: { image: { filepath } },
-    });
-    await photoLibrary.copyOriginal('ph://1', 'outbox/a.heic');
-    expect(CameraRoll.iosGetImageDataById).toHaveBeenCalledWith('ph://1', {
-      convertHeicImages: false,
-    });
-    expect(readDataFile('outbox/a.heic')).toBe('heic');
+    NativeModules.LibraryOriginals = {
+      writeOriginal: async (localIdentifier, path) =>
+        createFile(path, localIdentifier),
+    };
+    await photoLibrary.copyOriginal('ph://A1/L0/001', 'outbox/a.heic');
+    expect(readDataFile('outbox/a.heic')).toBe('A1/L0/001');
   });
 
-  test('rejects when iOS never delivers the original', async () => {
+  test('leaves no partial file when an iCloud download fails', async () => {
     setPlatform('ios');
-    jest.useFakeTimers();
-    CameraRoll.iosGetImageDataById.mockReturnValue(new Promise(() => {}));
-    const result = photoLibrary.copyOriginal('ph://1', 'outbox/a.heic');
-    jest.runAllTimers();
-    await expect(result).rejects.toThrow('timed out');
+    NativeModules.LibraryOriginals = {
+      async writeOriginal(_localIdentifier, path) {
+        createFile(path, 'partial');
+        throw new Error('Offline');
+      },
+    };
+    await expect(
+      photoLibrary.copyOriginal('ph://1', 'outbox/a.heic'),
+    ).rejects.toThrow('Offline');
+    expect(readdirSync(TemporaryDirectoryPath)).toEqual([]);
   });
 
   test('copies from the content URI on Android', async () => {

@@ -20,9 +20,8 @@ export function convertPathToUri(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
-/** iOS appends a fragment to the URIs of some library videos. */
 export function convertUriToPath(fileUri: string): string {
-  return decodeURIComponent(fileUri.replace(/^file:\/\/|#.*$/g, ''));
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
 
 export async function listEntries(

@@ -12,16 +12,12 @@ import type {
   PhotoLibrary,
 } from '../../files';
 import { extendLimitedSelection } from '../permissions';
-import {
-  convertUriToPath,
-  copyAtomically,
-  resolveDataPath,
-} from './absolutePaths';
+import { copyAtomically, resolveDataPath } from './absolutePaths';
 import { createSerialQueue } from './createSerialQueue';
 import { fileSystem } from './fileSystem';
+import { copyIosOriginal } from './libraryOriginals';
 import { openSystemPicker } from './systemPicker';
 
-const ORIGINAL_TIMEOUT_MS = 300_000;
 // The library's `fromTime` is exclusive, and iOS truncates both bounds to seconds.
 const QUERY_MARGIN_MS = 1000;
 const MAX_ALBUM_NAME_LENGTH = 60;
@@ -73,23 +69,6 @@ async function listAssets(query: LibraryQuery): Promise<LibraryPage> {
   return { assets, nextCursor: nextCursor ?? null };
 }
 
-/** May download from iCloud, and the native call does not always settle. */
-async function getIosOriginalPath(assetId: string): Promise<string> {
-  const { node } = await new Promise<PhotoIdentifier>((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Loading asset ${assetId} timed out`)),
-      ORIGINAL_TIMEOUT_MS,
-    );
-    CameraRoll.iosGetImageDataById(assetId, { convertHeicImages: false })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-  if (!node.image.filepath) {
-    throw new Error(`Asset ${assetId} has no original file`);
-  }
-  return convertUriToPath(node.image.filepath);
-}
-
 /** An Android album is a directory, whose name has at most 255 bytes. */
 function sanitizeAlbumName(albumName: string): string {
   const characters = [...albumName.replace(/[\s"*/:<>?\\|]+/g, ' ')];
@@ -102,10 +81,9 @@ export const photoLibrary: PhotoLibrary = {
   openSystemPicker,
   extendLimitedSelection,
 
-  async copyOriginal(assetId, targetPath) {
-    const source =
-      Platform.OS === 'ios' ? await getIosOriginalPath(assetId) : assetId;
-    await copyAtomically(source, resolveDataPath(targetPath));
+  copyOriginal(assetId, targetPath) {
+    const copyAsset = Platform.OS === 'ios' ? copyIosOriginal : copyAtomically;
+    return copyAsset(assetId, resolveDataPath(targetPath));
   },
 
   async saveToAlbum(path, kind, albumName) {
