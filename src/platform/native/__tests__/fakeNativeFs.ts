@@ -25,6 +25,8 @@ export const readDataFile = path =>
 
 export const downloadFile = jest.fn();
 export const stopDownload = jest.fn();
+export const uploadFiles = jest.fn();
+export const stopUpload = jest.fn();
 export const pathForGroup = jest.fn(async () => groupDirectory);
 export const copyFile = jest.fn(async (source, target) =>
   fs.copyFileSync(source, target, fs.constants.COPYFILE_EXCL),
@@ -37,6 +39,8 @@ export const unlink = async path => fs.rmSync(path, { recursive: true });
 export const readFile = async path => fs.readFileSync(path, 'utf8');
 export const writeFile = async (path, content, encoding) =>
   fs.writeFileSync(path, content, encoding);
+export const appendFile = async (path, content, encoding) =>
+  fs.appendFileSync(path, content, encoding);
 export const hash = async (path, algorithm) =>
   createHash(algorithm).update(fs.readFileSync(path)).digest('hex');
 

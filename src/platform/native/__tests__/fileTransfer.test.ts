@@ -10,6 +10,7 @@ import {
   stopDownload,
   TemporaryDirectoryPath,
 } from './fakeNativeFs';
+import { setPlatform } from './setPlatform';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeNativeFs'));
 
@@ -106,7 +107,8 @@ describe('upload', () => {
     expect(xhr.send).not.toHaveBeenCalled();
   });
 
-  test('puts form fields before the file', () => {
+  test('puts form fields before the file on Android', () => {
+    setPlatform('android');
     const file = {
       fieldName: 'asset',
       path: request.path,

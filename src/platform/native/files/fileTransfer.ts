@@ -3,10 +3,11 @@ import {
   stopDownload,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { AxiosHeaders } from 'axios';
+import { Platform } from 'react-native';
 
 import type {
   FileTransfer,
+  FormUploadRequest,
   TransferRequest,
   TransferResponse,
 } from '../../files';
@@ -16,23 +17,12 @@ import {
   resolveDataPath,
   withTemporaryPath,
 } from './absolutePaths';
+import { createResponse } from './createResponse';
 import { fileSystem, readBase64 } from './fileSystem';
 import { runTransfer } from './runTransfer';
+import { uploadFormFromDisk } from './uploadFormFromDisk';
 
 const PROGRESS_INTERVAL_MS = 250;
-
-function createResponse(
-  status: number,
-  rawHeaders: string | Record<string, string> | undefined,
-  body = '',
-): TransferResponse {
-  const headers = Object.fromEntries(
-    Object.entries(AxiosHeaders.from(rawHeaders).toJSON()).map(
-      ([name, value]) => [name.toLowerCase(), String(value)],
-    ),
-  );
-  return { status, headers, body };
-}
 
 // The library's `uploadFiles` cannot send a range and reports a network failure
 // as success on iOS. React Native's XMLHttpRequest reads `uri` bodies natively.
@@ -62,6 +52,20 @@ function uploadBody(
     xhr.send(body);
     return () => xhr.abort();
   });
+}
+
+/** Android streams the file part from disk. */
+function createFormData({ fields, file }: FormUploadRequest): FormData {
+  const form = new FormData();
+  for (const [key, value] of Object.entries(fields)) {
+    form.append(key, value);
+  }
+  form.append(file.fieldName, {
+    uri: fileSystem.getUri(file.path),
+    name: file.name,
+    type: file.mimeType,
+  });
+  return form;
 }
 
 function downloadToPath(
@@ -105,19 +109,10 @@ export const fileTransfer: FileTransfer = {
       return uploadBody('PATCH', request, { uri: convertPathToUri(chunkPath) });
     }),
 
-  uploadForm(request) {
-    const { fieldName, path, name, mimeType } = request.file;
-    const form = new FormData();
-    for (const [key, value] of Object.entries(request.fields)) {
-      form.append(key, value);
-    }
-    form.append(fieldName, {
-      uri: fileSystem.getUri(path),
-      name,
-      type: mimeType,
-    });
-    return uploadBody('POST', request, form);
-  },
+  uploadForm: request =>
+    Platform.OS === 'ios'
+      ? uploadFormFromDisk(request)
+      : uploadBody('POST', request, createFormData(request)),
 
   downloadFile: request =>
     withTemporaryPath(async partialPath => {
