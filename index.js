@@ -8,6 +8,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { startSystemNotifications } from './src/features/notifications';
+import { startHeadlessInspection } from './src/features/steps';
 import { registerHeadlessTask } from './src/platform/native/backgroundScheduler';
 import { createNativeServices } from './src/platform/native/createNativeServices';
 import { getSyncClient } from './src/sync';
@@ -24,5 +25,6 @@ AppRegistry.registerComponent(appName, () => Root);
 notifee.onBackgroundEvent(services.notificationPresenter.handleEvent);
 registerHeadlessTask(() => {
   startSystemNotifications(services);
+  startHeadlessInspection(services);
   return getSyncClient(services).runBackgroundSync();
 });

@@ -1,3 +1,4 @@
+export { startHeadlessInspection } from './actions/startHeadlessInspection';
 export { AssetTile } from './components/AssetTile';
 export { LimitedAccessBanner } from './components/LimitedAccessBanner';
 export { MediaImportHost } from './components/MediaImportHost';

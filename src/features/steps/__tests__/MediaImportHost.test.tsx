@@ -13,6 +13,8 @@ import {
   setUpFakeTimers,
   typeText,
 } from '../../../../dev/testing/screenActions';
+import { startHeadlessInspection } from '../actions/startHeadlessInspection';
+import { dismissUnattachedRefusals } from '../editorStore';
 
 setUpFakeTimers();
 
@@ -123,6 +125,59 @@ describe('with two trips', () => {
 
     expect(screen.getByText('slow.jpg')).toBeOnTheScreen();
     expect(app.listSteps()).toEqual([]);
+  });
+});
+
+describe('the headless task, after the app was terminated before an inspection', () => {
+  async function runHeadlessTask(bytes) {
+    await app.signInWithTrip();
+    const asset = app.services.photoLibrary.addAsset({
+      fileName: 'late.jpg',
+      bytes,
+    });
+    const stepId = await app.client.steps.createStep(app.tripId, {
+      position: null,
+      placeName: null,
+      takenAt: '2026-06-09T07:00:00Z',
+      utcOffsetMinutes: 120,
+      text: '',
+    });
+    await app.client.steps.addMedia(app.tripId, stepId, [
+      { source: { type: 'library', asset } },
+    ]);
+    await app.client.outbox.flushOutbox();
+    app.client.stop();
+    app.services = { ...app.services };
+
+    startHeadlessInspection(app.services);
+    await app.client.runBackgroundSync();
+  }
+
+  // The editor store outlives the previous test's app.
+  beforeEach(dismissUnattachedRefusals);
+
+  test('sends the step with the position of its photo', async () => {
+    await runHeadlessTask(JUNE_PHOTO);
+
+    expect([...app.server.database.steps.values()]).toMatchObject([FLORENCE]);
+  });
+
+  test('keeps a refusal for the next start', async () => {
+    await runHeadlessTask(JUNE_PHOTO.subarray(0, 1500));
+
+    await app.start();
+
+    expect(screen.getByText('late.jpg')).toBeOnTheScreen();
+  });
+
+  test('does not repeat a refusal that was shown', async () => {
+    await runHeadlessTask(JUNE_PHOTO.subarray(0, 1500));
+    await app.start();
+    await pressButton('Close');
+
+    await app.restart();
+
+    expect(screen.queryByText('late.jpg')).toBeNull();
   });
 });
 

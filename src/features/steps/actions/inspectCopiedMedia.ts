@@ -1,7 +1,8 @@
 import type { FileSystem } from '../../../platform/files';
 import type { CopiedMedia, MediaDetails, SyncClient } from '../../../sync';
-import { isStepBeingEdited, reportRefusals } from '../editorStore';
+import { isStepBeingEdited } from '../editorStore';
 import { getAssetName } from '../mediaLabels';
+import type { Refusal } from '../refusals';
 import { deleteEmptyDraft } from './deleteEmptyDraft';
 import { createMediaDetails, getItemCapture, inspectFile } from './screenMedia';
 import { updatePlacement } from './updatePlacement';
@@ -11,6 +12,7 @@ export async function inspectCopiedMedia(
   client: SyncClient,
   fileSystem: FileSystem,
   copied: CopiedMedia,
+  onRefusal: (refusal: Refusal) => void | Promise<void>,
 ): Promise<MediaDetails | null> {
   const { stepId, mediaId, source } = copied;
   const inspection = await inspectFile(fileSystem, copied.path);
@@ -24,7 +26,7 @@ export async function inspectCopiedMedia(
       source.type === 'library'
         ? getAssetName(source.asset)
         : source.file.fileName;
-    reportRefusals([{ name, reason: inspection.reason }], stepId);
+    await onRefusal({ name, reason: inspection.reason });
     if (!isStepBeingEdited(stepId)) {
       await deleteEmptyDraft(client, copied, mediaId);
     }

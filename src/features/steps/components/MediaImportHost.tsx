@@ -4,8 +4,14 @@ import { useEffect } from 'react';
 import { useSession, useSyncClient } from '../../../hooks';
 import { useServices } from '../../../platform/ServicesContext';
 import { inspectCopiedMedia } from '../actions/inspectCopiedMedia';
-import { dismissUnattachedRefusals, useEditorStore } from '../editorStore';
+import {
+  dismissUnattachedRefusals,
+  reportRefusals,
+  useEditorStore,
+} from '../editorStore';
+import { showSaveFailure } from '../hooks/useSaveAction';
 import { useSharedMediaImport } from '../hooks/useSharedMediaImport';
+import { reportStoredRefusals } from '../storedRefusals';
 import { RefusalSheet } from './RefusalSheet';
 import { WaitingShareSheet, type ShareObstacle } from './WaitingShareSheet';
 
@@ -15,7 +21,7 @@ import { WaitingShareSheet, type ShareObstacle } from './WaitingShareSheet';
  */
 export function MediaImportHost() {
   const client = useSyncClient();
-  const { fileSystem } = useServices();
+  const { fileSystem, storage } = useServices();
   const navigation = useNavigation();
   const session = useSession();
   const refusals = useEditorStore(state => state.unattachedRefusals);
@@ -23,9 +29,15 @@ export function MediaImportHost() {
 
   useEffect(() => {
     client.steps.setMediaInspector(copied =>
-      inspectCopiedMedia(client, fileSystem, copied),
+      inspectCopiedMedia(client, fileSystem, copied, refusal =>
+        reportRefusals([refusal], copied.stepId),
+      ),
     );
   }, [client, fileSystem]);
+
+  useEffect(() => {
+    reportStoredRefusals(storage).catch(showSaveFailure);
+  }, [storage]);
 
   const authorObstacle = session?.role === 'owner' ? 'noTrip' : 'noInvite';
   const obstacle: ShareObstacle = session ? authorObstacle : 'noServer';
