@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 
 import type { VideoPlayerProps } from '../components';
 
@@ -25,8 +25,6 @@ export function VideoPlayer({
       disableFocus={isMuted}
       mixWithOthers="mix"
       ignoreSilentSwitch="ignore"
-      // A SurfaceView would not follow the transforms of a swipe.
-      viewType={ViewType.TEXTURE}
       onProgress={({ currentTime, seekableDuration }) =>
         onProgress(seekableDuration > 0 ? currentTime / seekableDuration : 0)
       }

@@ -5,7 +5,6 @@ import { VideoPlayer } from '../VideoPlayer';
 jest.mock('react-native-video', () => ({
   __esModule: true,
   default: 'Video',
-  ViewType: { TEXTURE: 0 },
 }));
 
 const source = {
