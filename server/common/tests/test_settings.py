@@ -1,4 +1,5 @@
 import os
+import runpy
 import subprocess
 import sys
 
@@ -83,6 +84,22 @@ def test_bad_integer_setting_is_named(monkeypatch):
 
     with pytest.raises(ImproperlyConfigured, match="MIN_FREE_DISK_MB is '1GB'"):
         read_integer("MIN_FREE_DISK_MB", default=500)
+
+
+@pytest.mark.parametrize(
+    ("email_url", "expected_values"),
+    [
+        ("smtps://127.0.0.1:465", (465, True, False)),
+        ("smtp+ssl://127.0.0.1", (465, True, False)),
+        ("smtp+tls://127.0.0.1", (587, False, True)),
+    ],
+)
+def test_email_url_selects_port_and_encryption(monkeypatch, email_url, expected_values):
+    monkeypatch.setattr("config.settings.environment.EMAIL_URL", email_url)
+
+    mail = runpy.run_path(str(django_settings.BASE_DIR / "config/settings/mail.py"))
+
+    assert (mail["EMAIL_PORT"], mail["EMAIL_USE_SSL"], mail["EMAIL_USE_TLS"]) == expected_values
 
 
 def test_secret_key_is_generated_once(tmp_path):

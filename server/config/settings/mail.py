@@ -17,8 +17,9 @@ with suppress(ValueError, ImproperlyConfigured):
 EMAIL_HOST: str = _smtp.get("EMAIL_HOST") or ""
 EMAIL_HOST_USER: str = _smtp.get("EMAIL_HOST_USER") or ""
 EMAIL_HOST_PASSWORD: str = _smtp.get("EMAIL_HOST_PASSWORD") or ""
-EMAIL_USE_TLS: bool = _smtp.get("EMAIL_USE_TLS", False)
-EMAIL_USE_SSL: bool = _smtp.get("EMAIL_USE_SSL", False)
+# Port 465 starts with TLS (RFC 8314), but django-environ reads smtps:// as STARTTLS.
+EMAIL_USE_SSL: bool = _smtp.get("EMAIL_USE_SSL", False) or _smtp.get("EMAIL_PORT") == 465
+EMAIL_USE_TLS: bool = _smtp.get("EMAIL_USE_TLS", False) and not EMAIL_USE_SSL
 EMAIL_PORT: int = _smtp.get("EMAIL_PORT") or (
     465 if EMAIL_USE_SSL else 587 if EMAIL_USE_TLS else 25
 )
