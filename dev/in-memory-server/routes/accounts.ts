@@ -157,7 +157,8 @@ export const accountRoutes: Routes = {
   },
   'POST /users/{userId}/sign-in-codes': context => {
     ensure(getUser(context).role === 'owner', 'permission_denied');
-    ensure(context.database.users.has(context.id), 'not_found');
+    const user = context.database.users.get(context.id);
+    ensure(user?.role === 'coauthor', 'not_found');
     return replyWith(
       issueCode(context.database, { role: 'coauthor', userId: context.id }),
     );
