@@ -1,3 +1,4 @@
+import type { File } from 'node:buffer';
 import {
   createServer,
   type IncomingMessage,
@@ -25,8 +26,10 @@ async function readBody(request: IncomingMessage): Promise<unknown> {
   const form = await new Response(new Uint8Array(bytes), {
     headers: { 'content-type': contentType },
   }).formData();
+  // React Native's global FormData type hides Node's, which is iterable.
+  const entries = form as unknown as Iterable<[string, string | File]>;
   const fields: Record<string, unknown> = {};
-  for (const [name, value] of form) {
+  for (const [name, value] of entries) {
     fields[name] =
       typeof value === 'string'
         ? value
