@@ -3,7 +3,7 @@ import * as L from 'leaflet';
 import { MAX_FOCUS_ZOOM } from '../../src/domain/pins';
 import type { Bounds, Position } from '../../src/domain/types';
 
-const WORLD_CENTER: L.LatLngTuple = [25, 10];
+const WORLD_CENTER: L.LatLngTuple = [10, 10];
 const FLIGHT_DURATION_SEC = 0.7;
 const PADDING_FRACTION = 0.13;
 const MAX_CLUSTER_ZOOM = 16;
