@@ -237,6 +237,15 @@ describe('an export', () => {
     expect(getJobState().failure.code).toBe('phoneFull');
   });
 
+  test('reports a full phone also when it has nothing to download', async () => {
+    await scenario.offlineAlbum.downloadAlbum();
+    scenario.services.fileSystem.freeBytes = 0;
+
+    await exportTrip();
+
+    expect(getJobState().failure.code).toBe('phoneFull');
+  });
+
   test('leaves no temporary file', async () => {
     await exportTrip();
 

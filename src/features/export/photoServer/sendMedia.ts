@@ -89,6 +89,8 @@ async function uploadFile(
     return { status, assetId: existing.id };
   }
 
+  // On iOS, the upload first writes its multipart body to a temporary file.
+  await ensureFreeSpace(fileSystem, byteSize);
   const details = await buildAssetDetails(fileSystem, item, path);
   const { id: assetId, isCreated } = await immich.uploadAsset({
     mediaId,
