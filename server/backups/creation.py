@@ -102,7 +102,7 @@ class MediaCopier:
 
 
 def _was_purged(media: Media) -> bool:
-    """The nightly purge may run between the snapshot and the copy."""
+    """The purge may run between the snapshot and the copy."""
     row = Media.objects.filter(id=media.id)
     return not row.active().exists() or list_expired_media().filter(id=media.id).exists()
 

@@ -6,7 +6,7 @@ from pathlib import Path
 from django.conf import settings
 from django.utils import timezone
 
-from backups.manifest import MANIFEST_NAME, write_manifest
+from backups.manifest import MANIFEST_NAME, read_manifest, write_manifest
 from backups.postgres import export_snapshot
 from backups.snapshots import write_snapshot
 from uploads.storage.disk import require_free_space
@@ -15,6 +15,7 @@ DATE_DIRECTORY_PATTERN = "????-??-??"
 
 
 def create_nightly_dump() -> None:
+    """Only the first successful call of a UTC day writes a dump."""
     dumps_directory: Path = settings.NIGHTLY_DUMP_DIR
     directory = dumps_directory / timezone.now().date().isoformat()
     if (directory / MANIFEST_NAME).exists():
@@ -23,9 +24,16 @@ def create_nightly_dump() -> None:
     with export_snapshot() as snapshot_id:
         manifest = write_snapshot(directory, snapshot_id=snapshot_id)
     write_manifest(directory, manifest)
+    _delete_old_dumps(dumps_directory, owner_id=manifest.owner_id)
 
-    # Only finished dumps count, so that a run of failures never displaces them.
-    directories = sorted(dumps_directory.glob(DATE_DIRECTORY_PATTERN), reverse=True)
-    finished_directories = [path for path in directories if (path / MANIFEST_NAME).exists()]
-    for path in set(directories) - set(finished_directories[: settings.NIGHTLY_DUMP_COUNT]):
-        shutil.rmtree(path)
+
+def _delete_old_dumps(dumps_directory: Path, *, owner_id: str | None) -> None:
+    """After the loss of a database, dumps of the empty one must not displace the good ones."""
+    own_directories = []
+    for directory in sorted(dumps_directory.glob(DATE_DIRECTORY_PATTERN), reverse=True):
+        if not (directory / MANIFEST_NAME).exists():
+            shutil.rmtree(directory)
+        elif read_manifest(directory).owner_id in (None, owner_id):
+            own_directories.append(directory)
+    for directory in own_directories[settings.NIGHTLY_DUMP_COUNT :]:
+        shutil.rmtree(directory)

@@ -44,7 +44,9 @@ def purge_deleted_content() -> None:
 
     trips = Trip.objects.filter(deleted_at__lt=get_purge_cutoff())
     Stop.objects.filter(trip__in=trips).delete()
-    EmailSubscription.objects.filter(follower__trip__in=trips).delete()
+    EmailSubscription.objects.filter(
+        Q(follower__trip__in=trips) | Q(follower__removed_at__lt=get_purge_cutoff())
+    ).delete()
     trips.exclude(**ERASED_TRIP_FIELDS).update(**ERASED_TRIP_FIELDS)
 
 

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from backups.tasks import purge_deleted_content
 from comments.models import Comment
+from subscriptions.models import EmailSubscription
 from tests import factories
 from tests.commands import list_files, run_command
 from trips.models import Step, Trip
@@ -57,6 +58,18 @@ def test_purge_leaves_other_steps_alone(trip, step, media_directory):
 
     other_step.refresh_from_db()
     assert (other_step.text, len(list_files(media_directory))) == ("Kept", 1)
+
+
+def test_purge_erases_only_the_address_of_a_removed_follower(trip, follower):
+    removed_follower = factories.create_follower(trip, name="Noah")
+    removed_follower.removed_at = timezone.now() - timedelta(days=31)
+    removed_follower.save()
+    for person in (follower, removed_follower):
+        EmailSubscription.objects.create(follower=person, email=f"{person.name}@example.org")
+
+    purge_deleted_content()
+
+    assert EmailSubscription.objects.get().follower == follower
 
 
 def test_long_offline_phone_learns_of_a_purged_step(trip, step, owner_client):
