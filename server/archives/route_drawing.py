@@ -11,8 +11,8 @@ MARGIN = 56
 MAX_MERCATOR_LAT = 85
 # In degrees. It keeps the scale finite when all stops share a coordinate.
 MIN_SPAN = 0.001
-LABEL_CLEARANCE_X = 190
-LABEL_CLEARANCE_Y = 30
+MAX_LABEL_WIDTH = 250
+LABEL_HEIGHT = 30
 
 
 @dataclass
@@ -23,8 +23,9 @@ class Marker:
     has_label: bool = False
 
     @property
-    def is_in_right_half(self) -> bool:
-        return self.x > WIDTH / 2
+    def is_label_on_left(self) -> bool:
+        """A label points away from the middle of the route, unless that would leave the image."""
+        return MAX_LABEL_WIDTH < self.x < WIDTH / 2 or self.x > WIDTH - MAX_LABEL_WIDTH
 
 
 def build_markers(stops: list[StepRecord]) -> list[Marker]:
@@ -68,8 +69,7 @@ def _assign_labels(markers: list[Marker]) -> None:
     labeled_markers: list[Marker] = []
     for marker in [markers[0], *markers[1:][-1:], *markers[1:-1]]:
         marker.has_label = bool(marker.step.place_name) and all(
-            abs(marker.x - other.x) > LABEL_CLEARANCE_X
-            or abs(marker.y - other.y) > LABEL_CLEARANCE_Y
+            abs(marker.x - other.x) > 2 * MAX_LABEL_WIDTH or abs(marker.y - other.y) > LABEL_HEIGHT
             for other in labeled_markers
         )
         if marker.has_label:

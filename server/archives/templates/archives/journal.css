@@ -84,9 +84,9 @@ h1 {
   box-shadow: 0 2px 10px rgb(17 20 28 / 16%);
 }
 .totals {
-  display: grid;
-  grid-template-columns: repeat(4, 1fr);
-  gap: 8px;
+  display: flex;
+  justify-content: space-around;
+  gap: 12px;
   color: var(--text-secondary);
   font-size: 14px;
   line-height: 1.3;
@@ -96,6 +96,7 @@ h1 {
   display: block;
   color: var(--text);
   font-size: clamp(18px, 5vw, 30px);
+  white-space: nowrap;
 }
 .route {
   width: 100%;
@@ -142,7 +143,7 @@ nav a {
 }
 h2 {
   padding: 36px 4px 0;
-  font-size: 22px;
+  font-size: clamp(18px, 5vw, 22px);
 }
 h2 span {
   margin-right: 6px;
