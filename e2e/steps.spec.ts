@@ -1,13 +1,12 @@
 import type { MediaFile } from '../dev/api/ApiAuthor';
 import { updateStep, type TripRecord } from '../src/api';
 import { createPhoto, createVideo, expect, test, type Device } from './support';
-import { startStep, waitForSteps } from './flows/steps';
+import { openEditor, startStep, TEXT_LABEL, waitForSteps } from './flows/steps';
 
 const FLORENCE = {
   lat: expect.closeTo(43.773, 4),
   lon: expect.closeTo(11.256, 4),
 };
-const TEXT_LABEL = 'What happened?';
 
 /** The library is told no position, so that only the file can supply it. */
 async function pickFiles(device: Device, trip: TripRecord, files: MediaFile[]) {
@@ -17,15 +16,6 @@ async function pickFiles(device: Device, trip: TripRecord, files: MediaFile[]) {
   }
   await device.getText(trip.title).tap();
   await startStep(device, files);
-}
-
-async function openEditor(device: Device, trip: TripRecord, placeName: string) {
-  await device.getText(trip.title).tap();
-  await device.getText(placeName).tap();
-  await device.tapButton('Step menu');
-  await device.tapButton('Edit step');
-  await device.getButton('Edit step').waitFor({ state: 'hidden' });
-  await device.getField(TEXT_LABEL).waitFor();
 }
 
 test("acceptance 3: one geotagged photo becomes a step at the photo's location and time", async ({

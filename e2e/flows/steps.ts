@@ -4,6 +4,8 @@ import type { ApiAuthor, MediaFile } from '../../dev/api/ApiAuthor';
 import type { StepRecord, TripRecord } from '../../src/api';
 import type { Device } from '../support';
 
+export const TEXT_LABEL = 'What happened?';
+
 export function getAssetTile(device: Device, file: MediaFile): Locator {
   return device.page.getByRole('checkbox', { name: `${file.fileName},` });
 }
@@ -16,6 +18,20 @@ export async function startStep(device: Device, files: MediaFile[]) {
   }
   await device.tapButton(/^Add \d/);
   await device.getText('New step').waitFor();
+}
+
+/** From the trip list, opens a step in the editor. */
+export async function openEditor(
+  device: Device,
+  trip: TripRecord,
+  placeName: string,
+) {
+  await device.getText(trip.title).tap();
+  await device.getText(placeName).tap();
+  await device.tapButton('Step menu');
+  await device.tapButton('Edit step');
+  await device.getButton('Edit step').waitFor({ state: 'hidden' });
+  await device.getField(TEXT_LABEL).waitFor();
 }
 
 /** Resolves to the server's steps once they have `mediaCounts` ready media, oldest first. */

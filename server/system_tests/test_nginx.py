@@ -1,3 +1,6 @@
+import re
+from urllib.parse import urljoin
+
 import httpx
 import pytest
 
@@ -57,6 +60,18 @@ def test_live_updates_arrive(author):
             "step:new",
             {"tripId": author.trip_id, "revision": step["revision"]},
         ]
+
+
+def test_reader_page_loads_its_files_under_the_sub_path(author, photo_content):
+    author.wait_until_ready(author.upload_media(photo_content))
+    page_url = author.get_share_link()["url"]
+
+    page = httpx.get(page_url).raise_for_status().text
+
+    urls = {urljoin(page_url, path) for path in re.findall(r'(?:src|href)="([^"]+)"', page)}
+    assert any(url.endswith(".js") for url in urls), "Run `npm run build:reader` first."
+    assert [url for url in urls if not url.startswith(f"{author.url}/")] == []
+    assert {url: httpx.get(url).status_code for url in urls} == dict.fromkeys(urls, 200)
 
 
 def test_share_token_stays_out_of_the_access_log(author, directory):

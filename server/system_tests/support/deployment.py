@@ -1,5 +1,7 @@
 import os
 import re
+import subprocess
+import sys
 from contextlib import contextmanager
 from pathlib import Path
 
@@ -27,6 +29,13 @@ def build_environment(directory, database_url, **overrides):
         "TILE_URL": f"http://{HOST}/tiles/{{z}}/{{x}}/{{y}}.png",
     }
     return {name: str(value) for name, value in (environment | overrides).items()}
+
+
+def run_management_command(environment, *arguments):
+    command = [sys.executable, SERVER_DIRECTORY / "manage.py", *arguments]
+    result = subprocess.run(command, env=environment, capture_output=True, text=True)
+    assert result.returncode == 0, result.stdout + result.stderr
+    return result.stdout
 
 
 class Deployment:
