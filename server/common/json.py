@@ -39,6 +39,14 @@ class JsonRenderer(BaseRenderer):
         return b"" if data is None else orjson.dumps(data, option=orjson.OPT_UTC_Z)
 
 
+def encode_array(items: Iterable[Any]) -> orjson.Fragment:
+    """Encode `items` one at a time, because Python objects take far more memory than JSON."""
+    buffer = bytearray()
+    for item in items:
+        buffer += b"," + orjson.dumps(item, option=orjson.OPT_UTC_Z)
+    return orjson.Fragment(b"[" + buffer[1:] + b"]")
+
+
 class JsonContentNegotiation(DefaultContentNegotiation):
     """Ignores Accept, so that a request for an image still gets its error as JSON."""
 

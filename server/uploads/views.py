@@ -1,6 +1,8 @@
 from uuid import UUID
 
 from django.http import HttpResponseBase
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.permissions import AllowAny
@@ -12,13 +14,14 @@ from accounts.authentication import authenticate_share_token
 from accounts.permissions import HasCredential
 from accounts.principals import AuthorPrincipal, get_principal
 from common.errors import InvalidTokenError, NotFoundError
+from common.json import encode_array
 from common.serializers import validate_body
 from trips.access import get_editable_step, get_readable_trip
 from uploads import services
 from uploads.access import get_editable_media, get_readable_media
 from uploads.delivery import build_file_response
 from uploads.models import Variant
-from uploads.selectors import list_manifest_entries
+from uploads.selectors import iterate_manifest_entries
 from uploads.serializers import (
     MediaCreateSerializer,
     MediaManifestEntrySerializer,
@@ -89,6 +92,7 @@ class SharedMediaFileView(APIView):
         return build_file_response(request, media, variant)
 
 
+@method_decorator(gzip_page, name="dispatch")
 class MediaManifestView(APIView):
     permission_classes = (HasCredential,)
 
@@ -99,4 +103,5 @@ class MediaManifestView(APIView):
         principal = get_principal(request)
         trip = get_readable_trip(principal, trip_id)
         is_author = isinstance(principal, AuthorPrincipal)
-        return Response(list_manifest_entries(trip_id=trip.id, is_author=is_author))
+        entries = iterate_manifest_entries(trip_id=trip.id, is_author=is_author)
+        return Response(encode_array(entries))
