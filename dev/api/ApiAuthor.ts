@@ -124,19 +124,20 @@ export class ApiAuthor extends ApiUser {
     return ApiUser.followTrip(await this.getShareUrl(tripId), name);
   }
 
+  async uploadChunk(mediaId: string, offset: number, chunk: Buffer) {
+    await this.api.patch(`/media/${mediaId}/upload`, chunk, {
+      headers: {
+        'Content-Type': 'application/offset+octet-stream',
+        'Tus-Resumable': '1.0.0',
+        'Upload-Offset': offset,
+      },
+    });
+  }
+
   private async uploadMedia(mediaId: string, { bytes }: MediaFile) {
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-      await this.api.patch(
-        `/media/${mediaId}/upload`,
-        bytes.subarray(offset, offset + CHUNK_BYTES),
-        {
-          headers: {
-            'Content-Type': 'application/offset+octet-stream',
-            'Tus-Resumable': '1.0.0',
-            'Upload-Offset': offset,
-          },
-        },
-      );
+      const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+      await this.uploadChunk(mediaId, offset, chunk);
     }
   }
 }
