@@ -23,7 +23,7 @@ export async function openReader(page: Page, url: string): Promise<void> {
 }
 
 /** Call this before the action that opens the socket. */
-export function waitForTripRoom(page: Page): Promise<void> {
+function waitForTripRoom(page: Page): Promise<void> {
   // Socket.IO encodes an acknowledgement as packet type 43.
   return new Promise(resolve => {
     page.once('websocket', socket =>
