@@ -3,12 +3,16 @@
 import hashlib
 import io
 import uuid
+from unittest.mock import patch
 
 from asgiref.sync import async_to_sync
 
 from uploads import jobs
 from uploads.originals import append_chunk
+from uploads.renditions.photos import render_photo
 from uploads.services import create_media
+
+rendered_photos = {}
 
 
 def build_media_fields(step, content, **fields):
@@ -69,7 +73,16 @@ def run_jobs(media):
     return media
 
 
+def render_photo_once(path):
+    """Reuse the renditions of equal content, because each decoding starts a process."""
+    content = path.read_bytes()
+    if content not in rendered_photos:
+        rendered_photos[content] = render_photo(path)
+    return rendered_photos[content]
+
+
 def create_ready_media(step, content, kind="photo", order=0):
-    media = run_jobs(create_pending_media(step, content, kind, order))
+    with patch.object(jobs, "render_photo", render_photo_once):
+        media = run_jobs(create_pending_media(step, content, kind, order))
     assert media.processing_state == "ready", media.failure_code
     return media
