@@ -2,7 +2,7 @@ import * as requests from '../../src/api';
 import { ApiAuthor } from '../api/ApiAuthor';
 import type { ServerStack } from '../stack/ServerStack';
 
-export const OWNER_NAME = 'Lea';
+const OWNER_NAME = 'Lea';
 export const COAUTHOR_NAME = 'Jonas';
 
 export type LoginRole = 'owner' | 'coauthor' | 'follower';

@@ -1,3 +1,3 @@
-export { createErrorResponse, type HttpRequest } from './http';
+export { createErrorResponse } from './http';
 export { InMemoryNetwork, type ReachableServer } from './InMemoryNetwork';
-export { InMemoryServer, type Fault } from './InMemoryServer';
+export { InMemoryServer } from './InMemoryServer';

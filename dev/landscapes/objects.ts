@@ -15,11 +15,7 @@ const WALL_COLORS: Rgb[] = [[244, 196, 110], [232, 134, 98], [250, 232, 204], [2
 const ROOF_COLOR: Rgb = [160, 70, 48];
 const WINDOW_LIGHT: Rgb = [255, 214, 130];
 
-export function drawPine(
-  painter: Painter,
-  [x, y]: [number, number],
-  size: number,
-) {
+function drawPine(painter: Painter, [x, y]: [number, number], size: number) {
   const tierCount = 11;
   const createSide = (direction: number) =>
     Array.from({ length: tierCount }, (_tier, index): [number, number][] => {

@@ -4,7 +4,6 @@ import { requestList, requestNoContent, requestObject } from './client';
 import type {
   ExpiringCode,
   SyncPage,
-  TripAuthorRecord,
   TripPatch,
   TripRecord,
   TripRequest,
@@ -65,13 +64,6 @@ export function createInvite(
     method: 'POST',
     url: `/trips/${tripId}/invites`,
   });
-}
-
-export function listAuthors(
-  api: AxiosInstance,
-  tripId: string,
-): Promise<TripAuthorRecord[]> {
-  return requestList(api, `/trips/${tripId}/authors`);
 }
 
 export function removeAuthor(

@@ -26,7 +26,6 @@ export type StepPatch = Schemas['PatchedStepUpdateRequest'];
 export type StepRecord = Schemas['Step'];
 export type StepRequest = Schemas['StepCreateRequest'];
 export type SyncPage = Schemas['SyncPage'];
-export type TripAuthorRecord = Schemas['TripAuthor'];
 export type TripPatch = Schemas['PatchedTripUpdateRequest'];
 export type TripRecord = Schemas['Trip'];
 export type TripRequest = Schemas['TripCreateRequest'];

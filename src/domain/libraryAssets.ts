@@ -1,5 +1,6 @@
 import type { LibraryAsset } from '../platform/files';
 import { getLocalDate, MS_PER_MINUTE } from './days';
+import { groupBy } from './groupBy';
 import {
   type OffsetReference,
   QUARTER_HOUR_MS,
@@ -44,13 +45,9 @@ export function groupAssetsByDate(
   assets: readonly LibraryAsset[],
   references: readonly OffsetReference[] = [],
 ): [date: string, assets: LibraryAsset[]][] {
-  const assetsByDate = new Map<string, LibraryAsset[]>();
-  for (const asset of assets) {
-    const date = getLocalDate(getAssetTime(asset, references));
-    const dayAssets = assetsByDate.get(date) ?? [];
-    dayAssets.push(asset);
-    assetsByDate.set(date, dayAssets);
-  }
+  const assetsByDate = groupBy(assets, asset =>
+    getLocalDate(getAssetTime(asset, references)),
+  );
   return [...assetsByDate].sort(([first], [second]) =>
     first < second ? -1 : 1,
   );

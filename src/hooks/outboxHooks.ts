@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import type {
   EditConflict,
   OutboxEntry,
@@ -7,7 +5,7 @@ import type {
   StepDraft,
   StepSync,
 } from '../sync';
-import { useSyncClient, useSyncSelector } from './useSyncClient';
+import { useSyncSelector } from './useSyncClient';
 
 export function useOutboxEntries(tripId?: string): OutboxEntry[] {
   return useSyncSelector(client => client.selectors.outbox.listEntries(tripId));
@@ -41,14 +39,5 @@ export function useEditConflict(
 ): EditConflict | null {
   return useSyncSelector(client =>
     client.selectors.outbox.getEditConflict(tripId, stepId),
-  );
-}
-
-/** Keeps the step's writes on the phone while the caller is mounted. */
-export function useStepHold(stepId: string | undefined): void {
-  const client = useSyncClient();
-  useEffect(
-    () => (stepId ? client.steps.holdStep(stepId) : undefined),
-    [client, stepId],
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Comment, Step } from '../domain/types';
+import type { Comment } from '../domain/types';
 import type {
   RestoreReport,
   TripListEntry,
@@ -52,13 +52,6 @@ export function useTrip(tripId: string): TripState {
     void trips.refreshTrip(tripId);
   }, [trips, tripId]);
   return useSyncSelector(() => trips.getTripState(tripId));
-}
-
-export function useStep(tripId: string, stepId: string): Step | null {
-  useOpenTrip(tripId);
-  return useSyncSelector(client =>
-    client.selectors.trips.getStep(tripId, stepId),
-  );
 }
 
 export function useComments(tripId: string, stepId: string): Comment[] {

@@ -2,10 +2,10 @@ import { ArrowDown, ArrowUp } from 'lucide-react';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import { getDeviceDate } from '../../src/domain/days';
+import { groupBy } from '../../src/domain/groupBy';
 import type { TimelineEntry } from '../../src/domain/timeline';
 import { getStepAuthorName, getTripPhase } from '../../src/domain/tripSummary';
 import type { Step, Trip } from '../../src/domain/types';
-import { groupBy } from '../../src/sync/util/groupBy';
 import { Button } from '../components/Button';
 import { useRouteStore } from '../data/routeStore';
 import { useTripStore } from '../data/tripStore';

@@ -1,10 +1,10 @@
+import { groupBy } from '../../domain/groupBy';
 import { i18n } from '../../i18n';
 import type {
   PushMessage,
   SystemNotification,
 } from '../../platform/notifications';
 import type { AppNotification } from '../../sync';
-import { groupBy } from '../../sync/util/groupBy';
 import { formatAction } from './notificationText';
 
 /** A slow upload spreads one burst over many batches. */

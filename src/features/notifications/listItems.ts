@@ -1,6 +1,6 @@
 import { getDeviceDate } from '../../domain/days';
+import { groupBy } from '../../domain/groupBy';
 import type { AppNotification } from '../../sync';
-import { groupBy } from '../../sync/util/groupBy';
 
 export type NotificationListItem =
   | { type: 'title'; key: 'today' | 'earlier' }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/groupBy';
 import type { OutboxEntry } from '../../sync';
 
 export type OutboxListItem =
@@ -23,20 +24,22 @@ export function buildListItems(entries: OutboxEntry[]): OutboxListItem[] {
     ...entries.filter(needsUserAction),
     ...entries.filter(entry => !needsUserAction(entry)),
   ];
-  const tripTitles = new Map(
-    sortedEntries.map(entry => [entry.tripId, entry.tripTitle]),
-  );
+  const entriesByTripId = groupBy(sortedEntries, entry => entry.tripId);
 
-  return [...tripTitles].flatMap<OutboxListItem>(([tripId, title]) => [
-    { type: 'trip', key: `trip/${tripId}`, title },
-    ...sortedEntries
-      .filter(entry => entry.tripId === tripId)
-      .map((entry, index, tripEntries) => ({
+  return [...entriesByTripId].flatMap<OutboxListItem>(
+    ([tripId, tripEntries]) => [
+      {
+        type: 'trip',
+        key: `trip/${tripId}`,
+        title: tripEntries.at(-1)!.tripTitle,
+      },
+      ...tripEntries.map((entry, index) => ({
         type: 'entry' as const,
         key: entry.id,
         entry,
         isFirst: index === 0,
         isLast: index === tripEntries.length - 1,
       })),
-  ]);
+    ],
+  );
 }

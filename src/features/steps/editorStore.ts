@@ -2,23 +2,23 @@ import { create } from 'zustand';
 
 import { omitKey } from '../../store';
 import type { SyncClient } from '../../sync';
-import type { Refusal } from './refusals';
+import type { Rejection } from './rejections';
 
 interface EditorSession {
   releaseStep(): void;
-  refusals: Refusal[];
+  rejections: Rejection[];
 }
 
 interface EditorState {
   /** By step id. A step with a session is not sent. */
   sessions: Record<string, EditorSession>;
-  /** Refusals that no open editor can show. */
-  unattachedRefusals: Refusal[];
+  /** Rejections that no open editor can show. */
+  unattachedRejections: Rejection[];
 }
 
 export const useEditorStore = create<EditorState>(() => ({
   sessions: {},
-  unattachedRefusals: [],
+  unattachedRejections: [],
 }));
 
 function setSession(stepId: string, session: EditorSession): void {
@@ -35,7 +35,7 @@ export function isStepBeingEdited(stepId: string): boolean {
 export function beginEditing(client: SyncClient, stepId: string): void {
   if (!isStepBeingEdited(stepId)) {
     const releaseStep = client.steps.holdStep(stepId);
-    setSession(stepId, { releaseStep, refusals: [] });
+    setSession(stepId, { releaseStep, rejections: [] });
   }
 }
 
@@ -45,28 +45,31 @@ export function endEditing(stepId: string): void {
   useEditorStore.setState({ sessions: omitKey(sessions, stepId) });
 }
 
-export function reportRefusals(refusals: Refusal[], stepId?: string): void {
-  const { sessions, unattachedRefusals } = useEditorStore.getState();
+export function reportRejections(
+  rejections: Rejection[],
+  stepId?: string,
+): void {
+  const { sessions, unattachedRejections } = useEditorStore.getState();
   const session = stepId && sessions[stepId];
   if (session) {
     setSession(stepId, {
       ...session,
-      refusals: [...session.refusals, ...refusals],
+      rejections: [...session.rejections, ...rejections],
     });
   } else {
     useEditorStore.setState({
-      unattachedRefusals: [...unattachedRefusals, ...refusals],
+      unattachedRejections: [...unattachedRejections, ...rejections],
     });
   }
 }
 
-export function dismissStepRefusals(stepId: string): void {
+export function dismissStepRejections(stepId: string): void {
   const session = useEditorStore.getState().sessions[stepId];
   if (session) {
-    setSession(stepId, { ...session, refusals: [] });
+    setSession(stepId, { ...session, rejections: [] });
   }
 }
 
-export function dismissUnattachedRefusals(): void {
-  useEditorStore.setState({ unattachedRefusals: [] });
+export function dismissUnattachedRejections(): void {
+  useEditorStore.setState({ unattachedRejections: [] });
 }

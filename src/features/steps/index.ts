@@ -4,7 +4,7 @@ export { LimitedAccessBanner } from './components/LimitedAccessBanner';
 export { MediaImportHost } from './components/MediaImportHost';
 export { TileGrid, TileGridSkeleton } from './components/TileGrid';
 export { useLibraryAccess } from './hooks/useLibraryAccess';
-export { showSaveFailure, useSaveAction } from './hooks/useSaveAction';
+export { useSaveAction } from './hooks/useSaveAction';
 export { useStepCreation } from './hooks/useStepCreation';
 export { formatMediaCount } from './mediaLabels';
 export { EditConflictScreen } from './screens/EditConflictScreen';

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Roampost',
   loading: 'Loading',
   copied: 'Copied',
+  saveFailed: 'Could not save on this phone. Free some space and try again.',
   unreadableLink: 'This link is incomplete. Ask for it again.',
   actions: {
     back: 'Back',

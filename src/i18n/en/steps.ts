@@ -1,5 +1,4 @@
 export const steps = {
-  saveFailed: 'Could not save on this phone. Free some space and try again.',
   stepsAdded_one: '{{count}} step added',
   stepsAdded_other: '{{count}} steps added',
   kind: { photo: 'Photo', video: 'Video' },
@@ -15,7 +14,7 @@ export const steps = {
     message: 'It was deleted, or it is not yours to edit.',
     action: 'Go back',
   },
-  refusal: {
+  rejection: {
     title_one: '{{count}} item was not added',
     title_other: '{{count}} items were not added',
     unnamed: 'Unnamed file',

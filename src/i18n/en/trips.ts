@@ -139,6 +139,4 @@ export const trips = {
     discardMessage: 'What you entered has not been saved.',
     keepEditing: 'Keep editing',
   },
-  saveFailed:
-    'Could not save this on your phone. Free some space and try again.',
 } as const;

@@ -2,13 +2,13 @@ import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../../api';
+import { groupBy } from '../../domain/groupBy';
 import type { PushChannel, PushMessage } from '../../platform/notifications';
 import { omitKey, readRecords, removeRecords, writeRecords } from '../../store';
 import type { Account } from '../accounts/Accounts';
 import type { SyncContext } from '../context';
 import { filterItems, isPending } from '../outbox/items';
 import type { AppNotification } from '../types';
-import { groupBy } from '../util/groupBy';
 import { Memo } from '../util/Memo';
 import { CoalescedTask } from '../util/tasks';
 import { BatchingFeed } from './BatchingFeed';
@@ -177,7 +177,11 @@ export class NotificationCenter {
       'markNotificationsRead',
     ).filter(mark => mark.accountId === account.id && !isPending(mark));
     const known = this.inboxes.getState()[account.id]?.notifications;
-    const notifications = await fetchNotifications(account.api, known ?? []);
+    const fetched = await fetchNotifications(account.api, known ?? []);
+    // A server speaks only for the trips of its own account.
+    const notifications = fetched.filter(
+      ({ tripId }) => accounts.getTripIdentity(tripId)?.id === account.id,
+    );
     if (!accounts.isCurrent(account)) {
       return;
     }

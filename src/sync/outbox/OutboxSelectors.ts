@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/groupBy';
 import { isAuthor } from '../../domain/permissions';
 import type { SyncState } from '../../domain/types';
 import type { SyncContext } from '../context';
@@ -10,7 +11,6 @@ import type {
   StepSync,
   SyncSummary,
 } from '../types';
-import { groupBy } from '../util/groupBy';
 import { Memo } from '../util/Memo';
 import { isSendable, type ItemStatus, type ItemStatuses } from './itemStatus';
 import {
@@ -23,24 +23,10 @@ import {
   isStepWrite,
   type OutboxItem,
 } from './items';
+import { getItemLabel, getUnsentText } from './itemText';
 import { sortBySendOrder } from './sendOrder';
 
 const NO_ITEMS: OutboxItem[] = [];
-
-function getItemText(item: OutboxItem): string | null {
-  switch (item.operation) {
-    case 'saveTrip':
-      return item.fields.title;
-    case 'createStep':
-      return item.fields.placeName || item.fields.text || null;
-    case 'updateStep':
-      return item.changes.placeName || item.changes.text || null;
-    case 'comment':
-      return item.text;
-    default:
-      return null;
-  }
-}
 
 function getSyncState(statuses: ItemStatus[]): SyncState {
   if (statuses.length === 0) {
@@ -220,7 +206,8 @@ export class OutboxSelectors {
       tripId: item.tripId,
       tripTitle: item.tripTitle,
       stepId: item.stepId,
-      text: getItemText(item),
+      text: getItemLabel(item),
+      unsentText: getUnsentText(item),
       media: this.memo.stabilizeValue(`entryMedia/${item.id}`, media),
     });
   }

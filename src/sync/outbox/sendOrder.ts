@@ -1,5 +1,5 @@
+import { groupBy } from '../../domain/groupBy';
 import type { SyncContext } from '../context';
-import { groupBy } from '../util/groupBy';
 import {
   filterItems,
   getMediaKind,

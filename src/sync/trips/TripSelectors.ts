@@ -1,4 +1,5 @@
 import type { ApiError } from '../../api';
+import { groupBy } from '../../domain/groupBy';
 import { isAuthor } from '../../domain/permissions';
 import { sortSteps } from '../../domain/stepOrder';
 import type { Comment, Step, Trip } from '../../domain/types';
@@ -12,7 +13,6 @@ import {
 } from '../outbox/items';
 import type { OutboxSelectors } from '../outbox/OutboxSelectors';
 import type { TripListEntry, TripState } from '../types';
-import { groupBy } from '../util/groupBy';
 import { Memo } from '../util/Memo';
 import { applyStepWrites, applyTripWrites } from './applyWrites';
 import { compareStrings, sortComments } from './tripContent';

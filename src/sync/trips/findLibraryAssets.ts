@@ -1,7 +1,7 @@
+import { groupBy } from '../../domain/groupBy';
 import type { Media } from '../../domain/types';
 import type { LibraryAsset } from '../../platform/files';
 import type { SyncContext } from '../context';
-import { groupBy } from '../util/groupBy';
 
 const LIBRARY_PAGE_SIZE = 1000;
 // A library may read a file's local time in any time zone.

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
-import { reportSaveError } from '../../../components/journal';
+import {
+  awaitWithErrorToast,
+  showErrorToast,
+  useConfirm,
+} from '../../../components';
 import { useCurrentTimeMs } from '../../../components/remote';
 import type { Viewer } from '../../../domain/permissions';
 import type { Comment, Step } from '../../../domain/types';
@@ -53,7 +56,9 @@ export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await reportSaveError(client.comments.deleteComment(tripId, comment.id));
+      await client.comments
+        .deleteComment(tripId, comment.id)
+        .catch(showErrorToast);
     }
   }
 
@@ -66,11 +71,11 @@ export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
       draft={draftsByStepId.get(stepId) ?? ''}
       onDraftChange={text => draftsByStepId.set(stepId, text)}
       onSend={text =>
-        reportSaveError(client.comments.addComment(tripId, stepId, text))
+        awaitWithErrorToast(client.comments.addComment(tripId, stepId, text))
       }
       onDelete={deleteComment}
       onRetry={() =>
-        reportSaveError(client.outbox.retryAll({ tripId, stepId }))
+        client.outbox.retryAll({ tripId, stepId }).catch(showErrorToast)
       }
     />
   );

@@ -9,16 +9,15 @@ import {
   EmptyState,
   QrCode,
   Sheet,
-  showErrorToast,
   Text,
   useCopyText,
+  useShareText,
 } from '../../../components';
 import {
   PrivateAddressNote,
   useCurrentTimeMs,
 } from '../../../components/remote';
 import { buildConnectAppLink, formatCode } from '../../../domain/links';
-import { useServices } from '../../../platform/ServicesContext';
 import { colors } from '../../../theme/tokens';
 import { CodeBlock } from './CodeBlock';
 import { styles } from './codeSheet.styles';
@@ -40,13 +39,13 @@ function CodeDetails({
   messageIntro,
 }: SignInCodeSheetProps) {
   const { t } = useTranslation('devices');
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const copyText = useCopyText();
   const appLink = buildConnectAppLink(serverUrl, code);
 
   function sendCode(intro: string) {
     const values = { intro, serverUrl, appLink, code: formatCode(code) };
-    shareSheet.shareText(t('code.message', values)).catch(showErrorToast);
+    shareText(t('code.message', values));
   }
 
   return (

@@ -15,11 +15,13 @@ const queryKeys = {
   profile: (userId?: string) => ['profile', userId],
 };
 
-export function useDevices() {
+/** Fetches whenever `isVisible` turns true, for a tab that stays mounted. */
+export function useDevices(isVisible = true) {
   const api = useSessionApi();
   return useQuery({
     queryKey: queryKeys.devices(useSession()?.userId),
     queryFn: api ? () => listDevices(api) : skipToken,
+    subscribed: isVisible,
   });
 }
 

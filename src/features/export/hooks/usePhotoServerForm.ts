@@ -4,6 +4,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
+import { createParsedRule } from '../../../components';
 import { i18n } from '../../../i18n';
 import { toFailure, type Failure } from '../jobs/failures';
 import { formatFailure } from '../labels';
@@ -24,27 +25,6 @@ const FIELDS_BY_FAILURE: Partial<
   wrongKey: 'apiKey',
   missingPermission: 'apiKey',
 };
-
-function createParsedRule(
-  parse: typeof parseApiKey,
-  getMessage: (reason: 'empty' | 'malformed' | 'insecure') => string,
-) {
-  return z.pipe(
-    z.string(),
-    z.transform((input: string, { issues }) => {
-      const result = parse(input);
-      if (result.ok) {
-        return result.value;
-      }
-      issues.push({
-        code: 'custom',
-        input,
-        message: getMessage(result.reason),
-      });
-      return z.NEVER;
-    }),
-  );
-}
 
 const configSchema = z.object({
   url: createParsedRule(parsePhotoServerUrl, reason =>

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, MediaImage, Text, Touchable } from '../../../components';
-import { useIsNarrow } from '../../../components/journal';
+import {
+  Avatar,
+  MediaImage,
+  Text,
+  Touchable,
+  useIsNarrow,
+} from '../../../components';
 import { joinLabels } from '../../../i18n/journalLabels';
 import { formatTimeAgo } from '../../../i18n/timeLabels';
 import type { AppNotification } from '../../../sync';

@@ -4,6 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { buildMediaUrl } from '../../../api';
 import { buildShareUrl, type ShareLink } from '../../../domain/links';
 import { useSyncClient } from '../../../hooks';
 import type { ServerInfo } from '../../../sync';
@@ -37,7 +38,8 @@ export function useTripPreview(
     const trip = await client.following.previewTrip(shareLink);
     const shareUrl = buildShareUrl(shareLink.serverUrl, shareLink.shareToken);
     const coverUri =
-      trip.coverMediaId && `${shareUrl}/media/${trip.coverMediaId}/thumbnail`;
+      trip.coverMediaId &&
+      buildMediaUrl(shareUrl, trip.coverMediaId, 'thumbnail');
     return { trip, coverUri };
   }
 

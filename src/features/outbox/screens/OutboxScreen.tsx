@@ -67,7 +67,7 @@ export function OutboxScreen({ navigation, route }: RootScreenProps<'Outbox'>) {
       onSetLocation={entry => openStep('LocationPicker', entry)}
       onCompare={entry => openStep('EditConflict', entry)}
       onDismissReport={report =>
-        client.trips.dismissRestoreReport(report.tripId)
+        client.trips.dismissRestoreReport(report.tripId).catch(showErrorToast)
       }
       onSignIn={() => navigation.navigate('ServerConnect')}
       onShowUpdateGuide={() =>

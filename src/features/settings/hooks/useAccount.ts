@@ -6,15 +6,16 @@ import {
   useServerInfo,
   useSession,
 } from '../../../hooks';
+import { useDevices } from '../../devices';
 import type { Account, Connection } from '../components/AccountSection';
-import { useDeviceCount, useServerStatus } from './queries';
+import { useServerStatus } from './queries';
 
 export function useAccount(): Account {
   const session = useSession();
   const expiredSession = useExpiredSession();
   const serverInfo = useServerInfo();
   const { isConnected } = useNetworkState();
-  const deviceCount = useDeviceCount(useIsFocused());
+  const devices = useDevices(useIsFocused());
   const serverStatus = useServerStatus();
 
   function getConnection(): Connection {
@@ -24,10 +25,10 @@ export function useAccount(): Account {
     if (serverInfo?.isOutdated) {
       return 'outdated';
     }
-    if (deviceCount.isPending) {
+    if (devices.isPending) {
       return 'checking';
     }
-    return deviceCount.isError ? 'unreachable' : 'online';
+    return devices.isError ? 'unreachable' : 'online';
   }
 
   if (!session) {
@@ -39,7 +40,7 @@ export function useAccount(): Account {
     type: 'signedIn',
     session,
     connection: getConnection(),
-    deviceCount: deviceCount.data,
+    deviceCount: devices.data?.length,
     freeBytes: serverStatus.data?.freeBytes,
   };
 }

@@ -2,8 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, QrCode, Text } from '../../../components';
-import { useIsNarrow } from '../../../components/journal';
+import { Button, QrCode, Text, useIsNarrow } from '../../../components';
 import { PrivateAddressNote } from '../../../components/remote';
 import { colors, radii, spacing } from '../../../theme/tokens';
 

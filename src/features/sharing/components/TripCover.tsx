@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MediaImage, Scrim, Text } from '../../../components';
-import { Landscape } from '../../../components/journal';
+import { CoverImage, Scrim, Text } from '../../../components';
 import type { Trip } from '../../../domain/types';
 import { colors, spacing } from '../../../theme/tokens';
 
@@ -10,17 +9,12 @@ export const TRIP_COVER_HEIGHT = 120;
 export function TripCover({ trip }: { trip: Trip }) {
   return (
     <View style={styles.cover}>
-      {trip.coverMediaId ? (
-        <MediaImage
-          tripId={trip.id}
-          mediaId={trip.coverMediaId}
-          variant="thumbnail"
-          dominantColor={trip.coverColor}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Landscape />
-      )}
+      <CoverImage
+        tripId={trip.id}
+        mediaId={trip.coverMediaId}
+        variant="thumbnail"
+        dominantColor={trip.coverColor}
+      />
       <Scrim edge="bottom" height="85%" />
       <Text variant="heading" color={colors.onDark} numberOfLines={2}>
         {trip.title}

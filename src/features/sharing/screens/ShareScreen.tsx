@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, useConfirm, useCopyText } from '../../../components';
+import { useConfirm, useCopyText, useShareText } from '../../../components';
 import { useTripRequestProblem } from '../../../components/remote';
 import { canManageTrip } from '../../../domain/permissions';
 import { useTripEntry } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useServices } from '../../../platform/ServicesContext';
 import { NotificationOffer } from '../../notifications';
 import {
   useShareLink,
@@ -18,7 +17,7 @@ import { ShareView } from './ShareScreen.view';
 export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
   const { tripId } = route.params;
   const { t } = useTranslation('sharing');
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const confirm = useConfirm();
   const copyText = useCopyText();
   const entry = useTripEntry(tripId);
@@ -50,9 +49,7 @@ export function ShareScreen({ navigation, route }: RootScreenProps<'Share'>) {
       isBusy={creation.isPending || revocation.isPending}
       notificationOffer={<NotificationOffer />}
       onCopy={copyText}
-      onSend={(url, title) =>
-        shareSheet.shareText(t('message', { title, url })).catch(showErrorToast)
-      }
+      onSend={(url, title) => shareText(t('message', { title, url }))}
       onOpenFollowers={() => navigation.navigate('Stats', { tripId })}
       onRevoke={revokeLink}
       onCreateLink={() => creation.mutate()}

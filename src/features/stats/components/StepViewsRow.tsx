@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaImage, ProgressBar, Text, Touchable } from '../../../components';
-import { Landscape } from '../../../components/journal';
+import { CoverImage, ProgressBar, Text, Touchable } from '../../../components';
 import { getDayNumber, getLocalDate } from '../../../domain/days';
+import { getCoverMedia } from '../../../domain/tripSummary';
 import { formatStepTitle } from '../../../i18n/journalLabels';
 import { colors, spacing } from '../../../theme/tokens';
 import type { RankedStep } from '../listItems';
@@ -26,7 +26,7 @@ export function StepViewsRow({
   const dayNumber = getDayNumber(date, startDate);
   const title = formatStepTitle(step, { date, dayNumber });
   const views = t('steps.viewCount', { count: viewCount });
-  const [cover] = step.media;
+  const cover = getCoverMedia(step);
 
   return (
     <Touchable
@@ -36,17 +36,12 @@ export function StepViewsRow({
       style={styles.row}
     >
       <View style={styles.cover}>
-        {cover ? (
-          <MediaImage
-            tripId={step.tripId}
-            mediaId={cover.id}
-            variant="icon"
-            dominantColor={cover.dominantColor}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Landscape />
-        )}
+        <CoverImage
+          tripId={step.tripId}
+          mediaId={cover?.id}
+          variant="icon"
+          dominantColor={cover?.dominantColor}
+        />
       </View>
       <View style={styles.details}>
         <View style={styles.labels}>

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Skeleton, SkeletonGroup, Text } from '../../../components';
-import { useIsNarrow } from '../../../components/journal';
+import {
+  Card,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useIsNarrow,
+} from '../../../components';
 import { colors, radii, spacing } from '../../../theme/tokens';
 
 const MIN_TILE_WIDTH = 88;

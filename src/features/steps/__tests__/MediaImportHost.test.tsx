@@ -14,7 +14,7 @@ import {
   typeText,
 } from '../../../../dev/testing/screenActions';
 import { startHeadlessInspection } from '../actions/startHeadlessInspection';
-import { dismissUnattachedRefusals } from '../editorStore';
+import { dismissUnattachedRejections } from '../editorStore';
 
 setUpFakeTimers();
 
@@ -105,7 +105,7 @@ describe('with two trips', () => {
     expect(app.listSteps()[0].media).toHaveLength(30);
   });
 
-  test('a refusal after the editor closed is shown, and the empty step is removed', async () => {
+  test('a rejection after the editor closed is shown, and the empty step is removed', async () => {
     const { photoLibrary, fileSystem } = app.services;
     app.addPhoto('slow.jpg');
     let finishCopy;
@@ -154,7 +154,7 @@ describe('the headless task, after the app was terminated before an inspection',
   }
 
   // The editor store outlives the previous test's app.
-  beforeEach(dismissUnattachedRefusals);
+  beforeEach(dismissUnattachedRejections);
 
   test('sends the step with the position of its photo', async () => {
     await runHeadlessTask(JUNE_PHOTO);
@@ -162,7 +162,7 @@ describe('the headless task, after the app was terminated before an inspection',
     expect([...app.server.database.steps.values()]).toMatchObject([FLORENCE]);
   });
 
-  test('keeps a refusal for the next start', async () => {
+  test('keeps a rejection for the next start', async () => {
     await runHeadlessTask(JUNE_PHOTO.subarray(0, 1500));
 
     await app.start();
@@ -170,7 +170,7 @@ describe('the headless task, after the app was terminated before an inspection',
     expect(screen.getByText('late.jpg')).toBeOnTheScreen();
   });
 
-  test('does not repeat a refusal that was shown', async () => {
+  test('does not repeat a rejection that was shown', async () => {
     await runHeadlessTask(JUNE_PHOTO.subarray(0, 1500));
     await app.start();
     await pressButton('Close');

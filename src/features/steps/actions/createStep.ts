@@ -1,9 +1,9 @@
 import { derivePlacement, findStopPlaceName } from '../../../domain/placement';
 import { resolveCaptureTime } from '../../../domain/timeZones';
 import { createId, type NewMedia, type SyncClient } from '../../../sync';
-import { beginEditing, endEditing, reportRefusals } from '../editorStore';
+import { beginEditing, endEditing, reportRejections } from '../editorStore';
 import { loadStep, type StepKey } from './loadStep';
-import { getItemCapture, type ScreenedMedia } from './screenMedia';
+import { getItemCapture, type ValidatedMedia } from './validateMedia';
 
 async function storeStep(
   client: SyncClient,
@@ -33,10 +33,10 @@ async function storeStep(
 export async function createStepForEditing(
   client: SyncClient,
   tripId: string,
-  { items, refusals }: ScreenedMedia,
+  { items, rejections }: ValidatedMedia,
 ): Promise<string | null> {
-  if (items.length === 0 && refusals.length > 0) {
-    reportRefusals(refusals);
+  if (items.length === 0 && rejections.length > 0) {
+    reportRejections(rejections);
     return null;
   }
   const stepId = createId();
@@ -47,7 +47,7 @@ export async function createStepForEditing(
     endEditing(stepId);
     throw error;
   }
-  reportRefusals(refusals, stepId);
+  reportRejections(rejections, stepId);
   return stepId;
 }
 
@@ -55,7 +55,7 @@ export async function createStepForEditing(
 export async function createSteps(
   client: SyncClient,
   tripId: string,
-  picks: ScreenedMedia[],
+  picks: ValidatedMedia[],
 ): Promise<string[]> {
   const stepIds: string[] = [];
   for (const { items } of picks.filter(pick => pick.items.length > 0)) {
@@ -64,6 +64,6 @@ export async function createSteps(
     await storeStep(client, { tripId, stepId }, items).finally(releaseStep);
     stepIds.push(stepId);
   }
-  reportRefusals(picks.flatMap(pick => pick.refusals));
+  reportRejections(picks.flatMap(pick => pick.rejections));
   return stepIds;
 }

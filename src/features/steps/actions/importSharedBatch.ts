@@ -8,7 +8,7 @@ import type { Services } from '../../../platform/services';
 import type { SyncClient } from '../../../sync';
 import { createStepForEditing } from './createStep';
 import type { StepKey } from './loadStep';
-import { getItemCapture, screenFiles } from './screenMedia';
+import { getItemCapture, validateFiles } from './validateMedia';
 
 /**
  * Turns `batch` into a step of the trip whose dates match, held for the editor.
@@ -20,7 +20,7 @@ export async function importSharedBatch(
   batch: SharedMediaBatch,
   trips: [Trip, ...Trip[]],
 ): Promise<StepKey | null> {
-  const pick = await screenFiles(fileSystem, batch.files, MAX_MEDIA_PER_STEP);
+  const pick = await validateFiles(fileSystem, batch.files, MAX_MEDIA_PER_STEP);
   const { captureTime, position } = selectLeadCapture(
     pick.items.map(getItemCapture),
   );

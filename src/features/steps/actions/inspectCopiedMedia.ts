@@ -2,9 +2,13 @@ import type { FileSystem } from '../../../platform/files';
 import type { CopiedMedia, MediaDetails, SyncClient } from '../../../sync';
 import { isStepBeingEdited } from '../editorStore';
 import { getAssetName } from '../mediaLabels';
-import type { Refusal } from '../refusals';
+import type { Rejection } from '../rejections';
 import { deleteEmptyDraft } from './deleteEmptyDraft';
-import { createMediaDetails, getItemCapture, inspectFile } from './screenMedia';
+import {
+  createMediaDetails,
+  getItemCapture,
+  inspectFile,
+} from './validateMedia';
 import { updatePlacement } from './updatePlacement';
 
 /** Reads a copied original and updates its step. Resolves to null to refuse it. */
@@ -12,7 +16,7 @@ export async function inspectCopiedMedia(
   client: SyncClient,
   fileSystem: FileSystem,
   copied: CopiedMedia,
-  onRefusal: (refusal: Refusal) => void | Promise<void>,
+  onRejection: (rejection: Rejection) => void | Promise<void>,
 ): Promise<MediaDetails | null> {
   const { stepId, mediaId, source } = copied;
   const inspection = await inspectFile(fileSystem, copied.path);
@@ -26,7 +30,7 @@ export async function inspectCopiedMedia(
       source.type === 'library'
         ? getAssetName(source.asset)
         : source.file.fileName;
-    await onRefusal({ name, reason: inspection.reason });
+    await onRejection({ name, reason: inspection.reason });
     if (!isStepBeingEdited(stepId)) {
       await deleteEmptyDraft(client, copied, mediaId);
     }

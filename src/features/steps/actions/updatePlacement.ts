@@ -17,7 +17,7 @@ import { loadStep, type StepKey } from './loadStep';
 interface PlacementOptions {
   /** The author's new choice; null hands the position back to the media. */
   manualPosition?: Position | null;
-  /** An inspection's result that is not stored yet; null `details` is a refusal. */
+  /** An inspection's result that is not stored yet; null `details` is a rejection. */
   inspected?: Pick<PendingMedia, 'mediaId' | 'details'>;
 }
 

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { RefusalSheet } from './RefusalSheet';
+import { RejectionSheet } from './RejectionSheet';
 import { WaitingShareSheet } from './WaitingShareSheet';
 
 const meta = {
@@ -8,7 +8,7 @@ const meta = {
   component: WaitingShareSheet,
   args: {
     fileCount: 3,
-    obstacle: 'noServer',
+    blocker: 'noServer',
     onResolve: () => {},
     onDiscard: () => {},
     onClose: () => {},
@@ -20,14 +20,14 @@ type Story = StoryObj<typeof meta>;
 
 export const NoServer: Story = {};
 
-export const NoTrip: Story = { args: { obstacle: 'noTrip' } };
+export const NoTrip: Story = { args: { blocker: 'noTrip' } };
 
-export const NoInvite: Story = { args: { obstacle: 'noInvite', fileCount: 1 } };
+export const NoInvite: Story = { args: { blocker: 'noInvite', fileCount: 1 } };
 
-export const Refusals: Story = {
+export const Rejections: Story = {
   render: () => (
-    <RefusalSheet
-      refusals={[
+    <RejectionSheet
+      rejections={[
         { name: 'IMG_2041.MOV', reason: 'videoTooLong' },
         { name: 'IMG_2042.MOV', reason: 'videoTooLarge' },
         { name: 'Panorama.jpg', reason: 'tooManyPixels' },

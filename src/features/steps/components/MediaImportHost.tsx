@@ -1,50 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { showErrorToast } from '../../../components';
 import { useSession, useSyncClient } from '../../../hooks';
 import { useServices } from '../../../platform/ServicesContext';
 import { inspectCopiedMedia } from '../actions/inspectCopiedMedia';
 import {
-  dismissUnattachedRefusals,
-  reportRefusals,
+  dismissUnattachedRejections,
+  reportRejections,
   useEditorStore,
 } from '../editorStore';
-import { showSaveFailure } from '../hooks/useSaveAction';
 import { useSharedMediaImport } from '../hooks/useSharedMediaImport';
-import { reportStoredRefusals } from '../storedRefusals';
-import { RefusalSheet } from './RefusalSheet';
-import { WaitingShareSheet, type ShareObstacle } from './WaitingShareSheet';
+import { reportStoredRejections } from '../storedRejections';
+import { RejectionSheet } from './RejectionSheet';
+import { WaitingShareSheet, type ImportBlocker } from './WaitingShareSheet';
 
 /**
  * Mounted once beside the navigator. Reads the files that the outbox copies,
- * imports shared media, and shows refusals that arrive after the editor closed.
+ * imports shared media, and shows rejections that arrive after the editor closed.
  */
 export function MediaImportHost() {
   const client = useSyncClient();
   const { fileSystem, storage } = useServices();
   const navigation = useNavigation();
   const session = useSession();
-  const refusals = useEditorStore(state => state.unattachedRefusals);
+  const rejections = useEditorStore(state => state.unattachedRejections);
   const sharedMedia = useSharedMediaImport();
 
   useEffect(() => {
     client.steps.setMediaInspector(copied =>
-      inspectCopiedMedia(client, fileSystem, copied, refusal =>
-        reportRefusals([refusal], copied.stepId),
+      inspectCopiedMedia(client, fileSystem, copied, rejection =>
+        reportRejections([rejection], copied.stepId),
       ),
     );
   }, [client, fileSystem]);
 
   useEffect(() => {
-    reportStoredRefusals(storage).catch(showSaveFailure);
+    reportStoredRejections(storage).catch(showErrorToast);
   }, [storage]);
 
-  const authorObstacle = session?.role === 'owner' ? 'noTrip' : 'noInvite';
-  const obstacle: ShareObstacle = session ? authorObstacle : 'noServer';
+  const authorBlocker = session?.role === 'owner' ? 'noTrip' : 'noInvite';
+  const blocker: ImportBlocker = session ? authorBlocker : 'noServer';
 
-  function resolveObstacle() {
+  function resolveBlocker() {
     sharedMedia.postponeWaitingFiles();
-    if (obstacle === 'noTrip') {
+    if (blocker === 'noTrip') {
       navigation.navigate('TripEditor');
     } else {
       navigation.navigate('ServerConnect', { serverUrl: session?.serverUrl });
@@ -53,14 +53,17 @@ export function MediaImportHost() {
 
   return (
     <>
-      {refusals.length > 0 && (
-        <RefusalSheet refusals={refusals} onClose={dismissUnattachedRefusals} />
+      {rejections.length > 0 && (
+        <RejectionSheet
+          rejections={rejections}
+          onClose={dismissUnattachedRejections}
+        />
       )}
       {sharedMedia.waitingFileCount > 0 && (
         <WaitingShareSheet
           fileCount={sharedMedia.waitingFileCount}
-          obstacle={obstacle}
-          onResolve={resolveObstacle}
+          blocker={blocker}
+          onResolve={resolveBlocker}
           onDiscard={sharedMedia.discardWaitingFiles}
           onClose={sharedMedia.postponeWaitingFiles}
         />

@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Text } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
 import { radii, spacing, tones } from '../../../theme/tokens';
-import type { Refusal } from '../refusals';
+import type { Rejection } from '../rejections';
 import type { EditorMedia } from './MediaTile';
-import { RefusalList } from './RefusalList';
+import { RejectionList } from './RejectionList';
 
 export interface MediaNoticesProps {
   media: EditorMedia[];
-  refusals: Refusal[];
+  rejections: Rejection[];
   onRetryMedia(): void;
-  onDismissRefusals(): void;
+  onDismissRejections(): void;
 }
 
 /** Lists the refused items, and the failed ones grouped by cause. */
 export function MediaNotices(props: MediaNoticesProps) {
-  const { media, refusals, onRetryMedia, onDismissRefusals } = props;
+  const { media, rejections, onRetryMedia, onDismissRejections } = props;
   const { t } = useTranslation(['steps', 'common']);
   const failureCodes = new Set(media.flatMap(item => item.failureCode ?? []));
   const retryAction = {
@@ -28,8 +28,8 @@ export function MediaNotices(props: MediaNoticesProps) {
 
   return (
     <>
-      {refusals.length > 0 && (
-        <View style={styles.refusals}>
+      {rejections.length > 0 && (
+        <View style={styles.rejections}>
           <View style={styles.header}>
             <Text
               variant="secondary"
@@ -37,16 +37,16 @@ export function MediaNotices(props: MediaNoticesProps) {
               color={tones.danger.text}
               style={styles.title}
             >
-              {t('refusal.title', { count: refusals.length })}
+              {t('rejection.title', { count: rejections.length })}
             </Text>
             <Button
               variant="text"
               size="small"
-              label={t('refusal.dismiss')}
-              onPress={onDismissRefusals}
+              label={t('rejection.dismiss')}
+              onPress={onDismissRejections}
             />
           </View>
-          <RefusalList refusals={refusals} />
+          <RejectionList rejections={rejections} />
         </View>
       )}
       {[...failureCodes].map(code => {
@@ -69,7 +69,7 @@ export function MediaNotices(props: MediaNoticesProps) {
 }
 
 const styles = StyleSheet.create({
-  refusals: {
+  rejections: {
     paddingHorizontal: 14,
     paddingBottom: 14,
     borderRadius: radii.control,

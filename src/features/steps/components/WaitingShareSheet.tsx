@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Sheet } from '../../../components';
 
 /** Why shared files cannot become a step yet. */
-export type ShareObstacle = 'noServer' | 'noTrip' | 'noInvite';
+export type ImportBlocker = 'noServer' | 'noTrip' | 'noInvite';
 
 interface WaitingShareSheetProps {
   fileCount: number;
-  obstacle: ShareObstacle;
+  blocker: ImportBlocker;
   onResolve(): void;
   onDiscard(): void;
   onClose(): void;
 }
 
 export function WaitingShareSheet(props: WaitingShareSheetProps) {
-  const { fileCount, obstacle, onResolve, onDiscard, onClose } = props;
+  const { fileCount, blocker, onResolve, onDiscard, onClose } = props;
   const { t } = useTranslation('steps');
 
   return (
@@ -25,10 +25,10 @@ export function WaitingShareSheet(props: WaitingShareSheetProps) {
     >
       <EmptyState
         isCompact
-        illustration={obstacle === 'noServer' ? 'server' : 'route'}
-        title={t(`share.${obstacle}.title`)}
-        message={t(`share.${obstacle}.message`)}
-        action={{ label: t(`share.${obstacle}.action`), onPress: onResolve }}
+        illustration={blocker === 'noServer' ? 'server' : 'route'}
+        title={t(`share.${blocker}.title`)}
+        message={t(`share.${blocker}.message`)}
+        action={{ label: t(`share.${blocker}.action`), onPress: onResolve }}
         secondaryAction={{ label: t('share.discard'), onPress: onDiscard }}
       />
     </Sheet>

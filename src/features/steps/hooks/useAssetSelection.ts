@@ -4,10 +4,10 @@ import { showToast } from '../../../components';
 import { i18n } from '../../../i18n';
 import type { LibraryAsset } from '../../../platform/files';
 import {
-  findAssetRefusal,
-  getRefusalName,
-  getRefusalReason,
-} from '../refusals';
+  findAssetRejection,
+  getRejectionName,
+  getRejectionReason,
+} from '../rejections';
 
 interface AssetSelection {
   /** In the order picked. */
@@ -26,11 +26,11 @@ export function useAssetSelection(capacity: number): AssetSelection {
       const current = latestSelection.current;
       const others = current.filter(({ id }) => id !== asset.id);
       const isAdding = others.length === current.length;
-      const refusal = findAssetRefusal(asset, capacity - current.length);
-      if (isAdding && refusal) {
-        const name = getRefusalName(refusal);
-        const reason = getRefusalReason(refusal);
-        showToast(i18n.t('steps:refusal.item', { name, reason }), 'danger');
+      const rejection = findAssetRejection(asset, capacity - current.length);
+      if (isAdding && rejection) {
+        const name = getRejectionName(rejection);
+        const reason = getRejectionReason(rejection);
+        showToast(i18n.t('steps:rejection.item', { name, reason }), 'danger');
         return;
       }
       latestSelection.current = isAdding ? [...current, asset] : others;

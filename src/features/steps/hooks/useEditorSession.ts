@@ -1,25 +1,25 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { showErrorToast } from '../../../components';
 import { useSyncClient } from '../../../hooks';
 import { deleteEmptyDraft } from '../actions/deleteEmptyDraft';
 import type { StepKey } from '../actions/loadStep';
 import { beginEditing, endEditing, useEditorStore } from '../editorStore';
-import type { Refusal } from '../refusals';
-import { showSaveFailure } from './useSaveAction';
+import type { Rejection } from '../rejections';
 
-const NO_REFUSALS: Refusal[] = [];
+const NO_REJECTIONS: Rejection[] = [];
 
 /**
  * Holds the step while mounted and returns its refused items. On unmount an
  * empty draft is deleted; `hasText` covers a keystroke that is still being saved.
  */
-export function useEditorSession(key: StepKey, hasText: boolean): Refusal[] {
+export function useEditorSession(key: StepKey, hasText: boolean): Rejection[] {
   const { stepId } = key;
   const client = useSyncClient();
 
   const deleteIfEmpty = useEffectEvent(() => {
     if (!hasText) {
-      deleteEmptyDraft(client, key).catch(showSaveFailure);
+      deleteEmptyDraft(client, key).catch(showErrorToast);
     }
   });
 
@@ -32,6 +32,6 @@ export function useEditorSession(key: StepKey, hasText: boolean): Refusal[] {
   }, [client, stepId]);
 
   return useEditorStore(
-    state => state.sessions[stepId]?.refusals ?? NO_REFUSALS,
+    state => state.sessions[stepId]?.rejections ?? NO_REJECTIONS,
   );
 }

@@ -1,11 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { showToast } from '../../../components';
-import { i18n } from '../../../i18n';
-
-export function showSaveFailure(): void {
-  showToast(i18n.t('steps:saveFailed'), 'danger');
-}
+import { showErrorToast } from '../../../components';
 
 interface SaveAction {
   isSaving: boolean;
@@ -24,7 +19,7 @@ export function useSaveAction(): SaveAction {
     isRunning.current = true;
     setIsSaving(true);
     void save()
-      .catch(showSaveFailure)
+      .catch(showErrorToast)
       .finally(() => {
         isRunning.current = false;
         setIsSaving(false);

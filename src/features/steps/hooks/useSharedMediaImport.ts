@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { showErrorToast } from '../../../components';
 import {
   useAuthoredTrips,
   useSyncClient,
@@ -10,7 +11,6 @@ import type { SharedMediaBatch } from '../../../platform/files';
 import { useServices } from '../../../platform/ServicesContext';
 import { SerialQueue } from '../../../store';
 import { importSharedBatch } from '../actions/importSharedBatch';
-import { showSaveFailure } from './useSaveAction';
 
 interface SharedMediaImport {
   /** Shared files that have no trip to go to, unless the user postponed them. */
@@ -52,7 +52,7 @@ export function useSharedMediaImport(): SharedMediaImport {
   useEffect(() => {
     function handleForeground(isForeground: boolean) {
       if (isForeground) {
-        imports.enqueue(() => importBatches()).catch(showSaveFailure);
+        imports.enqueue(() => importBatches()).catch(showErrorToast);
       }
     }
     handleForeground(true);
@@ -71,7 +71,7 @@ export function useSharedMediaImport(): SharedMediaImport {
       setWaitingBatches([]);
       Promise.all(
         waitingIds.map(id => services.sharedMedia.removeBatch(id)),
-      ).catch(showSaveFailure);
+      ).catch(showErrorToast);
     },
   };
 }

@@ -6,11 +6,11 @@ import { MAX_MEDIA_PER_STEP } from '../../../domain/limits';
 import { useSyncClient } from '../../../hooks';
 import type { LibraryAsset } from '../../../platform/files';
 import { createStepForEditing, createSteps } from '../actions/createStep';
-import { screenAssets, type ScreenedMedia } from '../actions/screenMedia';
+import { validateAssets, type ValidatedMedia } from '../actions/validateMedia';
 
 interface StepCreation {
   /** Stores a step and replaces the current screen with its editor. */
-  openNewStep(pick: ScreenedMedia): Promise<void>;
+  openNewStep(pick: ValidatedMedia): Promise<void>;
   /** One group opens the editor; several become steps and return to the trip. */
   addAssetGroups(groups: LibraryAsset[][]): Promise<void>;
 }
@@ -20,7 +20,7 @@ export function useStepCreation(tripId: string): StepCreation {
   const navigation = useNavigation();
   const client = useSyncClient();
 
-  async function openNewStep(pick: ScreenedMedia) {
+  async function openNewStep(pick: ValidatedMedia) {
     const stepId = await createStepForEditing(client, tripId, pick);
     if (stepId) {
       const params = { tripId, stepId, origin: 'library' };
@@ -29,7 +29,9 @@ export function useStepCreation(tripId: string): StepCreation {
   }
 
   async function addAssetGroups(groups: LibraryAsset[][]) {
-    const picks = groups.map(group => screenAssets(group, MAX_MEDIA_PER_STEP));
+    const picks = groups.map(group =>
+      validateAssets(group, MAX_MEDIA_PER_STEP),
+    );
     if (picks.length === 1 && picks[0]) {
       return openNewStep(picks[0]);
     }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
+import { showErrorToast, useConfirm } from '../../../components';
 import type { Step } from '../../../domain/types';
 import { usePendingMedia, useSyncClient } from '../../../hooks';
 import { updatePlacement } from '../actions/updatePlacement';
 import type { EditorMedia } from '../components/MediaTile';
-import { showSaveFailure } from './useSaveAction';
 
 interface StepMedia {
   media: EditorMedia[];
@@ -60,13 +59,13 @@ export function useStepMedia(step: Step): StepMedia {
       };
     }),
     moveMedia: (mediaId, targetIndex) => {
-      moveMedia(mediaId, targetIndex).catch(showSaveFailure);
+      moveMedia(mediaId, targetIndex).catch(showErrorToast);
     },
     removeMedia: mediaId => {
-      removeMedia(mediaId).catch(showSaveFailure);
+      removeMedia(mediaId).catch(showErrorToast);
     },
     retryMedia: () => {
-      client.outbox.retryAll({ tripId, stepId }).catch(showSaveFailure);
+      client.outbox.retryAll({ tripId, stepId }).catch(showErrorToast);
     },
   };
 }

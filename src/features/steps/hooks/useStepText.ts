@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { createTextRule } from '../../../components';
+import { createTextRule, showErrorToast } from '../../../components';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import type { Step } from '../../../domain/types';
 import { useSyncClient } from '../../../hooks';
@@ -47,11 +47,14 @@ export function useStepText(step: Step): StepText {
   );
 
   useEffect(() => {
-    void storage.getItem(overflowKey).then(json => {
-      if (json !== null) {
-        setEdits(current => ({ ...(JSON.parse(json) as Edits), ...current }));
-      }
-    });
+    storage
+      .getItem(overflowKey)
+      .then(json => {
+        if (json !== null) {
+          setEdits(current => ({ ...(JSON.parse(json) as Edits), ...current }));
+        }
+      })
+      .catch(showErrorToast);
   }, [overflowKey, storage]);
 
   function validateEdits(candidate: Edits) {

@@ -15,12 +15,12 @@ import { useSyncClient, useTrip } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../platform/ServicesContext';
 import {
-  screenAssets,
-  screenFiles,
-  type ScreenedMedia,
-} from '../actions/screenMedia';
+  validateAssets,
+  validateFiles,
+  type ValidatedMedia,
+} from '../actions/validateMedia';
 import { updatePlacement } from '../actions/updatePlacement';
-import { reportRefusals } from '../editorStore';
+import { reportRejections } from '../editorStore';
 import { useAssetSelection } from '../hooks/useAssetSelection';
 import { useLibraryAccess } from '../hooks/useLibraryAccess';
 import { useLibraryPages } from '../hooks/useLibraryPages';
@@ -69,13 +69,13 @@ export function LibraryPickerScreen({
   const references = useMemo(() => createOffsetReferences(steps), [steps]);
   const days = groupAssetsByDate(selection, references);
 
-  async function addPick(pick: ScreenedMedia) {
+  async function addPick(pick: ValidatedMedia) {
     if (!stepId) {
       return openNewStep(pick);
     }
     await client.steps.addMedia(tripId, stepId, pick.items);
     await updatePlacement(client, { tripId, stepId });
-    reportRefusals(pick.refusals, stepId);
+    reportRejections(pick.rejections, stepId);
     navigation.goBack();
   }
 
@@ -85,7 +85,7 @@ export function LibraryPickerScreen({
       return [];
     });
     if (files.length > 0) {
-      await addPick(await screenFiles(fileSystem, files, capacity));
+      await addPick(await validateFiles(fileSystem, files, capacity));
     }
   }
 
@@ -93,7 +93,7 @@ export function LibraryPickerScreen({
     runSave(() =>
       isSplit
         ? addAssetGroups(days.map(([, assets]) => assets))
-        : addPick(screenAssets(selection, capacity)),
+        : addPick(validateAssets(selection, capacity)),
     );
   }
 
@@ -119,7 +119,9 @@ export function LibraryPickerScreen({
       onOpenSettings={access.openSettings}
       onExtendSelection={access.extendSelection}
       onOpenSystemPicker={() => runSave(addFromSystemPicker)}
-      onTextOnly={() => runSave(() => openNewStep({ items: [], refusals: [] }))}
+      onTextOnly={() =>
+        runSave(() => openNewStep({ items: [], rejections: [] }))
+      }
       onConfirm={() =>
         !stepId && days.length > 1
           ? setIsSplitOffered(true)

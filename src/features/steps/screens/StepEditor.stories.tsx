@@ -41,7 +41,7 @@ const meta = {
       text: '463 steps up the dome, and worth every one of them.',
     },
     errors: {},
-    refusals: [],
+    rejections: [],
     trips: null,
     positionSource: 'photo',
     tiles: STORY_TILES,
@@ -57,7 +57,7 @@ const meta = {
     onMoveMedia: () => {},
     onRemoveMedia: () => {},
     onRetryMedia: () => {},
-    onDismissRefusals: () => {},
+    onDismissRejections: () => {},
     onEditLocation: () => {},
     onEditTime: () => {},
     onReviewConflict: () => {},
@@ -98,7 +98,7 @@ export const NeedsLocationAndTime: Story = {
 export const RefusedItems: Story = {
   args: {
     media: createMedia(2),
-    refusals: [
+    rejections: [
       { name: 'IMG_2041.MOV', reason: 'videoTooLong' },
       { name: 'Ferry tickets.pdf', reason: 'unsupportedType' },
     ],
@@ -152,7 +152,7 @@ export const LongContent: Story = {
       ),
     },
     errors: { text: 'Use at most 5,000 characters.' },
-    refusals: [
+    rejections: [
       {
         name: `${'Sunset_over_the_bay_'.repeat(6)}.HEIC`,
         reason: 'tooManyMedia',

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
+import { showErrorToast, useConfirm } from '../../../components';
 import { useTileSource } from '../../../components/map';
 import type { Step, ZonedTime } from '../../../domain/types';
 import {
@@ -16,11 +16,11 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { setManualTime, updatePlacement } from '../actions/updatePlacement';
 import { StepFallback } from '../components/StepFallback';
 import { StepTimePicker } from '../components/StepTimePicker';
-import { dismissStepRefusals } from '../editorStore';
+import { dismissStepRejections } from '../editorStore';
 import { useEditableStep } from '../hooks/useEditableStep';
 import { useEditorSession } from '../hooks/useEditorSession';
 import { usePlacementSource } from '../hooks/usePlacementSource';
-import { showSaveFailure, useSaveAction } from '../hooks/useSaveAction';
+import { useSaveAction } from '../hooks/useSaveAction';
 import { useStepMedia } from '../hooks/useStepMedia';
 import { useStepText } from '../hooks/useStepText';
 import { StepEditorView } from './StepEditorScreen.view';
@@ -43,7 +43,7 @@ function StepEditor({
   const { media, moveMedia, removeMedia, retryMedia } = useStepMedia(step);
   const { positionSource, needsTime } = usePlacementSource(stepId);
   const hasText = Object.values(text.values).some(value => value.trim());
-  const refusals = useEditorSession(key, hasText);
+  const rejections = useEditorSession(key, hasText);
   const canMove = useStepDraft(stepId)?.canMove && origin === 'share';
   const trips = useAuthoredTrips().map(({ trip }) => trip);
   const hasConflict = useEditConflict(tripId, stepId) !== null;
@@ -60,14 +60,14 @@ function StepEditor({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await text.discardUnsavedText().catch(showSaveFailure);
+      await text.discardUnsavedText().catch(showErrorToast);
       navigation.dispatch(data.action);
     }
   });
 
   function saveTime(time: ZonedTime) {
     setIsPickingTime(false);
-    setManualTime(client, key, time).catch(showSaveFailure);
+    setManualTime(client, key, time).catch(showErrorToast);
   }
 
   async function moveStep(targetTripId: string) {
@@ -94,7 +94,7 @@ function StepEditor({
   return (
     <>
       <StepEditorView
-        {...{ step, media, refusals, positionSource, needsTime }}
+        {...{ step, media, rejections, positionSource, needsTime }}
         {...{ hasConflict, tiles }}
         isNew={origin !== undefined}
         values={text.values}
@@ -112,7 +112,7 @@ function StepEditor({
         onMoveMedia={moveMedia}
         onRemoveMedia={removeMedia}
         onRetryMedia={retryMedia}
-        onDismissRefusals={() => dismissStepRefusals(stepId)}
+        onDismissRejections={() => dismissStepRejections(stepId)}
         onEditLocation={() => navigation.navigate('LocationPicker', key)}
         onEditTime={() => setIsPickingTime(true)}
         onChangeTrip={targetTripId => runSave(() => moveStep(targetTripId))}

@@ -60,7 +60,7 @@ function StepNotices(props: StepEditorViewProps & { isImporting: boolean }) {
           tone="danger"
           icon={CircleAlert}
           title={t('editor.notSaved')}
-          message={t('saveFailed')}
+          message={t('common:saveFailed')}
           action={{
             label: t('common:actions.retry'),
             onPress: props.onRetrySave,
@@ -125,6 +125,16 @@ export function StepEditorView(props: StepEditorViewProps) {
           onPress={props.onDone}
         />
       }
+      footer={
+        isSaved && (
+          <View style={styles.status}>
+            <InlineMessage
+              tone={isImporting ? 'neutral' : 'success'}
+              message={t(isImporting ? 'editor.importing' : 'editor.saved')}
+            />
+          </View>
+        )
+      }
     >
       {trips && (
         <TripChooser
@@ -156,14 +166,6 @@ export function StepEditorView(props: StepEditorViewProps) {
       />
       <StepNotices {...props} isImporting={isImporting} />
       <PlacementCard {...props} />
-      {isSaved && (
-        <View style={styles.status}>
-          <InlineMessage
-            tone={isImporting ? 'neutral' : 'success'}
-            message={t(isImporting ? 'editor.importing' : 'editor.saved')}
-          />
-        </View>
-      )}
       <Button
         variant="dangerText"
         size="small"

@@ -2,8 +2,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { Scrim } from '../../../components';
-import { Pager } from '../../../components/journal';
+import { Pager, Scrim } from '../../../components';
 import type { Day } from '../../../domain/days';
 import {
   buildStoryPages,

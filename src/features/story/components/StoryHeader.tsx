@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Text } from '../../../components';
-import { useIsNarrow } from '../../../components/journal';
+import { IconButton, Text, useIsNarrow } from '../../../components';
 import type { Day } from '../../../domain/days';
 import { formatClockTime, formatDate } from '../../../domain/formats';
 import type { Step } from '../../../domain/types';

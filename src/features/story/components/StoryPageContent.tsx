@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaImage, Touchable } from '../../../components';
-import { Landscape } from '../../../components/journal';
+import { Landscape, MediaImage, Touchable } from '../../../components';
 import type { StoryPage } from '../../../domain/storyPages';
 import { colors, illustrationColors, spacing } from '../../../theme/tokens';
 import { BlurredBackdrop } from './BlurredBackdrop';

@@ -2,8 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirm } from '../../../components';
-import { reportSaveError } from '../../../components/journal';
+import {
+  awaitWithErrorToast,
+  showToast,
+  useConfirm,
+} from '../../../components';
 import { canEditStep } from '../../../domain/permissions';
 import {
   buildTimeline,
@@ -71,7 +74,7 @@ function LoadedStory({
       return;
     }
     navigation.goBack();
-    if (await reportSaveError(client.steps.deleteStep(tripId, stepId))) {
+    if (await awaitWithErrorToast(client.steps.deleteStep(tripId, stepId))) {
       showToast(t('deleted'));
     }
   }

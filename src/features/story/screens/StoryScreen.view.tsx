@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { ActionSheet, Screen, Sheet, Text } from '../../../components';
-import { Pager } from '../../../components/journal';
+import { ActionSheet, Pager, Screen, Sheet, Text } from '../../../components';
 import type { Day } from '../../../domain/days';
 import { formatClockTime, formatStepDate } from '../../../domain/formats';
 import type { TimelineEntry } from '../../../domain/timeline';

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { showErrorToast } from '../../../components';
 import { useServices } from '../../../platform/ServicesContext';
 import { PersistedStore } from '../../../store';
-import { showSaveFailure } from '../../steps';
 
 interface DismissedAssets {
   /** Null until they have been read from storage. */
@@ -27,7 +27,10 @@ export function useDismissedAssets(tripId: string): DismissedAssets {
   );
 
   useEffect(() => {
-    void store.loadState().finally(() => setIsLoaded(true));
+    void store
+      .loadState()
+      .catch(showErrorToast)
+      .finally(() => setIsLoaded(true));
   }, [store]);
 
   return {
@@ -38,10 +41,10 @@ export function useDismissedAssets(tripId: string): DismissedAssets {
     dismissAssets: ids => {
       store
         .updateState(state => ({ assetIds: [...state.assetIds, ...ids] }))
-        .catch(showSaveFailure);
+        .catch(showErrorToast);
     },
     restoreAssets: () => {
-      store.updateState(() => ({ assetIds: [] })).catch(showSaveFailure);
+      store.updateState(() => ({ assetIds: [] })).catch(showErrorToast);
     },
   };
 }

@@ -72,9 +72,7 @@ describe('a new trip', () => {
       .spyOn(journal.owner.services.storage, 'setItem')
       .mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Create trip');
-    expect(
-      screen.getByText(/Could not save this on your phone/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/Could not save on this phone/)).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('TripEditor');
   });
 });

@@ -4,8 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, MediaImage, Text, Touchable } from '../../../components';
-import { Landscape } from '../../../components/journal';
+import { Badge, CoverImage, Text, Touchable } from '../../../components';
 import {
   formatClockTime,
   formatDuration,
@@ -44,17 +43,12 @@ export function StepCard({
     <View style={styles.card}>
       <Touchable onPress={() => onOpen(step.id)} style={styles.button}>
         <View style={[styles.photo, { minHeight: photoHeight }]}>
-          {cover ? (
-            <MediaImage
-              tripId={step.tripId}
-              mediaId={cover.id}
-              variant="thumbnail"
-              dominantColor={cover.dominantColor}
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Landscape />
-          )}
+          <CoverImage
+            tripId={step.tripId}
+            mediaId={cover?.id}
+            variant="thumbnail"
+            dominantColor={cover?.dominantColor}
+          />
           {cover?.kind === 'video' && (
             <Badge
               surface="onPhoto"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Pager } from '../../../components/journal';
+import { Pager } from '../../../components';
 import type { TimelineEntry } from '../../../domain/timeline';
 import { getStepAuthorName } from '../../../domain/tripSummary';
 import type { Step, Trip } from '../../../domain/types';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SyncSummaryBadge } from '../../../components/journal';
+import { SyncSummaryBadge } from '../../../components';
 import type { Step } from '../../../domain/types';
 import { useCommentCount, useStepSync } from '../../../hooks';
 import { StepCounts } from './StepCounts';

@@ -2,8 +2,14 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, MediaImage, Scrim, Text, Touchable } from '../../../components';
-import { Landscape, SyncSummaryBadge } from '../../../components/journal';
+import {
+  Badge,
+  CoverImage,
+  Scrim,
+  SyncSummaryBadge,
+  Text,
+  Touchable,
+} from '../../../components';
 import { isAuthor } from '../../../domain/permissions';
 import { getTripPhase } from '../../../domain/tripSummary';
 import { formatTripDates, joinLabels } from '../../../i18n/journalLabels';
@@ -40,17 +46,12 @@ export function TripCard({
         onPress={() => onOpen(trip.id)}
         style={[styles.card, phase === 'running' && styles.runningCard]}
       >
-        {trip.coverMediaId ? (
-          <MediaImage
-            tripId={trip.id}
-            mediaId={trip.coverMediaId}
-            variant="preview"
-            dominantColor={trip.coverColor}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Landscape />
-        )}
+        <CoverImage
+          tripId={trip.id}
+          mediaId={trip.coverMediaId}
+          variant="preview"
+          dominantColor={trip.coverColor}
+        />
         <Scrim edge="bottom" height="70%" />
         <Text variant="heading" color={colors.onDark} numberOfLines={2}>
           {trip.title}

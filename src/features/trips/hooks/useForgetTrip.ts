@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
-import { reportSaveError } from '../../../components/journal';
+import { showErrorToast, useConfirm } from '../../../components';
 import { useSyncClient } from '../../../hooks';
 import type { TripListEntry } from '../../../sync';
 
@@ -20,7 +19,7 @@ export function useForgetTrip(onConfirm?: () => void) {
     });
     if (isConfirmed) {
       onConfirm?.();
-      await reportSaveError(client.following.forgetTrip(trip.id));
+      await client.following.forgetTrip(trip.id).catch(showErrorToast);
     }
   };
 }

@@ -2,8 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
-import { reportSaveError } from '../../../components/journal';
+import { awaitWithErrorToast, useConfirm } from '../../../components';
 import { getDeviceDate } from '../../../domain/days';
 import { useServerInfo, useSyncClient, useTripEntry } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -47,7 +46,7 @@ export function TripEditorScreen({
 
   const saveTrip = form.handleSubmit(async values => {
     const description = values.description || null;
-    isFinished.current = await reportSaveError(
+    isFinished.current = await awaitWithErrorToast(
       client.trips.saveTrip({ ...values, id: tripId, description }),
     );
     if (!isFinished.current) {
@@ -69,7 +68,7 @@ export function TripEditorScreen({
     });
     if (
       isConfirmed &&
-      (await reportSaveError(client.trips.deleteTrip(tripId)))
+      (await awaitWithErrorToast(client.trips.deleteTrip(tripId)))
     ) {
       isFinished.current = true;
       navigation.popToTop();

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { reportSaveError } from '../../../components/journal';
+import { showErrorToast } from '../../../components';
 import { useTileSource } from '../../../components/map';
 import { useRefresh } from '../../../components/remote';
 import { getDeviceDate } from '../../../domain/days';
@@ -96,7 +96,7 @@ function LoadedTrip({ navigation, route, state }: LoadedTripProps) {
       onMenuSelect={runMenuItem}
       onRetry={
         notice?.type === 'failed'
-          ? () => reportSaveError(client.outbox.retryAll({ tripId }))
+          ? () => client.outbox.retryAll({ tripId }).catch(showErrorToast)
           : onRefresh
       }
       onOpenUpdateGuide={() =>

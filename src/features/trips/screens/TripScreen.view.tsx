@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Screen } from '../../../components';
-import { useIsNarrow } from '../../../components/journal';
+import { Button, Screen, useIsNarrow } from '../../../components';
 import type { TileSource } from '../../../components/map';
 import {
   findEntryIndex,

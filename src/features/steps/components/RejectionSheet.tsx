@@ -3,26 +3,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Sheet } from '../../../components';
 import { spacing } from '../../../theme/tokens';
-import type { Refusal } from '../refusals';
-import { RefusalList } from './RefusalList';
+import type { Rejection } from '../rejections';
+import { RejectionList } from './RejectionList';
 
-interface RefusalSheetProps {
-  refusals: Refusal[];
+interface RejectionSheetProps {
+  rejections: Rejection[];
   onClose(): void;
 }
 
-export function RefusalSheet({ refusals, onClose }: RefusalSheetProps) {
+export function RejectionSheet({ rejections, onClose }: RejectionSheetProps) {
   const { t } = useTranslation('steps');
 
   return (
     <Sheet
       isOpen
       onClose={onClose}
-      title={t('refusal.title', { count: refusals.length })}
+      title={t('rejection.title', { count: rejections.length })}
     >
       <View style={styles.content}>
-        <RefusalList refusals={refusals} />
-        <Button variant="tint" label={t('refusal.dismiss')} onPress={onClose} />
+        <RejectionList rejections={rejections} />
+        <Button
+          variant="tint"
+          label={t('rejection.dismiss')}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

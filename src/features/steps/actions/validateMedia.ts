@@ -13,12 +13,12 @@ import type {
   LibraryAsset,
 } from '../../../platform/files';
 import type { MediaDetails, NewMedia } from '../../../sync';
-import { findAssetRefusal, type Refusal } from '../refusals';
+import { findAssetRejection, type Rejection } from '../rejections';
 
 /** A pick, divided into the items that go on and those that do not. */
-export interface ScreenedMedia {
+export interface ValidatedMedia {
   items: NewMedia[];
-  refusals: Refusal[];
+  rejections: Rejection[];
 }
 
 const NO_CAPTURE: Capture = { position: null, captureTime: null };
@@ -62,31 +62,31 @@ export async function inspectFile(
   });
 }
 
-export function screenAssets(
+export function validateAssets(
   assets: readonly LibraryAsset[],
   capacity: number,
-): ScreenedMedia {
+): ValidatedMedia {
   const items: NewMedia[] = [];
-  const refusals: Refusal[] = [];
+  const rejections: Rejection[] = [];
   for (const asset of assets) {
-    const refusal = findAssetRefusal(asset, capacity - items.length);
-    if (refusal) {
-      refusals.push(refusal);
+    const rejection = findAssetRejection(asset, capacity - items.length);
+    if (rejection) {
+      rejections.push(rejection);
     } else {
       items.push({ source: { type: 'library', asset } });
     }
   }
-  return { items, refusals };
+  return { items, rejections };
 }
 
 /** Reads each file, and removes the app's copy of those it refuses. */
-export async function screenFiles(
+export async function validateFiles(
   fileSystem: FileSystem,
   files: readonly ImportedFile[],
   capacity: number,
-): Promise<ScreenedMedia> {
+): Promise<ValidatedMedia> {
   const items: NewMedia[] = [];
-  const refusals: Refusal[] = [];
+  const rejections: Rejection[] = [];
   for (const file of files) {
     const inspection = await inspectFile(fileSystem, file.path);
     if (inspection.ok && items.length < capacity) {
@@ -95,9 +95,9 @@ export async function screenFiles(
       items.push({ source: { type: 'file', file, kind }, details });
     } else {
       const reason = inspection.ok ? 'tooManyMedia' : inspection.reason;
-      refusals.push({ name: file.fileName, reason });
+      rejections.push({ name: file.fileName, reason });
       await fileSystem.removePath(file.path);
     }
   }
-  return { items, refusals };
+  return { items, rejections };
 }

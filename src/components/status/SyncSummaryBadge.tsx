@@ -1,5 +1,5 @@
 import type { SyncSummary } from '../../sync';
-import { SyncBadge } from '../status/SyncBadge';
+import { SyncBadge } from './SyncBadge';
 
 interface SyncSummaryBadgeProps {
   sync: SyncSummary;

@@ -3,12 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
 import { colors, spacing, tones } from '../../../theme/tokens';
-import { getRefusalName, getRefusalReason, type Refusal } from '../refusals';
+import {
+  getRejectionName,
+  getRejectionReason,
+  type Rejection,
+} from '../rejections';
 
-export function RefusalList({ refusals }: { refusals: Refusal[] }) {
+export function RejectionList({ rejections }: { rejections: Rejection[] }) {
   return (
     <View accessibilityRole="alert" aria-live="polite" style={styles.list}>
-      {refusals.map((refusal, index) => (
+      {rejections.map((rejection, index) => (
         <View key={index} style={styles.row}>
           <FileX size={20} color={tones.danger.text} />
           <View style={styles.labels}>
@@ -18,10 +22,10 @@ export function RefusalList({ refusals }: { refusals: Refusal[] }) {
               numberOfLines={1}
               ellipsizeMode="middle"
             >
-              {getRefusalName(refusal)}
+              {getRejectionName(rejection)}
             </Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {getRefusalReason(refusal)}
+              {getRejectionReason(rejection)}
             </Text>
           </View>
         </View>

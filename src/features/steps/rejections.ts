@@ -10,30 +10,28 @@ import { formatByteSize, i18n } from '../../i18n';
 import type { LibraryAsset } from '../../platform/files';
 import { getAssetName } from './mediaLabels';
 
-export type RefusalReason = RejectionReason | 'tooManyMedia';
-
 /** An item that was not added to a step. */
-export interface Refusal {
+export interface Rejection {
   name: string | null;
-  reason: RefusalReason;
+  reason: RejectionReason | 'tooManyMedia';
 }
 
 /** Checks what the library already knows. `capacity` is the room left in the step. */
-export function findAssetRefusal(
+export function findAssetRejection(
   asset: LibraryAsset,
   capacity: number,
-): Refusal | null {
+): Rejection | null {
   const reason =
     findExceededLimit(asset) ?? (capacity > 0 ? null : 'tooManyMedia');
   return reason && { name: getAssetName(asset), reason };
 }
 
-export function getRefusalName({ name }: Refusal): string {
-  return name ?? i18n.t('steps:refusal.unnamed');
+export function getRejectionName({ name }: Rejection): string {
+  return name ?? i18n.t('steps:rejection.unnamed');
 }
 
-export function getRefusalReason({ reason }: Refusal): string {
-  return i18n.t(`steps:refusal.reason.${reason}`, {
+export function getRejectionReason({ reason }: Rejection): string {
+  return i18n.t(`steps:rejection.reason.${reason}`, {
     maxPhotoSize: formatByteSize(MAX_PHOTO_BYTES),
     maxMegapixels: MAX_PHOTO_PIXELS / 1e6,
     maxVideoSize: formatByteSize(MAX_VIDEO_BYTES),
