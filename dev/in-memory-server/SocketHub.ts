@@ -101,7 +101,7 @@ export class SocketHub {
     }
   }
 
-  private emitEvent(
+  emitEvent(
     eventName: string,
     payload: unknown,
     isRecipient: (socket: InMemorySocket) => boolean,

@@ -47,16 +47,22 @@ export class LiveUpdates {
       token,
     });
     return new LiveConnection(socket, {
-      onTripChange: event => this.handleTripChange(event),
+      onTripChange: event => this.handleTripChange(id, event),
       onSyncNeeded: () => runInBackground(this.refresher.refreshAccount(id)),
       onNotification: () =>
         runInBackground(this.notifications.runs.requestRun(id)),
     });
   }
 
-  private handleTripChange({ tripId, revision }: TripEvent): void {
+  /** A server speaks only for the trips of its own account. */
+  private handleTripChange(
+    accountId: string,
+    { tripId, revision }: TripEvent,
+  ): void {
+    const header = this.context.tripCache.getHeader(tripId);
     if (
-      revision !== this.context.tripCache.getHeader(tripId)?.cursor.revision
+      header?.accountId === accountId &&
+      header.cursor.revision !== revision
     ) {
       runInBackground(this.tripSyncer.syncTrip(tripId));
     }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ApiError, listTrips, toApiError } from '../api';
 import { isAuthor } from '../domain/permissions';
-import { removeIdentityWithOutbox } from './accounts/accountData';
+import { replaceFollowerWithAuthor } from './accounts/accountData';
 import type { Account } from './accounts/Accounts';
 import { sendRevocations } from './accounts/revocations';
 import type { SyncContext } from './context';
@@ -10,6 +10,7 @@ import type { NotificationCenter } from './notifications/NotificationCenter';
 import { isPending } from './outbox/items';
 import { retryTransientFailures } from './outbox/retryPolicy';
 import type { TripSyncer } from './trips/TripSyncer';
+import { assertUuid } from './util/assertUuid';
 import { CoalescedTask } from './util/tasks';
 
 /** Refreshes all that an account reads: server info, trips and notifications. */
@@ -84,10 +85,10 @@ export class Refresher {
     const { accounts, outbox, tripCache } = this.context;
     const trips = await listTrips(account.api);
     for (const trip of trips) {
+      assertUuid(trip.id);
       const follower = accounts.getIdentity(trip.id);
-      if (follower) {
-        // A follower who became a co-author reads the trip as an author.
-        await removeIdentityWithOutbox(this.context, follower);
+      if (follower && accounts.isCurrent(account)) {
+        await replaceFollowerWithAuthor(this.context, follower, account.id);
       }
       if (accounts.isCurrent(account)) {
         await tripCache.saveSummary(account.id, trip, epoch);

@@ -1,5 +1,6 @@
 import type { NetworkState, Unsubscribe } from '../platform/device';
 import { loadInstallationId } from '../store';
+import { removeOrphanedTrips } from './accounts/accountData';
 import type { SyncContext } from './context';
 import { LiveUpdates } from './LiveUpdates';
 import { MediaImporter } from './media/MediaImporter';
@@ -78,10 +79,11 @@ export class SyncEngine {
       tripCache,
     } = this.context;
     const updateWorkers = () => this.updateWorkers();
-    const pollTimer = setInterval(
-      () => runInBackground(this.refresher.refreshAll()),
-      POLL_INTERVAL_MS,
-    );
+    const pollTimer = setInterval(() => {
+      // Restarts a worker that a failed storage write has ended.
+      updateWorkers();
+      runInBackground(this.refresher.refreshAll());
+    }, POLL_INTERVAL_MS);
     this.cleanups = [
       ...[accounts, device, outbox, stores.settings, stores.servers].map(
         source => source.subscribe(updateWorkers),
@@ -168,6 +170,7 @@ export class SyncEngine {
     ]);
     await Promise.all([
       removeSupersededItems(outbox),
+      removeOrphanedTrips(this.context),
       accounts.loadMissingTokens(),
       this.notifications.registration.setEnabled(
         stores.settings.getState().notificationsEnabled,

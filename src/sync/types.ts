@@ -160,6 +160,8 @@ export interface OutboxEntry {
   stepId: string | null;
   /** The place name, step text, comment text or trip title. */
   text: string | null;
+  /** The whole text of a step or comment, which the user can copy when the write is refused. */
+  unsentText: string | null;
   media: { id: string; kind: MediaKind; byteSize: number | null } | null;
 }
 

@@ -1,26 +1,17 @@
-import {
-  connectOwner,
-  createFakeServices,
-  fetchShareLink,
-} from '../../../dev/fakes';
+import { connectOwner, createFakeServices } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
-import { createInvite, createShareLink, removeAuthor } from '../../api';
+import { createInvite, removeAuthor } from '../../api';
 import { getSyncClient } from '..';
 import {
   advanceTime,
   createBytes,
   createScenario,
   enableFakeTimers,
+  startClient,
   TRIP_FIELDS,
 } from './scenario';
 
 enableFakeTimers();
-
-async function startClient(server) {
-  const client = getSyncClient(createFakeServices({ server }));
-  await client.start();
-  return client;
-}
 
 describe('connecting', () => {
   it('refuses a server that is too old, without using the code', async () => {
@@ -68,6 +59,25 @@ describe('connecting', () => {
     expect(
       coauthor.client.selectors.trips.listEntries('authored'),
     ).toHaveLength(2);
+  });
+
+  it('keeps a co-author the same user after a keychain read error', async () => {
+    const { owner, addCoauthor, server, tripId } = await createScenario();
+    const coauthor = await addCoauthor();
+    const { userId } = coauthor.client.selectors.app.getSession();
+    const { code } = await createInvite(
+      owner.client.getTripAccess(tripId).api,
+      tripId,
+    );
+    const getSecret = jest
+      .spyOn(coauthor.services.secureStorage, 'getSecret')
+      .mockRejectedValue(new Error('Locked'));
+    await coauthor.restartApp();
+    getSecret.mockRestore();
+
+    await expect(
+      coauthor.client.session.connect({ serverUrl: server.url, code }),
+    ).resolves.toMatchObject({ userId });
   });
 
   it("never sends one server's token to another", async () => {
@@ -174,6 +184,23 @@ describe('signing out', () => {
     expect([fileSystem.files.size, secureStorage.secrets.size]).toEqual([0, 0]);
   });
 
+  it('finishes at the next start when the process ends midway', async () => {
+    const { owner, tripId } = await createScenario();
+    await owner.addStep();
+    const { fileSystem, storage } = owner.services;
+    jest
+      .spyOn(fileSystem, 'removePath')
+      .mockReturnValueOnce(new Promise(() => {}));
+    owner.client.session.signOut();
+    await advanceTime();
+
+    await owner.restartApp();
+
+    expect(
+      [...storage.values.keys()].filter(key => key.includes(tripId)),
+    ).toEqual([]);
+  });
+
   it('ends the session on the server once the phone is online', async () => {
     const { owner, server } = await createScenario();
     await owner.setConnected(false);
@@ -182,125 +209,6 @@ describe('signing out', () => {
     await owner.setConnected(true);
 
     expect(server.database.devices.size).toBe(0);
-  });
-});
-
-describe('following', () => {
-  async function revokeLink() {
-    const scenario = await createScenario();
-    const { owner, tripId } = scenario;
-    const { stepId } = await owner.addStep();
-    const follower = await scenario.addFollower();
-    await createShareLink(owner.client.getTripAccess(tripId).api, tripId);
-    await advanceTime();
-    return { ...scenario, follower, stepId };
-  }
-
-  it('keeps the trip, marked as ended, when the link is revoked', async () => {
-    const { follower } = await revokeLink();
-
-    expect(follower.getTripState()).toMatchObject({
-      isEnded: true,
-      steps: [{}],
-    });
-  });
-
-  it('is the same follower again with the new link, and sends the waiting comment', async () => {
-    const { owner, follower, server, stepId, tripId } = await revokeLink();
-    await follower.client.comments.addComment(tripId, stepId, 'Lovely');
-    expect(follower.getEntries()).toMatchObject([
-      { status: 'failed', failureCode: 'link_revoked' },
-    ]);
-
-    await follower.client.following.followTrip({
-      link: await fetchShareLink(owner.client, tripId),
-      name: 'Mia',
-    });
-    await advanceTime();
-
-    expect(server.database.followers.size).toBe(1);
-    expect(owner.getComments(stepId)).toMatchObject([{ text: 'Lovely' }]);
-  });
-
-  it('tells an unknown link from a revoked one', async () => {
-    const server = new InMemoryServer();
-    const client = await startClient(server);
-    const link = { serverUrl: server.url, shareToken: 'abc', stepId: null };
-
-    await expect(
-      client.following.followTrip({ link, name: 'Mia' }),
-    ).rejects.toMatchObject({ code: 'invalid_token' });
-  });
-
-  it('refuses a trip whose id is no UUID', async () => {
-    const server = new InMemoryServer();
-    const client = await startClient(server);
-    server.setFault(({ path }) =>
-      path === '/shared-trip' ? { status: 200, body: { id: '..' } } : null,
-    );
-    const link = { serverUrl: server.url, shareToken: 'abc', stepId: null };
-
-    await expect(
-      client.following.followTrip({ link, name: 'Mia' }),
-    ).rejects.toMatchObject({ code: 'unexpected_response' });
-  });
-
-  it('does not make an author a follower of their own trip', async () => {
-    const { owner, server, tripId } = await createScenario();
-
-    await owner.client.following.followTrip({
-      link: await fetchShareLink(owner.client, tripId),
-      name: 'Ana',
-    });
-
-    expect(server.database.followers.size).toBe(0);
-  });
-
-  it('turns a follower who redeems an invite into a co-author', async () => {
-    const { owner, addFollower, server, tripId } = await createScenario();
-    await owner.addStep();
-    const follower = await addFollower();
-    const { code } = await createInvite(
-      owner.client.getTripAccess(tripId).api,
-      tripId,
-    );
-
-    await follower.client.session.connect({ serverUrl: server.url, code });
-    await advanceTime();
-
-    expect(follower.getTripState()).toMatchObject({
-      viewer: { role: 'coauthor' },
-      steps: [{}],
-    });
-  });
-
-  it('unfollows a trip that was forgotten offline', async () => {
-    const { addFollower, server, tripId } = await createScenario();
-    const follower = await addFollower();
-    await follower.setConnected(false);
-    await follower.client.following.forgetTrip(tripId);
-    expect(follower.client.selectors.app.hasAccount()).toBe(false);
-
-    await follower.setConnected(true);
-
-    expect([...server.database.followers.values()]).toMatchObject([
-      { isRemoved: true },
-    ]);
-  });
-
-  it('sends one view per step and day', async () => {
-    const { owner, addFollower, server, tripId } = await createScenario();
-    const { stepId } = await owner.addStep();
-    const follower = await addFollower();
-
-    for (const device of [follower, follower, owner]) {
-      await device.client.steps.recordView(tripId, stepId);
-    }
-    await advanceTime();
-
-    expect(
-      server.requests.filter(({ path }) => path.endsWith('/views')),
-    ).toHaveLength(1);
   });
 });
 
@@ -320,4 +228,33 @@ it("lists a removed co-author's unsent step as failed", async () => {
   expect(coauthor.getEntries()).toMatchObject([
     { status: 'failed', text: 'Thun', tripTitle: 'Alps' },
   ]);
+});
+
+it('offers the text of an unsent step whose trip was deleted elsewhere', async () => {
+  const { owner, addCoauthor, tripId } = await createScenario();
+  const coauthor = await addCoauthor();
+  await coauthor.setConnected(false);
+  await coauthor.addStep({ placeName: 'Thun', text: 'A long day' });
+  await owner.client.trips.deleteTrip(tripId);
+  await advanceTime();
+
+  await coauthor.setConnected(true);
+
+  expect(coauthor.getEntries()).toMatchObject([
+    { failureCode: 'not_found', unsentText: 'A long day' },
+  ]);
+});
+
+it("does not merge an edit into the previous user's unsent edit", async () => {
+  const { addCoauthor, server } = await createScenario();
+  const device = await addCoauthor();
+  const { stepId } = await device.addStep();
+  server.database.devices.clear();
+  await device.client.trips.refreshAll();
+  await device.updateStep(stepId, { text: 'By the co-author' });
+  await connectOwner(device.services, server);
+
+  await device.updateStep(stepId, { text: 'By the owner' });
+
+  expect(server.database.steps.get(stepId).text).toBe('By the owner');
 });

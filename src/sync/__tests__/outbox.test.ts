@@ -5,6 +5,7 @@ import {
   createBytes,
   createScenario,
   enableFakeTimers,
+  isChunk,
   isStepRequest,
   STEP_FIELDS,
   TRIP_FIELDS,
@@ -214,7 +215,7 @@ describe('retries', () => {
 });
 
 describe('an unavailable server', () => {
-  it.each([502, 401, 200, 404])(
+  it.each([502, 503, 401, 200, 404])(
     'keeps session, cache and outbox through an HTML %i, then resumes unaided',
     async status => {
       const { owner, server } = await createScenario();
@@ -253,17 +254,25 @@ describe('an unavailable server', () => {
     expect(owner.getEntries()).toEqual([]);
   });
 
-  it('finishes an upload after the disk was full', async () => {
-    const { owner, server } = await createScenario();
-    server.setFault(request =>
-      request.path === '/media' ? createErrorResponse('storage_full') : null,
-    );
-    await owner.addStep({}, [PHOTO]);
-    expect(owner.getEntries()).toMatchObject([{ failureCode: 'storage_full' }]);
+  it.each([
+    ['registration', request => request.path === '/media'],
+    ['chunk', isChunk],
+  ])(
+    'finishes an upload whose %s met a full disk',
+    async (_name, isRefused) => {
+      const { owner, server } = await createScenario();
+      server.setFault(request =>
+        isRefused(request) ? createErrorResponse('storage_full') : null,
+      );
+      await owner.addStep({}, [PHOTO]);
+      expect(owner.getEntries()).toMatchObject([
+        { failureCode: 'storage_full' },
+      ]);
 
-    server.setFault(null);
-    await advanceTime(10_000);
+      server.setFault(null);
+      await advanceTime(10_000);
 
-    expect(owner.getSteps()[0].media[0].processingState).toBe('ready');
-  });
+      expect(owner.getSteps()[0].media[0].processingState).toBe('ready');
+    },
+  );
 });

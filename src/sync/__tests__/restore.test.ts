@@ -1,3 +1,5 @@
+import { connectOwner } from '../../../dev/fakes';
+import { InMemoryServer } from '../../../dev/in-memory-server';
 import {
   advanceTime,
   createBytes,
@@ -117,6 +119,20 @@ describe('after the server is restored from a backup', () => {
     server.setFault(null);
 
     await owner.restartApp();
+
+    expect(server.database.steps.has(stepId)).toBe(true);
+  });
+
+  it('resends a step although the owner used an empty server in between', async () => {
+    const { owner, server } = await createScenario();
+    const backup = server.createBackup();
+    const { stepId } = await owner.addStep();
+    await restoreBackup({ owner, server }, new InMemoryServer().createBackup());
+    await connectOwner(owner.services, server);
+    await owner.restartApp();
+    await restoreBackup({ owner, server }, backup);
+
+    await connectOwner(owner.services, server);
 
     expect(server.database.steps.has(stepId)).toBe(true);
   });

@@ -119,6 +119,12 @@ export class TestDevice {
   }
 }
 
+export async function startClient(server) {
+  const client = getSyncClient(createFakeServices({ server }));
+  await client.start();
+  return client;
+}
+
 /** A server with an owner and one trip. Requires Jest's fake timers. */
 export async function createScenario(serverOptions) {
   const server = new InMemoryServer(serverOptions);

@@ -216,7 +216,15 @@ export class Accounts {
     );
   }
 
-  async saveToken(accountId: string, token: string): Promise<void> {
+  /** An identity at another address is ended first, so that address never gets `token`. */
+  async saveToken(
+    accountId: string,
+    serverUrl: string,
+    token: string,
+  ): Promise<void> {
+    if (this.getIdentity(accountId)?.serverUrl !== serverUrl) {
+      await this.markRefused(accountId);
+    }
     await this.services.secureStorage.setSecret(
       getSecretName(accountId),
       token,

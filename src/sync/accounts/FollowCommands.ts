@@ -1,5 +1,3 @@
-import { validate as isUuid } from 'uuid';
-
 import {
   ApiError,
   followTrip,
@@ -9,6 +7,7 @@ import {
 import type { ShareLink } from '../../domain/links';
 import type { SyncContext } from '../context';
 import type { Refresher } from '../Refresher';
+import { assertUuid } from '../util/assertUuid';
 import { runInBackground } from '../util/tasks';
 import { removeIdentityWithOutbox } from './accountData';
 import { RequestIds } from './RequestIds';
@@ -44,11 +43,11 @@ export class FollowCommands {
     ]);
     const tripId = trip.id;
     const author = accounts.getSessionIdentity();
-    // The id names storage keys, files and the account, and any server can send it.
-    if (!isUuid(tripId) || tripId === author?.id) {
+    assertUuid(tripId);
+    if (tripId === author?.id) {
       throw new ApiError(
         'unexpected_response',
-        `Trip id ${tripId} is not valid`,
+        `Trip id ${tripId} is the session's user id`,
       );
     }
     if (author && tripCache.getHeader(tripId)?.accountId === author.id) {
@@ -56,6 +55,7 @@ export class FollowCommands {
     }
 
     // The earlier token keeps the follower the same person under a new link.
+    await accounts.loadMissingTokens();
     const isSameServer = accounts.getIdentity(tripId)?.serverUrl === serverUrl;
     const token = isSameServer && accounts.getToken(tripId);
     const api = accounts.createDetachedApi(
@@ -67,7 +67,7 @@ export class FollowCommands {
         followTrip(api, { shareToken, name, requestId }),
       );
 
-    await accounts.saveToken(tripId, followerToken);
+    await accounts.saveToken(tripId, serverUrl, followerToken);
     await tripCache.saveSummary(tripId, trip, epoch);
     await stores.followedTrips.updateState(trips => ({
       ...trips,

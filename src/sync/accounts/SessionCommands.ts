@@ -8,8 +8,13 @@ import {
 } from '../../store';
 import type { SyncContext } from '../context';
 import type { Refresher } from '../Refresher';
+import { assertUuid } from '../util/assertUuid';
 import { runInBackground } from '../util/tasks';
-import { removeIdentity, removeIdentityWithOutbox } from './accountData';
+import {
+  removeIdentity,
+  removeIdentityWithOutbox,
+  removeOrphanedTrips,
+} from './accountData';
 import { RequestIds } from './RequestIds';
 
 export interface ConnectRequest {
@@ -40,6 +45,7 @@ export class SessionCommands {
       throw new ApiError('server_outdated', `Server version is ${version}`);
     }
     // With the earlier token, a co-author who redeems a second invite stays one user.
+    await accounts.loadMissingTokens();
     const earlier = accounts.getSessionAccount();
     const api = accounts.createDetachedApi(
       serverUrl,
@@ -55,15 +61,19 @@ export class SessionCommands {
     );
 
     const { userId, role, sessionToken } = reply;
-    const previousIdentity = accounts.getSessionIdentity();
-    if (previousIdentity && previousIdentity.id !== userId) {
-      await removeIdentity(this.context, previousIdentity);
+    assertUuid(userId);
+    if (userId in stores.followedTrips.getState()) {
+      throw new ApiError(
+        'unexpected_response',
+        `User id ${userId} is the id of a followed trip`,
+      );
     }
-    if (previousIdentity?.id !== userId) {
+    if (accounts.getSessionIdentity()?.id !== userId) {
+      await this.releasePreviousUser();
       this.refresher.errors.setState(errors => omitKey(errors, userId), true);
     }
     const session = { serverUrl, userId, name: reply.name, role };
-    await accounts.saveToken(userId, sessionToken);
+    await accounts.saveToken(userId, serverUrl, sessionToken);
     await stores.session.updateState(() => ({ session, isExpired: false }));
     runInBackground(this.refresher.refreshAccount(userId));
     return session;
@@ -74,6 +84,7 @@ export class SessionCommands {
     const identity = this.context.accounts.getSessionIdentity();
     if (identity) {
       await removeIdentityWithOutbox(this.context, identity);
+      await removeOrphanedTrips(this.context);
     }
   }
 
@@ -88,5 +99,16 @@ export class SessionCommands {
       session: state.session && { ...state.session, name: profile.name },
     }));
     runInBackground(this.refresher.refreshAccount(account.id));
+  }
+
+  /** An expired session keeps its trips, since its server may yet be restored from a backup. */
+  private async releasePreviousUser(): Promise<void> {
+    const { accounts } = this.context;
+    const identity = accounts.getSessionIdentity();
+    if (identity?.isRefused) {
+      await accounts.removeToken(identity.id);
+    } else if (identity) {
+      await removeIdentity(this.context, identity);
+    }
   }
 }

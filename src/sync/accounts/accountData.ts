@@ -1,5 +1,8 @@
-import { omitKey } from '../../store';
+import { omitKey, removeAllRecords } from '../../store';
 import type { SyncContext } from '../context';
+import { isPending, isSilent } from '../outbox/items';
+import { getCommentDraftPrefix } from '../trips/commentDrafts';
+import type { TripHeader } from '../trips/TripCache';
 import { runInBackground } from '../util/tasks';
 import type { Identity } from './Accounts';
 import { queueRevocation, sendRevocations } from './revocations';
@@ -10,7 +13,38 @@ export async function removeTripData(
   tripId: string,
 ): Promise<void> {
   await context.mediaCache.removeTripFiles(tripId);
+  await removeAllRecords(
+    context.services.storage,
+    getCommentDraftPrefix(tripId),
+  );
   await context.tripCache.removeTrip(tripId);
+}
+
+async function removeTrips(
+  context: SyncContext,
+  headers: TripHeader[],
+): Promise<void> {
+  for (const { id } of headers) {
+    await context.stores.restoreReports.updateState(reports =>
+      omitKey(reports, id),
+    );
+    await removeTripData(context, id);
+  }
+}
+
+/**
+ * Removes the trips that belong to no identity. While there is a session, those
+ * of an expired session that it replaced are kept: they may be the only copy.
+ */
+export function removeOrphanedTrips(context: SyncContext): Promise<void> {
+  const { accounts, tripCache } = context;
+  const hasSession = accounts.getSessionIdentity() !== null;
+  const isOrphaned = ({ id, accountId }: TripHeader) => {
+    const wasFollowed = accountId === id;
+    return !accounts.getIdentity(accountId) && (wasFollowed || !hasSession);
+  };
+  const headers = Object.values(tripCache.store.getState().headers);
+  return removeTrips(context, headers.filter(isOrphaned));
 }
 
 /** Removes an identity with its token and cached trips, and keeps its outbox. */
@@ -27,10 +61,7 @@ export async function removeIdentity(
   );
   await stores.followedTrips.updateState(trips => omitKey(trips, identity.id));
   await context.accounts.removeToken(identity.id);
-  for (const { id } of context.tripCache.listHeaders(identity.id)) {
-    await removeTripData(context, id);
-    await stores.restoreReports.updateState(reports => omitKey(reports, id));
-  }
+  await removeTrips(context, context.tripCache.listHeaders(identity.id));
   runInBackground(sendRevocations(context));
 }
 
@@ -40,4 +71,18 @@ export async function removeIdentityWithOutbox(
 ): Promise<void> {
   await context.outbox.removeItems(item => item.accountId === identity.id);
   await removeIdentity(context, identity);
+}
+
+/** A follower who became an author of the trip sends the unsent comments as that author. */
+export async function replaceFollowerWithAuthor(
+  context: SyncContext,
+  follower: Identity,
+  authorId: string,
+): Promise<void> {
+  await context.outbox.patchItems(
+    item =>
+      item.accountId === follower.id && isPending(item) && !isSilent(item),
+    { accountId: authorId },
+  );
+  await removeIdentityWithOutbox(context, follower);
 }

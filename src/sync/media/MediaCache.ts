@@ -12,6 +12,13 @@ import {
 
 /** The part of the cache limit that the map's tiles may use. */
 const TILE_SHARE = 0.2;
+const MEDIA_VARIANTS: MediaVariant[] = [
+  'icon',
+  'thumbnail',
+  'preview',
+  'playback',
+  'original',
+];
 const USAGE_ORDER_KEY = 'mediaCacheOrder';
 // Keeps the stored list below the 2 MB limit of a value.
 const MAX_STORED_PATH_COUNT = 10_000;
@@ -65,6 +72,25 @@ export class MediaCache {
       new Map(files.map(({ path }) => [path.replace(/\.\w+$/, ''), path])),
     );
     this.publishChange();
+  }
+
+  async hasAlbum(tripId: string): Promise<boolean> {
+    await this.loadAlbum(tripId);
+    return Boolean(this.albums.get(tripId)?.size);
+  }
+
+  async removeAlbumMedia(tripId: string, mediaIds: string[]): Promise<void> {
+    const paths = mediaIds.flatMap(mediaId =>
+      MEDIA_VARIANTS.flatMap(
+        variant => this.findAlbumFile(tripId, mediaId, variant) ?? [],
+      ),
+    );
+    if (paths.length > 0) {
+      await Promise.all(
+        paths.map(path => this.services.fileSystem.removePath(path)),
+      );
+      await this.reloadAlbum(tripId);
+    }
   }
 
   markUsed(path: string): void {

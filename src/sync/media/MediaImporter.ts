@@ -58,17 +58,27 @@ export class MediaImporter {
   }
 
   private async copyAsset(item: UploadItem): Promise<void> {
-    const { fileSystem, photoLibrary } = this.context.services;
+    const { fileSystem } = this.context.services;
     if (item.source.type === 'library') {
-      // An interrupted copy leaves a partial file.
-      await fileSystem.removePath(item.path);
-      await photoLibrary.copyOriginal(item.source.asset.id, item.path);
+      await this.copyOriginal(item.source.asset.id, item.path);
     }
     const byteSize = await fileSystem.getByteSize(item.path);
     if (byteSize === null) {
       throw new Error(`Copy ${item.path} does not exist`);
     }
     await this.context.outbox.patchItem(item, { ...CLEARED_FAILURE, byteSize });
+  }
+
+  /** Keeps no partial file: on a full phone it would hold the space that uploads need. */
+  private async copyOriginal(assetId: string, path: string): Promise<void> {
+    const { fileSystem, photoLibrary } = this.context.services;
+    await fileSystem.removePath(path);
+    try {
+      await photoLibrary.copyOriginal(assetId, path);
+    } catch (error) {
+      await fileSystem.removePath(path);
+      throw error;
+    }
   }
 
   private async inspectFile(item: UploadItem, byteSize: number): Promise<void> {

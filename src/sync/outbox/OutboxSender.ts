@@ -89,7 +89,7 @@ export class OutboxSender {
       }
     } catch (error) {
       return error instanceof MissingFileError
-        ? recordFailure(outbox, item.id, 'file_unavailable')
+        ? this.handleMissingFile(item)
         : this.handleError(account, item, toApiError(error));
     }
     if (item.operation === 'recordView') {
@@ -100,6 +100,15 @@ export class OutboxSender {
       acknowledgedEpoch: epoch,
     });
     this.requestSync(item);
+  }
+
+  private async handleMissingFile(item: OutboxItem): Promise<void> {
+    const { outbox } = this.context;
+    await recordFailure(outbox, item.id, 'file_unavailable');
+    if (item.operation === 'uploadMedia' && item.source.type === 'library') {
+      // Makes the importer copy the original again.
+      await outbox.patchItem(item, { byteSize: null, sha256: null });
+    }
   }
 
   private async handleError(

@@ -1,5 +1,6 @@
 import { runInBackground } from '../util/tasks';
 import type { Outbox } from './Outbox';
+import { MAX_RETRY_DELAY_MS } from './retryPolicy';
 
 /** Ends the backoff of each outbox item when its delay has passed. */
 export class RetryTimer {
@@ -24,9 +25,11 @@ export class RetryTimer {
         item => (item.nextAttemptAtMs ?? Infinity) <= dueAtMs,
         { nextAttemptAtMs: null },
       );
+    const delayMs = Math.max(0, dueAtMs - Date.now());
+    const wasClockSetBack = delayMs > MAX_RETRY_DELAY_MS;
     this.timer = setTimeout(
       () => runInBackground(endBackoff()),
-      Math.max(0, dueAtMs - Date.now()),
+      wasClockSetBack ? 0 : delayMs,
     );
   }
 

@@ -5,7 +5,7 @@ import type { Outbox } from './Outbox';
 
 export const MAX_ATTEMPT_COUNT = 10;
 const BASE_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 600_000;
+export const MAX_RETRY_DELAY_MS = 600_000;
 
 export function computeRetryDelayMs(attemptCount: number): number {
   return Math.min(2 ** attemptCount * BASE_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);

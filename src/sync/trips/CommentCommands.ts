@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { SyncContext } from '../context';
 import { queueDeletion } from '../outbox/deletion';
+import { getCommentDraftPrefix } from './commentDrafts';
 import { getItemOwner } from './getItemOwner';
 
 export class CommentCommands {
@@ -21,6 +22,18 @@ export class CommentCommands {
       text,
     });
     return recordId;
+  }
+
+  /** Resolves to the text typed for step `stepId` and not sent yet, or ''. */
+  async readDraft(tripId: string, stepId: string): Promise<string> {
+    const key = getCommentDraftPrefix(tripId) + stepId;
+    return (await this.context.services.storage.getItem(key)) ?? '';
+  }
+
+  saveDraft(tripId: string, stepId: string, text: string): Promise<void> {
+    const { storage } = this.context.services;
+    const key = getCommentDraftPrefix(tripId) + stepId;
+    return text === '' ? storage.removeItem(key) : storage.setItem(key, text);
   }
 
   async deleteComment(tripId: string, commentId: string): Promise<void> {

@@ -110,7 +110,12 @@ export class StepMediaCommands {
         if (order === -1 || order === media.order) {
           return [];
         }
-        const lastItem = items.filter(item => item.recordId === media.id).pop();
+        const lastItem = items
+          .filter(
+            item =>
+              item.recordId === media.id && item.accountId === owner.accountId,
+          )
+          .pop();
         return lastItem && 'order' in lastItem && !lastItem.wasAttempted
           ? [{ ...lastItem, order }]
           : [

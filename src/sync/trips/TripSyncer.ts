@@ -6,8 +6,10 @@ import type { Account } from '../accounts/Accounts';
 import type { SyncContext } from '../context';
 import type { MediaLoader } from '../media/MediaLoader';
 import { isNewTrip, isPending, isSilent } from '../outbox/items';
+import { assertUuid } from '../util/assertUuid';
 import { CoalescedTask } from '../util/tasks';
 import { pullTripChanges } from './pullTripChanges';
+import { removeDeletedAlbumMedia } from './removeDeletedAlbumMedia';
 import { resendSetAsideSteps } from './restore';
 import { failConflictsOfDeletedSteps, settleItems } from './settleItems';
 
@@ -41,22 +43,25 @@ export class TripSyncer {
 
   private async syncAndSettle(tripId: string): Promise<void> {
     const { accounts, device, outbox, tripCache } = this.context;
+    assertUuid(tripId);
     const account = accounts.getTripAccount(tripId);
     if (!account) {
       throw new ApiError(
         accounts.getIdentity(tripId) ? 'link_revoked' : 'invalid_token',
       );
     }
-    const items = outbox
-      .getItems()
-      .filter(item => item.tripId === tripId && item.accountId === account.id);
-    if (items.some(item => isNewTrip(item) && isPending(item))) {
+    if (this.isAwaitingCreation(tripId)) {
       return;
     }
     if (!device.getState().network.isConnected) {
       throw new ApiError('network', 'The device has no connection');
     }
 
+    // Listed before the pull, which then is certain to contain their results.
+    const acknowledgedItems = outbox
+      .getItems()
+      .filter(item => item.tripId === tripId && item.accountId === account.id)
+      .filter(item => !isPending(item) && !isSilent(item));
     const { epoch, exists } = await this.pullChanges(account, tripId);
     if (accounts.getServerInfo(account.serverUrl)?.epoch !== epoch) {
       await accounts.refreshHealth(account.serverUrl);
@@ -65,21 +70,19 @@ export class TripSyncer {
     if (header?.isRestoring) {
       await resendSetAsideSteps(this.context, account, header, exists);
     }
-    if (
-      !exists &&
-      !outbox
-        .getItems()
-        .some(
-          item => isNewTrip(item) && isPending(item) && item.tripId === tripId,
-        )
-    ) {
+    if (!exists && !this.isAwaitingCreation(tripId)) {
       await removeTripData(this.context, tripId);
     }
-    const acknowledgedItems = items.filter(
-      item => !isPending(item) && !isSilent(item),
-    );
     await settleItems(this.context, this.mediaLoader, acknowledgedItems, epoch);
     await failConflictsOfDeletedSteps(this.context, tripId);
+  }
+
+  private isAwaitingCreation(tripId: string): boolean {
+    return this.context.outbox
+      .getItems()
+      .some(
+        item => item.tripId === tripId && isNewTrip(item) && isPending(item),
+      );
   }
 
   private async pullChanges(
@@ -96,14 +99,15 @@ export class TripSyncer {
         tripCache.getHeader(tripId)?.cursor ?? null,
         {
           onEpochChange: beginRestore,
-          onPage: page => {
+          onPage: async page => {
+            await removeDeletedAlbumMedia(this.context, page);
             if (!accounts.isCurrent(account)) {
               throw new ApiError(
                 'unknown',
                 'The account changed during the sync',
               );
             }
-            return tripCache.savePage(account.id, page);
+            await tripCache.savePage(account.id, page);
           },
         },
       );

@@ -36,6 +36,12 @@ export async function pullTripChanges(
       cursor = { epoch: page.epoch, revision: 0 };
       continue;
     }
+    if (page.hasMore && page.revision <= (cursor?.revision ?? 0)) {
+      throw new ApiError(
+        'unexpected_response',
+        `Sync of trip ${tripId} does not advance past revision ${page.revision}`,
+      );
+    }
     await handlers.onPage(page);
     cursor = { epoch: page.epoch, revision: page.revision };
     if (!page.hasMore) {

@@ -69,7 +69,9 @@ function buildFieldUpdate(
   const previousText = changes.text === undefined ? undefined : baseStep.text;
   const lastItem = outbox
     .getItems()
-    .filter(item => item.recordId === stepId)
+    .filter(
+      item => item.recordId === stepId && item.accountId === owner.accountId,
+    )
     .pop();
   const canMerge =
     (lastItem?.operation === 'createStep' ||

@@ -1,0 +1,73 @@
+import {
+  advanceTime,
+  createBytes,
+  createScenario,
+  enableFakeTimers,
+  isStepRequest,
+} from './scenario';
+import { POLL_INTERVAL_MS } from '../SyncEngine';
+
+enableFakeTimers();
+
+const DAY_MS = 86_400_000;
+const BYTES = createBytes(100);
+
+describe('a full phone', () => {
+  it('keeps no partial copy of a photo', async () => {
+    const { owner } = await createScenario();
+    const { fileSystem, photoLibrary } = owner.services;
+    jest
+      .spyOn(photoLibrary, 'copyOriginal')
+      .mockImplementation(async (_assetId, path) => {
+        fileSystem.writeFile(path, BYTES.subarray(0, 50));
+        throw new Error('ENOSPC');
+      });
+
+    await owner.addStep({}, [{ bytes: BYTES }]);
+
+    expect(await fileSystem.listFiles('pending-media')).toEqual([]);
+  });
+
+  it('sends the outbox unaided once storage accepts writes again', async () => {
+    const { owner, server } = await createScenario();
+    await owner.setConnected(false);
+    const { stepId } = await owner.addStep();
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    const setItem = jest
+      .spyOn(owner.services.storage, 'setItem')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
+    await owner.setConnected(true);
+    expect(server.database.steps.has(stepId)).toBe(false);
+
+    setItem.mockRestore();
+    logError.mockRestore();
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(server.database.steps.has(stepId)).toBe(true);
+  });
+});
+
+it('copies a library photo again when its pending file is gone', async () => {
+  const { owner, server } = await createScenario();
+  await owner.setConnected(false);
+  const { mediaIds } = await owner.addStep({}, [{ bytes: BYTES }]);
+  await owner.services.fileSystem.removePath('pending-media');
+
+  await owner.setConnected(true);
+  await advanceTime(10_000);
+
+  expect(server.database.media.get(mediaIds[0]).bytes).toEqual(BYTES);
+});
+
+it('ends a backoff when the clock is set back', async () => {
+  const { owner, server } = await createScenario();
+  server.setFault(request => (isStepRequest(request) ? 'drop' : null));
+  const { stepId } = await owner.addStep();
+  server.setFault(null);
+
+  jest.setSystemTime(Date.now() - DAY_MS);
+  await owner.addStep();
+  await advanceTime(10_000);
+
+  expect(server.database.steps.has(stepId)).toBe(true);
+});

@@ -1,0 +1,3 @@
+export function getCommentDraftPrefix(tripId: string): string {
+  return `commentDraft/${tripId}/`;
+}
