@@ -1,7 +1,7 @@
 """Writes one trip to a zip. docs/import-export.md describes the layout."""
 
 from collections import defaultdict
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from contextlib import closing
 from pathlib import Path
 from uuid import UUID
@@ -54,8 +54,8 @@ def build_file_name(trip: Trip) -> str:
 
 def export_trip(trip: Trip, output_path: Path) -> list[str]:
     """Write the zip, and return a warning for each medium that is missing or incomplete."""
-    steps = _list_steps(trip)
-    total_bytes = sum(media.byte_size for step in steps for media in step.media.all())
+    trip_media = Media.objects.active().filter(step__trip=trip, step__deleted_at=None)
+    total_bytes = sum(trip_media.values_list("byte_size", flat=True))
     with (
         open_for_replacement(output_path) as file,
         ZipFile(file, "w", ZIP_DEFLATED) as zip_file,
@@ -63,7 +63,7 @@ def export_trip(trip: Trip, output_path: Path) -> list[str]:
     ):
         writer = MediaWriter(zip_file, report_progress=progress_bar.update)
         step_records = []
-        for step_number, step in enumerate(steps, start=1):
+        for step_number, step in enumerate(_iterate_steps(trip), start=1):
             record = _build_step_record(trip, step)
             stem = f"{record.local_time.date()}_{step_number:04}"
             record.media = writer.write_step_media(step, stem=stem)
@@ -146,14 +146,15 @@ class MediaWriter:
             return copy_with_checksum(source, target)
 
 
-def _list_steps(trip: Trip) -> list[Step]:
-    return list(
+def _iterate_steps(trip: Trip) -> Iterator[Step]:
+    return (
         trip.steps.filter(deleted_at=None)
         .order_by("taken_at", "id")
         .prefetch_related(
             Prefetch("media", Media.objects.active().order_by("order", "id")),
             Prefetch("comments", Comment.objects.filter(deleted_at=None).order_by("created_at")),
         )
+        .iterator(chunk_size=100)
     )
 
 

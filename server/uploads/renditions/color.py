@@ -25,7 +25,7 @@ HDR_LUT_SIZE = 33
 
 
 def convert_to_8_bit(image: Image.Image) -> Image.Image:
-    """Return the image in a mode that Lanczos can resample and LittleCMS can convert."""
+    """Return the image in a mode that Pillow can resample and LittleCMS can convert."""
     if image.mode == "I;16":
         return image.point(lambda value: value / 257).convert("L")
     if image.has_transparency_data:
