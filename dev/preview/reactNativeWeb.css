@@ -28,6 +28,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* With pagingEnabled, the snap point lands on FlashList's single wrapper.
    cpa5s6 is react-native-web's class hash for scroll-snap-align: start. */
 [class*='cpa5s6'] > div > div {

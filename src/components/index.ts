@@ -1,6 +1,7 @@
 export { Avatar } from './basics/Avatar';
 export { Button } from './basics/Button';
 export { Chip } from './basics/Chip';
+export { FontScaleLimit } from './basics/FontScaleLimit';
 export { IconButton } from './basics/IconButton';
 export { IconTile } from './basics/IconTile';
 export { Text } from './basics/Text';
@@ -19,6 +20,7 @@ export { Pager } from './layout/Pager';
 export { Screen } from './layout/Screen';
 export { ScreenScroll } from './layout/ScreenScroll';
 export { useIsNarrow } from './layout/useIsNarrow';
+export { WrappingRow } from './layout/WrappingRow';
 export { ListRow } from './lists/ListRow';
 export { Divider, ListSection, SectionTitle } from './lists/ListSection';
 export { SwitchRow } from './lists/SwitchRow';

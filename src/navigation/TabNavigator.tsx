@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '../components';
 import { NotificationsScreen } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
 import { FollowingScreen, TripsScreen } from '../features/trips';
@@ -41,7 +42,20 @@ function createTabOptions(
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textMuted,
-    tabBarLabelStyle: styles.label,
+    // The bar has a fixed height: the badge keeps its size and the label is capped.
+    tabBarAllowFontScaling: false,
+    tabBarLabel: ({ color }) => (
+      <Text
+        weight="semiBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        style={styles.label}
+      >
+        {title}
+      </Text>
+    ),
+    tabBarLabelPosition: 'below-icon',
     tabBarBadgeStyle: styles.badge,
   };
 }
@@ -80,8 +94,10 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
+  label: { fontSize: 11, lineHeight: 14 },
   badge: {
+    start: 20,
+    end: 'auto',
     fontFamily: fonts.bold,
     fontSize: 11,
     color: colors.onDark,

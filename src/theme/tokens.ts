@@ -2,6 +2,8 @@ export const colors = {
   primary: '#1344FF',
   primaryPressed: '#0D34CC',
   primaryTint: '#F0F4FF',
+  /** Lighter than `primaryTint`, which blends into `page`. */
+  unreadBackground: '#F8F9FF',
   primaryTrack: '#E4EAFF',
 
   page: '#F1F3F5',
@@ -21,6 +23,7 @@ export const colors = {
   onDarkControl: 'rgba(255, 255, 255, 0.2)',
   photoBackground: '#000000',
   photoControl: 'rgba(17, 20, 28, 0.6)',
+  photoMark: 'rgba(17, 20, 28, 0.3)',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   liveIndicator: '#4ADE80',
   mapBackground: '#DDE6DC',

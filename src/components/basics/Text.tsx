@@ -4,6 +4,7 @@ import {
 } from 'react-native';
 
 import { colors, fonts, typography } from '../../theme/tokens';
+import { useMaxFontScale } from './FontScaleLimit';
 
 const VARIANTS = {
   ...typography,
@@ -12,7 +13,11 @@ const VARIANTS = {
   headline: { fontSize: 17, lineHeight: 22, fontFamily: fonts.bold },
 };
 
-export const MAX_FONT_SCALE = 2;
+/** Large type grows less than body text, as in the system's own text styles. */
+const MAX_VARIANT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  title: 1.5,
+  heading: 1.7,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -29,9 +34,14 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const maxFontScale = Math.min(
+    useMaxFontScale(),
+    MAX_VARIANT_SCALES[variant] ?? Infinity,
+  );
+
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         VARIANTS[variant],
         { color, textAlign: align },

@@ -15,6 +15,7 @@ interface PickerFieldProps {
   placeholder?: string;
   icon?: IconComponent;
   error?: string;
+  hint?: string;
   onPress(): void;
   onClear?(): void;
 }
@@ -25,6 +26,7 @@ export function PickerField({
   placeholder = '',
   icon: Icon,
   error,
+  hint,
   onPress,
   onClear,
 }: PickerFieldProps) {
@@ -32,7 +34,7 @@ export function PickerField({
   const text = value ?? placeholder;
 
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error} hint={hint}>
       <Touchable
         accessibilityLabel={label}
         aria-valuetext={text}

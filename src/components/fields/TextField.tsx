@@ -12,7 +12,7 @@ import {
 
 import { countCodePoints } from '../../domain/limits';
 import { colors, spacing, typography } from '../../theme/tokens';
-import { MAX_FONT_SCALE } from '../basics/Text';
+import { useMaxFontScale } from '../basics/FontScaleLimit';
 import { FieldFrame, type FieldMessages } from './FieldFrame';
 
 /** The share of `maxCodePoints` from which the counter shows. */
@@ -44,6 +44,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value);
   const counter =
@@ -60,7 +61,7 @@ export function TextField({
       <Input
         accessibilityLabel={label}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -4,19 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme/tokens';
 
-interface FooterProps {
-  hasBorder?: boolean;
-  children: ReactNode;
-}
-
-export function Footer({ hasBorder = true, children }: FooterProps) {
+export function Footer({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
 
   return (
     <View
       style={[
         styles.footer,
-        hasBorder && styles.bordered,
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
@@ -31,6 +25,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
-  bordered: { borderTopWidth: 1, borderTopColor: colors.border },
 });

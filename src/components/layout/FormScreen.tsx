@@ -34,7 +34,7 @@ export function FormScreen({
       >
         <Header {...headerProps} action={headerAction} />
         <ScreenScroll hasBottomInset={!footer}>{children}</ScreenScroll>
-        {footer ? <Footer hasBorder={false}>{footer}</Footer> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </Screen>
   );

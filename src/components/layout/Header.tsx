@@ -6,13 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { FontScaleLimit, useFontScale } from '../basics/FontScaleLimit';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
+
+export const HEADER_BAR_HEIGHT = 56;
 
 const BACK_ICONS = { back: ChevronLeft, close: X };
 
 export interface HeaderProps {
   title?: string;
+  subtitle?: ReactNode;
   onBack?(): void;
   backIcon?: keyof typeof BACK_ICONS;
   action?: ReactNode;
@@ -20,41 +24,46 @@ export interface HeaderProps {
 
 export function Header({
   title,
+  subtitle,
   onBack,
   backIcon = 'back',
   action,
 }: HeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  // Equal widths on both sides keep the title centred.
-  const slotStyle = action ? styles.wideSlot : styles.slot;
+  const hasLargeText = useFontScale() > 1;
+  // Equal widths on both sides centre the title, unless large text needs the room.
+  const slotStyle = action && !hasLargeText ? styles.wideSlot : styles.slot;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.bar}>
-        <View style={slotStyle}>
-          {onBack && (
-            <IconButton
-              icon={BACK_ICONS[backIcon]}
-              accessibilityLabel={t(`actions.${backIcon}`)}
-              onPress={onBack}
-            />
-          )}
+      <FontScaleLimit>
+        <View style={styles.bar}>
+          <View style={slotStyle}>
+            {onBack && (
+              <IconButton
+                icon={BACK_ICONS[backIcon]}
+                accessibilityLabel={t(`actions.${backIcon}`)}
+                onPress={onBack}
+              />
+            )}
+          </View>
+          <View style={styles.titles}>
+            {title !== undefined && (
+              <Text
+                variant="headline"
+                align="center"
+                accessibilityRole="header"
+                numberOfLines={1}
+              >
+                {title}
+              </Text>
+            )}
+            <View style={styles.subtitle}>{subtitle}</View>
+          </View>
+          <View style={[slotStyle, styles.actionSlot]}>{action}</View>
         </View>
-        {title !== undefined && (
-          <Text
-            variant="headline"
-            align="center"
-            accessibilityRole="header"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        )}
-        <View style={[slotStyle, styles.actionSlot]}>{action}</View>
-      </View>
+      </FontScaleLimit>
     </View>
   );
 }
@@ -66,14 +75,15 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   bar: {
-    minHeight: 56,
+    minHeight: HEADER_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
   },
-  slot: { minWidth: MIN_TOUCH_SIZE },
   wideSlot: { minWidth: 76 },
+  slot: { minWidth: MIN_TOUCH_SIZE },
   actionSlot: { alignItems: 'flex-end', paddingRight: spacing.xs },
-  title: { flex: 1 },
+  titles: { flex: 1 },
+  subtitle: { alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
+import { FontScaleLimit } from '../basics/FontScaleLimit';
 import { Text } from '../basics/Text';
 
 interface LargeTitleProps {
@@ -15,15 +16,12 @@ export function LargeTitle({ title, action }: LargeTitleProps) {
 
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
-      <Text
-        variant="title"
-        accessibilityRole="header"
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {action}
+      <FontScaleLimit>
+        <Text variant="title" accessibilityRole="header" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </FontScaleLimit>
     </View>
   );
 }

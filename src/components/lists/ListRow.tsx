@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing, tones } from '../../theme/tokens';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { WrappingRow } from '../layout/WrappingRow';
 import type { IconComponent } from '../types';
 
 interface ListRowProps {
@@ -39,28 +40,32 @@ export function ListRow({
     <>
       {Icon && <Icon size={20} color={dangerColor ?? colors.textSecondary} />}
       {leading}
-      <View style={styles.labels}>
-        <View style={styles.titles}>
-          <Text weight={isStrong ? 'semiBold' : 'regular'} color={dangerColor}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="secondary" color={colors.textMuted}>
-              {subtitle}
+      <WrappingRow trailing={trailing}>
+        <View style={styles.labels}>
+          <View style={styles.titles}>
+            <Text
+              weight={isStrong ? 'semiBold' : 'regular'}
+              color={dangerColor}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="secondary" color={colors.textMuted}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {value !== undefined && (
+            <Text
+              variant="secondary"
+              color={colors.textMuted}
+              style={styles.value}
+            >
+              {value}
             </Text>
           )}
         </View>
-        {value !== undefined && (
-          <Text
-            variant="secondary"
-            color={colors.textMuted}
-            style={styles.value}
-          >
-            {value}
-          </Text>
-        )}
-      </View>
-      {trailing}
+      </WrappingRow>
       {hasChevron && <ChevronRight size={18} color={colors.textMuted} />}
     </>
   );
@@ -91,7 +96,6 @@ const styles = StyleSheet.create({
   },
   // The value wraps below the title when both do not fit on one line.
   labels: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -8,13 +8,18 @@ interface ScrimProps {
   edge: 'top' | 'bottom';
   height?: DimensionValue;
   opacity?: number;
+  color?: string;
 }
 
-/** Darkens one edge of a photo so that white text on it stays readable. */
-export function Scrim({ edge, height = '55%', opacity = 0.7 }: ScrimProps) {
+/** Fades one edge of a picture into `color` so that text on it stays readable. */
+export function Scrim({
+  edge,
+  height = '55%',
+  opacity = 0.7,
+  color = colors.photoBackground,
+}: ScrimProps) {
   const gradientId = useId();
   const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
-  const color = colors.photoBackground;
 
   return (
     <View style={[styles.scrim, styles[edge], { height }]}>

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.onDark,
-    backgroundColor: colors.onDarkControl,
+    backgroundColor: colors.photoMark,
     boxShadow: shadows.floating,
   },
   selected: { backgroundColor: colors.primary },

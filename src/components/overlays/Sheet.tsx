@@ -13,6 +13,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durationsMs, radii, spacing } from '../../theme/tokens';
+import { FontScaleLimit } from '../basics/FontScaleLimit';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { useSheetPresentation } from './useSheetPresentation';
@@ -74,14 +75,16 @@ export function Sheet({
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="headline" accessibilityRole="header" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color={colors.textMuted} numberOfLines={2}>
-            {subtitle}
+        <FontScaleLimit>
+          <Text variant="headline" accessibilityRole="header" numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {subtitle !== undefined && (
+            <Text variant="caption" color={colors.textMuted} numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </FontScaleLimit>
       </View>
       <IconButton
         icon={X}

@@ -1,4 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../basics/Button';
@@ -6,11 +11,15 @@ import { Text } from '../basics/Text';
 import type { Action } from '../types';
 import { Illustration, type IllustrationName } from './Illustration';
 
+/** Below this window height in points, divided by the font scale, the picture shrinks. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
   message?: string;
   action?: Action;
+  /** Shown only with `action`. */
   secondaryAction?: Action;
   /** Smaller, for a sheet or a part of a screen. */
   isCompact?: boolean;
@@ -24,13 +33,16 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasSmallPicture = isCompact || height / fontScale < MIN_REGULAR_HEIGHT;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !isCompact && styles.fullContent]}
     >
-      <Illustration name={illustration} scale={isCompact ? 0.6 : 1} />
-      <View style={[styles.labels, !isCompact && styles.spaced]}>
+      <Illustration name={illustration} scale={hasSmallPicture ? 0.6 : 1} />
+      <View style={[styles.labels, !hasSmallPicture && styles.spaced]}>
         <Text
           variant={isCompact ? 'headline' : 'heading'}
           align="center"
@@ -48,12 +60,18 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      <View style={styles.actions}>
-        {action && <Button {...action} size={isCompact ? 'small' : 'large'} />}
-        {secondaryAction && (
-          <Button {...secondaryAction} variant="text" size="small" />
-        )}
-      </View>
+      {action && (
+        <View style={styles.actions}>
+          <Button
+            {...action}
+            size={isCompact ? 'small' : 'large'}
+            style={styles.action}
+          />
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="text" size="small" />
+          )}
+        </View>
+      )}
     </ScrollView>
   );
 }
@@ -66,7 +84,10 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  // The end of scrolled content clears the home indicator.
+  fullContent: { paddingBottom: 40 },
   labels: { width: '100%', maxWidth: 320, gap: spacing.sm },
   spaced: { marginTop: spacing.lg, marginBottom: spacing.xs },
   actions: { alignItems: 'center', gap: spacing.sm },
+  action: { minWidth: 148 },
 });

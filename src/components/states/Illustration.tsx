@@ -5,6 +5,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,6 +20,8 @@ const SUBJECT_ICONS = {
   route: null,
   link: Link,
   bell: Bell,
+  mail: Mail,
+  mailConfirmed: MailCheck,
   photos: Images,
   people: Users,
   comments: MessageCircle,

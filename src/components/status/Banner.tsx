@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,6 +12,7 @@ import {
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { WrappingRow } from '../layout/WrappingRow';
 import type { Action, IconComponent } from '../types';
 
 interface BannerProps {
@@ -41,17 +43,30 @@ export function Banner({
   const content = (
     <>
       <Icon size={20} color={color} />
-      <View aria-live="polite" style={styles.labels}>
-        <Text variant="secondary" weight="semiBold" color={color}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="caption" color={color}>
-            {message}
+      <WrappingRow
+        trailing={
+          action && (
+            <Button
+              {...action}
+              variant="text"
+              size="small"
+              style={styles.action}
+            />
+          )
+        }
+      >
+        <View aria-live="polite" style={styles.labels}>
+          <Text variant="secondary" weight="semiBold" color={color}>
+            {title}
           </Text>
-        )}
-      </View>
-      {action && <Button {...action} variant="text" size="small" />}
+          {message !== undefined && (
+            <Text variant="caption" color={color}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </WrappingRow>
+      {onPress && <ChevronRight size={18} color={color} />}
     </>
   );
 
@@ -77,5 +92,6 @@ const styles = StyleSheet.create({
   },
   floating: { boxShadow: shadows.floating },
   outlined: { borderWidth: 1, borderColor: colors.border },
-  labels: { flex: 1, paddingVertical: 10 },
+  labels: { paddingVertical: 10 },
+  action: { paddingHorizontal: 0 },
 });

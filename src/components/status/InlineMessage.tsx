@@ -3,7 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
-import { tones } from '../../theme/tokens';
+import { tones, typography } from '../../theme/tokens';
+import { useFontScale } from '../basics/FontScaleLimit';
 import { Text } from '../basics/Text';
 
 export const MESSAGE_ICONS = {
@@ -21,10 +22,11 @@ interface InlineMessageProps {
 
 export function InlineMessage({ message, tone }: InlineMessageProps) {
   const Icon = MESSAGE_ICONS[tone];
+  const iconSize = typography.caption.lineHeight * useFontScale();
 
   return (
     <View style={styles.row}>
-      <Icon size={16} color={tones[tone].text} />
+      <Icon size={iconSize} color={tones[tone].text} />
       <Text
         variant="caption"
         color={tones[tone].text}

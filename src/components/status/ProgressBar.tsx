@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../theme/tokens';
+import { colors, radii, tones, type Tone } from '../../theme/tokens';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
   fraction: number;
+  tone?: Tone;
   accessibilityLabel: string;
 }
 
 export function ProgressBar({
   fraction,
+  tone = 'primary',
   accessibilityLabel,
 }: ProgressBarProps) {
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
@@ -24,7 +26,12 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View
+        style={[
+          styles.fill,
+          { width: `${percent}%`, backgroundColor: tones[tone].text },
+        ]}
+      />
     </View>
   );
 }
@@ -35,9 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryTrack,
   },
-  fill: {
-    height: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
+  fill: { height: 6, borderRadius: radii.pill },
 });

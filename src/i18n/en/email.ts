@@ -14,6 +14,7 @@ export const email = {
     message: 'New steps go to {{email}}, at most once an hour.',
   },
   address: 'Email address',
+  addressPlaceholder: 'name@example.com',
   addressHint: 'It is stored on the travellers’ server, only for these emails.',
   addressInvalid: 'Enter an address such as name@example.com.',
   subscribe: 'Email me updates',

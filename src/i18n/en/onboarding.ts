@@ -8,7 +8,7 @@ export const onboarding = {
     steps: {
       start: {
         title: 'Start it at home',
-        body: 'One small container on a Raspberry Pi, NAS or old laptop.',
+        body: 'A Raspberry Pi, NAS or old laptop is enough.',
       },
       code: {
         title: 'Copy the owner code',
@@ -33,7 +33,7 @@ export const onboarding = {
       },
       configure: {
         title: 'Give it an address',
-        body: 'In that folder, create the settings file. In it, set PUBLIC_URL to the address that phones will use, and POSTGRES_PASSWORD to any long random text.',
+        body: 'Create the settings file in that folder. Set PUBLIC_URL to the address that phones will use, and POSTGRES_PASSWORD to any long random text.',
       },
       start: {
         title: 'Start it',
@@ -68,12 +68,13 @@ export const onboarding = {
       },
       invite: {
         title: 'Enter an invite code',
-        subtitle: 'The trip’s owner gives you a code to write along.',
+        subtitle:
+          'The trip’s owner gives you a code, so that you can write it together.',
       },
       expired: {
         title: 'Sign in again',
         subtitle:
-          'Use your recovery code or a new code. Anything unsent carries on afterwards.',
+          'Use your recovery code or a new sign-in code. Anything unsent carries on afterwards.',
       },
     },
     serverUrl: 'Server address',
@@ -98,6 +99,8 @@ export const onboarding = {
       empty: 'Enter your code.',
       malformed: 'Invalid code',
     },
+    otherUser:
+      'That code is for another account. Unsent work waits until {{name}} signs in on this phone again.',
     switchServer: {
       title: 'Switch to {{host}}?',
       message:

@@ -163,7 +163,7 @@ export const steps = {
       title: 'Could not find you',
       message: 'Check that location is on, or tap the map instead.',
     },
-    offline: 'Only map areas you have seen before will show.',
+    offline: 'Map areas you have not seen stay blank.',
   },
   conflict: {
     title: 'Two versions',
@@ -188,7 +188,8 @@ export const steps = {
   share: {
     title_one: '{{count}} item shared with Roampost',
     title_other: '{{count}} items shared with Roampost',
-    discard: 'Don’t add them',
+    discard_one: 'Don’t add it',
+    discard_other: 'Don’t add them',
     noServer: {
       title: 'Connect your server first',
       message:

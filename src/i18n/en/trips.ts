@@ -1,6 +1,7 @@
 export const trips = {
   day: 'Day {{dayNumber}}',
   fromDate: 'From {{date}}',
+  distance: '{{value}} km',
   dayCount_one: '1 day',
   dayCount_other: '{{count, number}} days',
   stepCount_zero: 'No steps yet',
@@ -49,7 +50,7 @@ export const trips = {
     },
     outdated: {
       title: 'Update your server',
-      message: 'You can read, but writing is paused until it is updated.',
+      message: 'Until then you can read, but not write.',
     },
     offline: {
       title: 'You are offline',
@@ -62,6 +63,8 @@ export const trips = {
       title: 'Something did not upload',
       message: 'It is safe on this phone.',
     },
+    orphanedWork:
+      '“{{title}}” is no longer here. Tap to see what is still on this phone.',
     refreshFailed: 'Could not check for news',
     signedOut: {
       title: 'You were signed out',

@@ -21,6 +21,7 @@ import {
   type Refresh,
 } from '../../../components/remote';
 import { canManageTrip, type Viewer } from '../../../domain/permissions';
+import { listActiveAuthors } from '../../../domain/tripSummary';
 import type { Trip, TripAuthor } from '../../../domain/types';
 import { joinLabels } from '../../../i18n/journalLabels';
 
@@ -44,7 +45,7 @@ function AuthorList(
   // The author outlasts `isMenuOpen`, so that the title stays while the menu closes.
   const [menuAuthor, setMenuAuthor] = useState<TripAuthor | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const authors = trip.authors.filter(author => author.isActive);
+  const authors = listActiveAuthors(trip);
   const canManage = canManageTrip(viewer);
 
   function renderAuthor(author: TripAuthor) {
@@ -148,6 +149,7 @@ export function CoauthorsView(props: CoauthorsViewProps) {
           illustration="route"
           title={t('trips:view.missing.title')}
           message={t('trips:view.missing.message')}
+          action={{ label: t('common:actions.back'), onPress: onBack }}
         />
       )}
     </Screen>

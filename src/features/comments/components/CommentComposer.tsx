@@ -62,7 +62,7 @@ export function CommentComposer({
             field.onChange(text);
             onDraftChange(text);
           }}
-          style={[styles.input, field.value === '' && styles.emptyInput]}
+          style={styles.input}
         />
         <IconButton
           variant={field.value.trim() ? 'primary' : 'tint'}
@@ -90,5 +90,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     color: colors.text,
   },
-  emptyInput: { maxHeight: MIN_TOUCH_SIZE },
 });

@@ -7,14 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, InlineMessage, Sheet } from '../../../components';
+import {
+  EmptyState,
+  InlineMessage,
+  Sheet,
+  useIsNarrow,
+} from '../../../components';
 import { canDeleteComment, type Viewer } from '../../../domain/permissions';
 import type { Comment } from '../../../domain/types';
 import { colors, spacing } from '../../../theme/tokens';
 import { CommentComposer, type CommentComposerProps } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 
-const SNAP_POINTS = ['62%'];
+const SNAP_POINTS = { regular: ['62%'], narrow: ['85%'] };
 
 export interface CommentsViewProps extends CommentComposerProps {
   isOpen: boolean;
@@ -33,17 +38,28 @@ export function CommentsView(props: CommentsViewProps) {
   const { comments, viewer, restriction } = props;
   const { t } = useTranslation('comments');
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
+  const contentHeight = useRef(0);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   // The newest comment stays in view until the user scrolls away from it.
   const keepsEndInView = useRef(true);
   const canWrite = restriction === null || restriction === 'offline';
+
+  function restoreEndPosition() {
+    if (keepsEndInView.current) {
+      listRef.current?.scrollToOffset({
+        offset: contentHeight.current,
+        animated: false,
+      });
+    }
+  }
 
   return (
     <Sheet
       isOpen={props.isOpen}
       title={t('title')}
       subtitle={props.subtitle}
-      snapPoints={SNAP_POINTS}
+      snapPoints={SNAP_POINTS[isNarrow ? 'narrow' : 'regular']}
       onClose={props.onClose}
     >
       {comments.length === 0 ? (
@@ -74,10 +90,10 @@ export function CommentsView(props: CommentsViewProps) {
             keepsEndInView.current = false;
           }}
           onContentSizeChange={(_width: number, height: number) => {
-            if (keepsEndInView.current) {
-              listRef.current?.scrollToOffset({ offset: height });
-            }
+            contentHeight.current = height;
+            restoreEndPosition();
           }}
+          onLayout={restoreEndPosition}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

@@ -26,8 +26,8 @@ import { styles } from './EmailUpdatesScreen.styles';
 
 const ILLUSTRATIONS = {
   off: 'bell',
-  pending: 'link',
-  confirmed: 'done',
+  pending: 'mail',
+  confirmed: 'mailConfirmed',
 } as const;
 
 export interface EmailUpdatesViewProps {
@@ -152,6 +152,7 @@ export function EmailUpdatesView({
           control={control}
           name="email"
           label={t('address')}
+          placeholder={t('addressPlaceholder')}
           hint={t('addressHint')}
           inputMode="email"
           autoComplete="email"

@@ -5,6 +5,7 @@ import {
   Button,
   IconTile,
   Text,
+  WrappingRow,
   type IconComponent,
 } from '../../../components';
 import { colors, spacing } from '../../../theme/tokens';
@@ -23,22 +24,24 @@ export function CardHeading({ icon, title, subtitle, stop }: CardHeadingProps) {
   return (
     <View style={styles.row}>
       <IconTile icon={icon} />
-      <View style={styles.labels}>
+      <WrappingRow
+        trailing={
+          stop && (
+            <Button {...stop} label={t('stop')} variant="text" size="small" />
+          )
+        }
+      >
         <Text weight="semiBold" accessibilityRole="header">
           {title}
         </Text>
         <Text variant="secondary" color={colors.textMuted}>
           {subtitle}
         </Text>
-      </View>
-      {stop && (
-        <Button {...stop} label={t('stop')} variant="text" size="small" />
-      )}
+      </WrappingRow>{' '}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
 });

@@ -3,7 +3,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, MediaImage, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  MediaImage,
+  Text,
+  Touchable,
+  WrappingRow,
+} from '../../../components';
 import type { Media } from '../../../domain/types';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { formatFailure } from '../labels';
@@ -89,7 +95,7 @@ export function ExportItemRow({
         dominantColor={media.dominantColor}
         style={styles.picture}
       />
-      <View style={styles.labels}>
+      <WrappingRow trailing={renderStatus()}>
         <Text variant="secondary" weight="semiBold" numberOfLines={2}>
           {title}
         </Text>
@@ -98,8 +104,7 @@ export function ExportItemRow({
             {note}
           </Text>
         )}
-      </View>
-      {renderStatus()}
+      </WrappingRow>
     </View>
   );
 }
@@ -113,6 +118,5 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   picture: { width: 44, height: 44, borderRadius: 10 },
-  labels: { flex: 1 },
   retry: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
   help: {
     gap: spacing.xs,
     padding: spacing.lg,

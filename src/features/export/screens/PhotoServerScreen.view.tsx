@@ -16,10 +16,11 @@ import {
   FormScreen,
   FormTextField,
   IconButton,
-  ListSkeleton,
+  Skeleton,
+  SkeletonGroup,
   Text,
 } from '../../../components';
-import { colors } from '../../../theme/tokens';
+import { colors, radii } from '../../../theme/tokens';
 import { CardHeading } from '../components/CardHeading';
 import type { PhotoServerForm } from '../hooks/usePhotoServerForm';
 import {
@@ -115,7 +116,13 @@ export function PhotoServerView(props: PhotoServerViewProps) {
   if (status === 'loading') {
     return (
       <FormScreen title={title} onBack={onBack}>
-        <ListSkeleton rowCount={2} />
+        <SkeletonGroup style={styles.skeleton}>
+          <Skeleton width="55%" />
+          <Skeleton width="90%" height={12} />
+          <Skeleton height={56} radius={radii.control} />
+          <Skeleton height={56} radius={radii.control} />
+          <Skeleton height={160} radius={radii.card} />
+        </SkeletonGroup>
       </FormScreen>
     );
   }

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  unreadRow: { backgroundColor: colors.primaryTint },
+  unreadRow: { backgroundColor: colors.unreadBackground },
   labels: { flex: 1, gap: 2 },
   cover: { width: 48, height: 48, borderRadius: 10 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { Scrim, Text } from '../../../components';
+import { Landscape, Scrim, Text } from '../../../components';
+import { listActiveAuthors } from '../../../domain/tripSummary';
 import type { Trip } from '../../../domain/types';
 import { joinLabels } from '../../../i18n/journalLabels';
 import { colors, radii, spacing } from '../../../theme/tokens';
@@ -15,8 +16,7 @@ export interface TripPreview {
 
 export function TripPreviewCard({ trip, coverUri }: TripPreview) {
   const { t } = useTranslation('onboarding');
-  const names = trip.authors
-    .filter(author => author.isActive)
+  const names = listActiveAuthors(trip)
     .map(author => author.name)
     .join(', ');
   const details = joinLabels(
@@ -31,7 +31,9 @@ export function TripPreviewCard({ trip, coverUri }: TripPreview) {
         { backgroundColor: trip.coverColor ?? colors.primary },
       ]}
     >
-      {coverUri !== null && (
+      {coverUri === null ? (
+        <Landscape />
+      ) : (
         <Image source={{ uri: coverUri }} style={StyleSheet.absoluteFill} />
       )}
       <Scrim edge="bottom" height="85%" />

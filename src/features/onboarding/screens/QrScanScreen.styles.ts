@@ -7,12 +7,14 @@ export const styles = StyleSheet.create({
   target: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xl,
     pointerEvents: 'none',
   },
+  // Fixed shares keep the frame still when the hint changes.
+  aboveFrame: { flex: 2 },
+  belowFrame: { flex: 3 },
   hint: {
-    maxWidth: 280,
+    maxWidth: 320,
+    marginTop: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     overflow: 'hidden',

@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import {
   Button,
+  FontScaleLimit,
   Header,
   IconButton,
   PermissionState,
@@ -66,37 +67,42 @@ export function QrScanView({
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <IconButton
-          icon={X}
-          variant="onPhoto"
-          accessibilityLabel={t('common:actions.close')}
-          onPress={onClose}
-        />
-        <View style={styles.target}>
-          <Svg width={240} height={240}>
-            <Path
-              d={FRAME_CORNERS}
-              fill="none"
-              stroke={colors.onDark}
-              strokeWidth={5}
-              strokeLinecap="round"
-            />
-          </Svg>
-          <Text
-            weight="medium"
-            color={colors.onDark}
-            align="center"
-            aria-live="polite"
-            style={styles.hint}
-          >
-            {t(isUnrecognized ? 'scan.unrecognized' : 'scan.hint')}
-          </Text>
-        </View>
-        <Button
-          label={t('scan.enterByHand')}
-          variant="secondary"
-          onPress={onClose}
-        />
+        <FontScaleLimit>
+          <IconButton
+            icon={X}
+            variant="onPhoto"
+            accessibilityLabel={t('common:actions.close')}
+            onPress={onClose}
+          />
+          <View style={styles.target}>
+            <View style={styles.aboveFrame} />
+            <Svg width={240} height={240}>
+              <Path
+                d={FRAME_CORNERS}
+                fill="none"
+                stroke={colors.onDark}
+                strokeWidth={5}
+                strokeLinecap="round"
+              />
+            </Svg>
+            <View style={styles.belowFrame}>
+              <Text
+                weight="medium"
+                color={colors.onDark}
+                align="center"
+                aria-live="polite"
+                style={styles.hint}
+              >
+                {t(isUnrecognized ? 'scan.unrecognized' : 'scan.hint')}
+              </Text>
+            </View>
+          </View>
+          <Button
+            label={t('scan.enterByHand')}
+            variant="secondary"
+            onPress={onClose}
+          />
+        </FontScaleLimit>
       </View>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentType } from 'react';
@@ -11,10 +12,12 @@ import {
   IconTile,
   MediaImage,
   Text,
+  WrappingRow,
   type Action,
 } from '../../../components';
+import { CardRow } from '../../../components/remote';
 import type { OutboxEntry } from '../../../sync';
-import { colors, radii, spacing, tones } from '../../../theme/tokens';
+import { colors, spacing, tones } from '../../../theme/tokens';
 import { OPERATION_ICONS, STATUS_TONES } from '../entryAppearance';
 import { getEntryDetail, getEntryReason, getEntryTitle } from '../entryText';
 
@@ -24,6 +27,7 @@ export interface OutboxRowHandlers {
   /** Subscribes to one upload, so that progress re-renders only its bar. */
   UploadProgress: ComponentType<{ mediaId: string }>;
   onRetry(entry: OutboxEntry): void;
+  onCopyText(text: string): void;
   onDiscard(entry: OutboxEntry): void;
   onSetLocation(entry: OutboxEntry): void;
   onCompare(entry: OutboxEntry): void;
@@ -41,12 +45,13 @@ export function OutboxRow({
   isLast,
   UploadProgress,
   onRetry,
+  onCopyText,
   onDiscard,
   onSetLocation,
   onCompare,
 }: OutboxRowProps) {
   const { t } = useTranslation(['outbox', 'common']);
-  const { status, media } = entry;
+  const { status, media, unsentText } = entry;
   const title = getEntryTitle(entry);
   const detail = getEntryDetail(entry);
   const reason = getEntryReason(entry);
@@ -76,98 +81,85 @@ export function OutboxRow({
   const action = getAction();
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {upload ? (
-        <MediaImage
-          tripId={entry.tripId}
-          mediaId={upload.id}
-          variant="icon"
-          style={styles.thumbnail}
-        />
-      ) : (
-        <IconTile icon={OPERATION_ICONS[entry.operation]} />
-      )}
-      <View style={styles.content}>
-        <View style={styles.heading}>
-          <View style={styles.titles}>
-            <Text weight="semiBold">{title}</Text>
-            {detail !== '' && (
-              <Text
-                variant="secondary"
-                color={colors.textMuted}
-                numberOfLines={1}
-              >
-                {detail}
-              </Text>
-            )}
-          </View>
-          <Badge label={t(`statuses.${status}`)} tone={tone} />
-        </View>
-        {upload && status === 'sending' && (
-          <View style={styles.spaced}>
-            <UploadProgress mediaId={upload.id} />
-          </View>
-        )}
-        {reason !== null && (
-          <Text
-            variant="secondary"
-            color={tones[tone].text}
-            style={styles.spaced}
-          >
-            {reason}
-          </Text>
-        )}
-        {action && (
-          <Button
-            {...action}
-            variant="tint"
-            size="small"
-            style={styles.spaced}
+    <CardRow isFirst={isFirst} isLast={isLast}>
+      <View style={styles.heading}>
+        {upload ? (
+          <MediaImage
+            tripId={entry.tripId}
+            mediaId={upload.id}
+            variant="icon"
+            style={styles.thumbnail}
           />
+        ) : (
+          <IconTile icon={OPERATION_ICONS[entry.operation]} />
         )}
+
+        <WrappingRow
+          trailing={<Badge label={t(`statuses.${status}`)} tone={tone} />}
+        >
+          <Text weight="semiBold">{title}</Text>
+          {detail !== '' && (
+            <Text
+              variant="secondary"
+              color={colors.textMuted}
+              numberOfLines={1}
+            >
+              {detail}
+            </Text>
+          )}
+        </WrappingRow>
+        <IconButton
+          icon={X}
+          variant="muted"
+          accessibilityLabel={t('discard.label', { title, detail })}
+          onPress={() => onDiscard(entry)}
+          style={styles.discard}
+        />
       </View>
-      <IconButton
-        icon={X}
-        variant="muted"
-        accessibilityLabel={t('discard.label', { title, detail })}
-        onPress={() => onDiscard(entry)}
-      />
-    </View>
+      {upload && status === 'sending' && (
+        <View style={styles.detail}>
+          <UploadProgress mediaId={upload.id} />
+        </View>
+      )}
+      {reason !== null && (
+        <Text
+          variant="secondary"
+          color={tones[tone].text}
+          style={styles.detail}
+        >
+          {reason}
+        </Text>
+      )}
+      {action && (
+        <Button {...action} variant="tint" size="small" style={styles.detail} />
+      )}
+      {status === 'failed' && unsentText !== null && (
+        <Button
+          label={t('actions.copyText')}
+          icon={Copy}
+          variant="secondary"
+          size="small"
+          style={styles.detail}
+          onPress={() => onCopyText(unsentText)}
+        />
+      )}
+    </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  heading: {
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
   },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: 12,
   },
-  content: { flex: 1, justifyContent: 'center', marginLeft: spacing.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  // The badge wraps below when the titles would get less than this width.
-  titles: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
-  spaced: { marginTop: spacing.sm },
+  discard: { marginLeft: -spacing.md },
+  detail: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

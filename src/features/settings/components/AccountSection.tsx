@@ -16,6 +16,7 @@ import {
   ListSection,
   Text,
   Touchable,
+  WrappingRow,
 } from '../../../components';
 import { formatServerHost } from '../../../domain/serverHost';
 import { formatByteSize } from '../../../i18n';
@@ -109,7 +110,14 @@ export function AccountSection({
         style={[styles.row, styles.profile]}
       >
         <Avatar name={session.name} size={44} />
-        <View style={styles.labels}>
+        <WrappingRow
+          trailing={
+            <Badge
+              label={t(`account.connection.${connection}`)}
+              tone={CONNECTION_TONES[connection]}
+            />
+          }
+        >
           <View style={styles.nameLine}>
             <Text weight="semiBold" numberOfLines={1} style={styles.name}>
               {session.name}
@@ -122,11 +130,7 @@ export function AccountSection({
               host: formatServerHost(session.serverUrl),
             })}
           </Text>
-        </View>
-        <Badge
-          label={t(`account.connection.${connection}`)}
-          tone={CONNECTION_TONES[connection]}
-        />
+        </WrappingRow>{' '}
       </Touchable>
       <ListRow
         icon={Smartphone}

@@ -8,6 +8,7 @@ import {
   ListSection,
   MediaImage,
   Text,
+  WrappingRow,
 } from '../../../components';
 import type { Trip } from '../../../domain/types';
 import { colors, spacing } from '../../../theme/tokens';
@@ -46,24 +47,26 @@ export function FollowingSection({
             dominantColor={trip.coverColor}
             style={styles.cover}
           />
-          <View style={styles.labels}>
+          <WrappingRow
+            trailing={
+              <Button
+                label={t('following.forget')}
+                accessibilityLabel={t('following.forgetLabel', {
+                  title: trip.title,
+                })}
+                variant="dangerText"
+                size="small"
+                onPress={() => onForget(followedTrip)}
+              />
+            }
+          >
             <Text numberOfLines={2}>{trip.title}</Text>
             {isEnded && (
               <Text variant="caption" color={colors.textMuted}>
                 {t('following.ended')}
               </Text>
             )}
-          </View>
-          <Button
-            label={t('following.forget')}
-            accessibilityLabel={t('following.forgetLabel', {
-              title: trip.title,
-            })}
-            variant="dangerText"
-            size="small"
-            style={styles.forget}
-            onPress={() => onForget(followedTrip)}
-          />
+          </WrappingRow>{' '}
         </View>
         {offersEmail && (
           <ListRow
@@ -90,6 +93,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   cover: { width: 36, height: 36, borderRadius: 10 },
-  labels: { flex: 1 },
-  forget: { maxWidth: '45%' },
 });

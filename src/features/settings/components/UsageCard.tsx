@@ -25,10 +25,12 @@ export function UsageCard({
   usedFraction,
   warning,
 }: UsageCardProps) {
+  const tone = warning ? 'danger' : 'primary';
+
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={warning ? 'danger' : 'primary'} />
+        <IconTile icon={icon} tone={tone} />
         <View style={styles.labels}>
           <Text weight="semiBold">{title}</Text>
           <Text variant="secondary" color={colors.textMuted}>
@@ -36,7 +38,11 @@ export function UsageCard({
           </Text>
         </View>
       </View>
-      <ProgressBar fraction={usedFraction} accessibilityLabel={title} />
+      <ProgressBar
+        fraction={usedFraction}
+        tone={tone}
+        accessibilityLabel={title}
+      />
       {warning !== undefined && (
         <InlineMessage tone="danger" message={warning} />
       )}

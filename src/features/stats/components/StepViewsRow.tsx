@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverImage, ProgressBar, Text, Touchable } from '../../../components';
+import {
+  CoverImage,
+  ProgressBar,
+  Text,
+  Touchable,
+  WrappingRow,
+} from '../../../components';
 import { getDayNumber, getLocalDate } from '../../../domain/days';
 import { getCoverMedia } from '../../../domain/tripSummary';
 import { formatStepTitle } from '../../../i18n/journalLabels';
@@ -45,17 +51,17 @@ export function StepViewsRow({
       </View>
       <View style={styles.details}>
         <View style={styles.labels}>
-          <Text
-            variant="secondary"
-            weight="semiBold"
-            numberOfLines={1}
-            style={styles.title}
+          <WrappingRow
+            trailing={
+              <Text variant="secondary" color={colors.textMuted}>
+                {views}
+              </Text>
+            }
           >
-            {title}
-          </Text>
-          <Text variant="secondary" color={colors.textMuted}>
-            {views}
-          </Text>
+            <Text variant="secondary" weight="semiBold" numberOfLines={1}>
+              {title}
+            </Text>
+          </WrappingRow>{' '}
         </View>
         <ProgressBar
           fraction={viewCount / Math.max(maxViewCount, 1)}
@@ -76,6 +82,5 @@ const styles = StyleSheet.create({
   },
   cover: { width: 44, height: 44, borderRadius: 10, overflow: 'hidden' },
   details: { flex: 1, gap: 6 },
-  labels: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  labels: { flexDirection: 'row' },
 });

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  AuthorApp,
-  FLORENCE,
-  getRouteName,
-  JUNE_TRIP,
-} from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
 import { createJpeg } from '../../../../dev/testing/mediaFiles';
+import { getRouteName } from '../../../../dev/testing/navigation';
+import { FLORENCE, JUNE_TRIP } from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   runAndSettle,
@@ -206,7 +203,7 @@ test('waiting files can be discarded', async () => {
   shareFiles({ 'dome.jpg': JUNE_PHOTO });
   await app.start();
 
-  await pressButton('Don’t add them');
+  await pressButton('Don’t add it');
 
   expect(await app.services.sharedMedia.listBatches()).toEqual([]);
 });

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: tones.danger.background,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -36,6 +36,6 @@ export function RejectionList({ rejections }: { rejections: Rejection[] }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
 });

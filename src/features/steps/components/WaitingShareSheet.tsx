@@ -29,7 +29,10 @@ export function WaitingShareSheet(props: WaitingShareSheetProps) {
         title={t(`share.${blocker}.title`)}
         message={t(`share.${blocker}.message`)}
         action={{ label: t(`share.${blocker}.action`), onPress: onResolve }}
-        secondaryAction={{ label: t('share.discard'), onPress: onDiscard }}
+        secondaryAction={{
+          label: t('share.discard', { count: fileCount }),
+          onPress: onDiscard,
+        }}
       />
     </Sheet>
   );

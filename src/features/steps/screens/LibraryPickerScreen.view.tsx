@@ -12,6 +12,7 @@ import {
   Chip,
   EmptyState,
   ErrorState,
+  FontScaleLimit,
   Footer,
   Header,
   IconButton,
@@ -110,19 +111,26 @@ function LibraryContent(props: LibraryPickerViewProps) {
 function LibraryBrowser(props: LibraryPickerViewProps) {
   const { selection, dayCount } = props;
   const { t } = useTranslation('steps');
+  const hasFooter =
+    props.status === 'loading' ||
+    props.rows.length > 0 ||
+    selection.length > 0 ||
+    props.isBusy;
 
   return (
     <>
       <View style={styles.filters}>
         <View style={styles.chips}>
-          {FILTERS.map(filter => (
-            <Chip
-              key={filter}
-              label={t(`picker.${filter}`)}
-              isSelected={filter === props.filter}
-              onPress={() => props.onChangeFilter(filter)}
-            />
-          ))}
+          <FontScaleLimit>
+            {FILTERS.map(filter => (
+              <Chip
+                key={filter}
+                label={t(`picker.${filter}`)}
+                isSelected={filter === props.filter}
+                onPress={() => props.onChangeFilter(filter)}
+              />
+            ))}
+          </FontScaleLimit>
         </View>
         <IconButton
           icon={FolderOpen}
@@ -139,18 +147,20 @@ function LibraryBrowser(props: LibraryPickerViewProps) {
       <View style={styles.body}>
         <LibraryContent {...props} />
       </View>
-      <Footer>
-        <Button
-          label={
-            selection.length > 0
-              ? t('picker.add', { media: formatMediaCount(selection) })
-              : t('picker.nothingSelected')
-          }
-          isDisabled={selection.length === 0}
-          isBusy={props.isBusy}
-          onPress={props.onConfirm}
-        />
-      </Footer>
+      {hasFooter && (
+        <Footer>
+          <Button
+            label={
+              selection.length > 0
+                ? t('picker.add', { media: formatMediaCount(selection) })
+                : t('picker.nothingSelected')
+            }
+            isDisabled={selection.length === 0}
+            isBusy={props.isBusy}
+            onPress={props.onConfirm}
+          />
+        </Footer>
+      )}
       <ActionSheet
         isOpen={props.isSplitOffered}
         onClose={props.onCloseSplit}

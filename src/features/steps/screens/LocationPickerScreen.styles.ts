@@ -9,7 +9,6 @@ export const styles = StyleSheet.create({
     top: spacing.md,
     left: spacing.md,
     right: spacing.md,
-    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   hint: {

@@ -12,6 +12,7 @@ import {
   Banner,
   Button,
   Divider,
+  FontScaleLimit,
   Footer,
   Header,
   ListRow,
@@ -51,46 +52,51 @@ interface LocationPickerViewProps {
   onConfirm(): void;
 }
 
-function MapOverlay(props: LocationPickerViewProps) {
+/** Shows one notice at a time, so that the pin stays visible on a small map. */
+function MapNotice(props: LocationPickerViewProps) {
   const { t } = useTranslation(['steps', 'common']);
 
+  if (props.locatingStatus === 'denied') {
+    return (
+      <Banner
+        isFloating
+        tone="warning"
+        icon={LocateOff}
+        title={t('location.denied.title')}
+        message={t('location.denied.message')}
+        action={{
+          label: t('location.denied.action'),
+          onPress: props.onOpenSettings,
+        }}
+      />
+    );
+  }
+  if (props.locatingStatus === 'failed') {
+    return (
+      <Banner
+        isFloating
+        tone="warning"
+        icon={CircleAlert}
+        title={t('location.failed.title')}
+        message={t('location.failed.message')}
+      />
+    );
+  }
+  if (props.isOffline) {
+    return (
+      <Banner
+        isFloating
+        icon={CloudOff}
+        title={t('common:offline.title')}
+        message={t('location.offline')}
+      />
+    );
+  }
   return (
-    <View style={styles.overlay}>
-      <View style={styles.hint}>
-        <Text variant="secondary" weight="semiBold" align="center">
-          {t(props.pin ? 'location.moveHint' : 'location.placeHint')}
-        </Text>
-      </View>
-      {props.isOffline && (
-        <Banner
-          isFloating
-          icon={CloudOff}
-          title={t('common:offline.title')}
-          message={t('location.offline')}
-        />
-      )}
-      {props.locatingStatus === 'denied' && (
-        <Banner
-          isFloating
-          tone="warning"
-          icon={LocateOff}
-          title={t('location.denied.title')}
-          message={t('location.denied.message')}
-          action={{
-            label: t('location.denied.action'),
-            onPress: props.onOpenSettings,
-          }}
-        />
-      )}
-      {props.locatingStatus === 'failed' && (
-        <Banner
-          isFloating
-          tone="warning"
-          icon={CircleAlert}
-          title={t('location.failed.title')}
-          message={t('location.failed.message')}
-        />
-      )}
+    <View style={styles.hint}>
+      <Text variant="secondary" weight="semiBold" align="center">
+        {t(props.pin ? 'location.moveHint' : 'location.placeHint')}
+      </Text>
     </View>
   );
 }
@@ -123,7 +129,11 @@ export function LocationPickerView(props: LocationPickerViewProps) {
           onMapPress={props.onMapPress}
           style={StyleSheet.absoluteFill}
         />
-        <MapOverlay {...props} />
+        <View style={styles.overlay}>
+          <FontScaleLimit>
+            <MapNotice {...props} />
+          </FontScaleLimit>
+        </View>
       </View>
       <ScrollView alwaysBounceVertical={false} style={styles.choices}>
         <ListRow
@@ -163,7 +173,7 @@ export function LocationPickerView(props: LocationPickerViewProps) {
           onValueChange={props.onChangeApproximate}
         />
       </ScrollView>
-      <Footer hasBorder={false}>
+      <Footer>
         <Button
           label={t('location.confirm')}
           isDisabled={!pin}

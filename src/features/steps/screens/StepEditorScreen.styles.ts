@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../../theme/tokens';
+
 export const styles = StyleSheet.create({
-  status: { alignItems: 'center' },
+  delete: { marginTop: spacing.lg },
 });

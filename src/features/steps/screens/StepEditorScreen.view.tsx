@@ -4,7 +4,6 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Banner,
@@ -116,6 +115,14 @@ export function StepEditorView(props: StepEditorViewProps) {
   return (
     <FormScreen
       title={t(props.isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      subtitle={
+        isSaved && (
+          <InlineMessage
+            tone={isImporting ? 'neutral' : 'success'}
+            message={t(isImporting ? 'editor.importing' : 'editor.saved')}
+          />
+        )
+      }
       onBack={props.onBack}
       headerAction={
         <Button
@@ -124,16 +131,6 @@ export function StepEditorView(props: StepEditorViewProps) {
           label={t('common:actions.done')}
           onPress={props.onDone}
         />
-      }
-      footer={
-        isSaved && (
-          <View style={styles.status}>
-            <InlineMessage
-              tone={isImporting ? 'neutral' : 'success'}
-              message={t(isImporting ? 'editor.importing' : 'editor.saved')}
-            />
-          </View>
-        )
       }
     >
       {trips && (
@@ -172,6 +169,7 @@ export function StepEditorView(props: StepEditorViewProps) {
         icon={Trash2}
         label={t('editor.delete.action')}
         onPress={props.onDelete}
+        style={styles.delete}
       />
     </FormScreen>
   );

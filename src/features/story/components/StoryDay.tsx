@@ -120,8 +120,8 @@ export function StoryDay(props: StoryDayProps) {
       onSelect={selectPage}
       style={styles.pager}
     >
-      <Scrim edge="top" height={190} opacity={0.6} />
-      <Scrim edge="bottom" height={420} opacity={page.media ? 0.85 : 0.4} />
+      {page.media && <Scrim edge="top" height={210} opacity={0.7} />}
+      {page.media && <Scrim edge="bottom" height={460} opacity={0.85} />}
       <StoryHeader
         day={day}
         step={page.step}

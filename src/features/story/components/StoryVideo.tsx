@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   noticeCard: {
-    maxWidth: 240,
+    maxWidth: 280,
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,

@@ -2,7 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Text, Touchable } from '../../../components';
+import {
+  Button,
+  Card,
+  Text,
+  Touchable,
+  WrappingRow,
+} from '../../../components';
 import { formatDate } from '../../../domain/formats';
 import type { SuggestionGroup } from '../../../domain/suggestions';
 import type { LibraryAsset } from '../../../platform/files';
@@ -30,7 +36,20 @@ export function SuggestionCard(props: SuggestionCardProps) {
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <WrappingRow
+          trailing={
+            <Button
+              variant="text"
+              size="small"
+              label={selectLabel}
+              accessibilityLabel={t('groupAction', {
+                action: selectLabel,
+                title,
+              })}
+              onPress={() => props.onSelectGroup(group, !isSelected)}
+            />
+          }
+        >
           <Text weight="semiBold" accessibilityRole="header">
             {title}
           </Text>
@@ -40,14 +59,7 @@ export function SuggestionCard(props: SuggestionCardProps) {
               media: formatMediaCount(group.assets),
             })}
           </Text>
-        </View>
-        <Button
-          variant="text"
-          size="small"
-          label={selectLabel}
-          accessibilityLabel={t('groupAction', { action: selectLabel, title })}
-          onPress={() => props.onSelectGroup(group, !isSelected)}
-        />
+        </WrappingRow>{' '}
         <Touchable
           style={styles.dismiss}
           accessibilityLabel={t('groupAction', { action: t('dismiss'), title })}
@@ -82,7 +94,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1, gap: 2 },
   dismiss: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -36,6 +36,7 @@ export function DateField({ control, name }: DateFieldProps) {
         value={field.value && formatDate(field.value, 'dayMonthYear')}
         placeholder={t('editor.noEndDate')}
         error={fieldState.error?.message}
+        hint={isEndDate ? undefined : t('editor.datesHint')}
         onPress={() => {
           Keyboard.dismiss();
           setIsPicking(true);

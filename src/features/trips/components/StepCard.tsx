@@ -15,7 +15,6 @@ import { getCoverMedia } from '../../../domain/tripSummary';
 import { formatStepTitle, joinLabels } from '../../../i18n/journalLabels';
 import { colors, radii, shadows, spacing } from '../../../theme/tokens';
 
-const MAX_FONT_SCALE = 1.5;
 const TEXT_INSET = 14;
 
 interface StepCardProps {
@@ -37,7 +36,6 @@ export function StepCard({
   const { t } = useTranslation('trips');
   const [statusWidth, setStatusWidth] = useState(0);
   const cover = getCoverMedia(step);
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
   return (
     <View style={styles.card}>
@@ -70,13 +68,13 @@ export function StepCard({
         </View>
         <View style={styles.labels}>
           <Text
-            {...lineProps}
+            numberOfLines={1}
             weight="bold"
             style={{ marginRight: statusWidth }}
           >
             {formatStepTitle(step, day)}
           </Text>
-          <Text {...lineProps} variant="caption" color={colors.textMuted}>
+          <Text numberOfLines={1} variant="caption" color={colors.textMuted}>
             {joinLabels(
               formatStepDate(step),
               formatClockTime(step),
@@ -84,7 +82,11 @@ export function StepCard({
             )}
           </Text>
           {/* The space keeps a card without text as tall as its neighbours. */}
-          <Text {...lineProps} variant="secondary" color={colors.textSecondary}>
+          <Text
+            numberOfLines={1}
+            variant="secondary"
+            color={colors.textSecondary}
+          >
             {step.text || '\u00A0'}
           </Text>
         </View>

@@ -20,6 +20,8 @@ const APPEARANCES = {
 interface TripBannerProps {
   notice: TripNotice;
   isFloating?: boolean;
+  /** For a small map, where the message would cover pins. */
+  isTitleOnly?: boolean;
   onRetry?(): void;
   onOpenUpdateGuide?(): void;
 }
@@ -27,6 +29,7 @@ interface TripBannerProps {
 export function TripBanner({
   notice,
   isFloating,
+  isTitleOnly = false,
   onRetry,
   onOpenUpdateGuide,
 }: TripBannerProps) {
@@ -56,10 +59,13 @@ export function TripBanner({
     }
   }
 
+  const { title, message } = getLabels();
+
   return (
     <Banner
       {...APPEARANCES[notice.type]}
-      {...getLabels()}
+      title={title}
+      message={isTitleOnly ? undefined : message}
       isFloating={isFloating}
       onPress={notice.type === 'outdated' ? onOpenUpdateGuide : undefined}
       action={

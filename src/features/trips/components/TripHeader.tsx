@@ -13,7 +13,8 @@ import {
   spacing,
 } from '../../../theme/tokens';
 
-const MAX_FONT_SCALE = 1.4;
+/** Two lines must fit beside the 44 pt buttons. */
+const MAX_FONT_SCALE = 1.2;
 
 interface TripHeaderProps {
   title: string;

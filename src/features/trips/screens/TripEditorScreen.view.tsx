@@ -2,9 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormScreen, FormTextField, Text } from '../../../components';
+import { Button, FormScreen, FormTextField } from '../../../components';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
-import { colors } from '../../../theme/tokens';
 import { DateField } from '../components/DateField';
 import { TripBanner } from '../components/TripBanner';
 import type { TripFormValues } from '../hooks/useTripForm';
@@ -63,9 +62,6 @@ export function TripEditorView({
       />
       <DateField control={control} name="startDate" />
       <DateField control={control} name="endDate" />
-      <Text variant="secondary" color={colors.textMuted}>
-        {t('editor.datesHint')}
-      </Text>
       {!isNew && (
         <Button
           variant="dangerText"

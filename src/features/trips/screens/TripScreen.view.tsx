@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Screen, useIsNarrow } from '../../../components';
+import {
+  Button,
+  FontScaleLimit,
+  Screen,
+  Scrim,
+  useIsNarrow,
+} from '../../../components';
 import type { TileSource } from '../../../components/map';
 import {
   findEntryIndex,
@@ -18,7 +24,7 @@ import {
   formatTripTotals,
   joinLabels,
 } from '../../../i18n/journalLabels';
-import { spacing } from '../../../theme/tokens';
+import { colors, spacing } from '../../../theme/tokens';
 import { DayChips } from '../components/DayChips';
 import { EmptyTripCard } from '../components/EmptyTripCard';
 import { JourneyMap } from '../components/JourneyMap';
@@ -31,9 +37,6 @@ import { useMapPadding } from '../hooks/useMapPadding';
 import type { TripMenuItem } from '../tripMenuItems';
 import type { TripNotice } from '../tripNotice';
 import { styles } from './TripScreen.styles';
-
-/** The width, in points, that the attribution leaves to the add button. */
-const ADD_BUTTON_CLEARANCE = 150;
 
 export interface TripViewProps {
   trip: Trip;
@@ -63,6 +66,7 @@ export function TripView(props: TripViewProps) {
   const { t } = useTranslation('trips');
   const insets = useSafeAreaInsets();
   const screenHeight = useWindowDimensions().height;
+  const [addButtonWidth, setAddButtonWidth] = useState(0);
   const isNarrow = useIsNarrow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // An estimate until the first layout, so that the map starts near its final frame.
@@ -102,7 +106,7 @@ export function TripView(props: TripViewProps) {
         isOffline={props.isOffline}
         attributionInsets={{
           left: spacing.md,
-          right: hasAddButton ? ADD_BUTTON_CLEARANCE : spacing.md,
+          right: hasAddButton ? addButtonWidth + spacing.lg : spacing.md,
           bottom: bottomHeight + spacing.xs,
         }}
         selectedStep={entry?.step}
@@ -110,34 +114,50 @@ export function TripView(props: TripViewProps) {
         onOpenStep={props.onOpenStep}
         onShowBounds={showBounds}
       />
+      {/* Keeps map labels from running into the status bar. */}
+      <Scrim
+        edge="top"
+        height={insets.top * 2}
+        color={colors.card}
+        opacity={1}
+      />
       <View style={styles.overlays}>
-        <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
-          <TripHeader
-            title={trip.title}
-            subtitle={props.isRefreshing ? t('view.refreshing') : summary}
-            onBack={props.onBack}
-            onShowRoute={showRoute}
-            onShare={props.isAuthor ? props.onShare : undefined}
-            onOpenMenu={() => setIsMenuOpen(true)}
-          />
-          {notice && (
-            <TripBanner
-              isFloating
-              notice={notice}
-              onRetry={props.onRetry}
-              onOpenUpdateGuide={props.onOpenUpdateGuide}
+        <FontScaleLimit>
+          <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+            <TripHeader
+              title={trip.title}
+              subtitle={props.isRefreshing ? t('view.refreshing') : summary}
+              onBack={props.onBack}
+              onShowRoute={showRoute}
+              onShare={props.isAuthor ? props.onShare : undefined}
+              onOpenMenu={() => setIsMenuOpen(true)}
             />
+            {notice && (
+              <TripBanner
+                isFloating
+                isTitleOnly={isNarrow}
+                notice={notice}
+                onRetry={props.onRetry}
+                onOpenUpdateGuide={props.onOpenUpdateGuide}
+              />
+            )}
+          </View>
+          {hasAddButton && (
+            <View
+              onLayout={event =>
+                setAddButtonWidth(event.nativeEvent.layout.width)
+              }
+              style={[styles.addStep, { bottom: bottomHeight + spacing.xs }]}
+            >
+              <Button
+                isFloating
+                icon={Plus}
+                label={t('view.addStep')}
+                onPress={onAddStep}
+              />
+            </View>
           )}
-        </View>
-        {hasAddButton && (
-          <Button
-            isFloating
-            icon={Plus}
-            label={t('view.addStep')}
-            onPress={onAddStep}
-            style={[styles.addStep, { bottom: bottomHeight + spacing.xs }]}
-          />
-        )}
+        </FontScaleLimit>
         <View
           onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
           style={[
@@ -146,7 +166,7 @@ export function TripView(props: TripViewProps) {
           ]}
         >
           {entry ? (
-            <>
+            <FontScaleLimit>
               <DayChips
                 days={timeline.days}
                 selectedIndex={entry.dayIndex}
@@ -160,7 +180,7 @@ export function TripView(props: TripViewProps) {
                 onSelect={props.onSelectStep}
                 onOpen={props.onOpenStep}
               />
-            </>
+            </FontScaleLimit>
           ) : (
             <EmptyTripCard isAuthor={props.isAuthor} onAddStep={onAddStep} />
           )}
