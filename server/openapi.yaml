@@ -134,6 +134,7 @@ paths:
   /devices/{deviceId}:
     delete:
       operationId: revokeDevice
+      description: Ends the device's token and the unused codes that it created.
       parameters:
       - in: path
         name: deviceId

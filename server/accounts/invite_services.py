@@ -30,23 +30,28 @@ def create_owner_invite() -> IssuedCode:
     return _issue_code(InviteKind.OWNER, INVITE_LIFETIME)
 
 
-def create_coauthor_invite(*, trip: Trip) -> IssuedCode:
-    return _issue_code(InviteKind.COAUTHOR, INVITE_LIFETIME, trip=trip)
+def create_coauthor_invite(*, trip: Trip, issued_by: Device | None = None) -> IssuedCode:
+    return _issue_code(InviteKind.COAUTHOR, INVITE_LIFETIME, trip=trip, issued_by=issued_by)
 
 
-def create_device_code(*, user: User) -> IssuedCode:
-    return _issue_code(InviteKind.SIGN_IN, DEVICE_CODE_LIFETIME, user=user)
+def create_device_code(*, issued_by: Device) -> IssuedCode:
+    return _issue_code(
+        InviteKind.SIGN_IN, DEVICE_CODE_LIFETIME, user=issued_by.user, issued_by=issued_by
+    )
 
 
-def create_sign_in_code(*, user: User) -> IssuedCode:
-    return _issue_code(InviteKind.SIGN_IN, INVITE_LIFETIME, user=user)
+def create_sign_in_code(*, user: User, issued_by: Device) -> IssuedCode:
+    return _issue_code(InviteKind.SIGN_IN, INVITE_LIFETIME, user=user, issued_by=issued_by)
 
 
 @transaction.atomic
-def replace_recovery_code(*, user: User) -> str:
+def replace_recovery_code(*, issued_by: Device) -> str:
+    user = issued_by.user
     user.invites.filter(kind=InviteKind.RECOVERY, used_at=None).delete()
     code = generate_code(RECOVERY_CODE_LENGTH)
-    Invite.objects.create(code_hash=hash_code(code), kind=InviteKind.RECOVERY, user=user)
+    Invite.objects.create(
+        code_hash=hash_code(code), kind=InviteKind.RECOVERY, user=user, issued_by=issued_by
+    )
     return code
 
 
@@ -93,12 +98,22 @@ def redeem_code(
 
 
 def _issue_code(
-    kind: InviteKind, lifetime: timedelta, *, trip: Trip | None = None, user: User | None = None
+    kind: InviteKind,
+    lifetime: timedelta,
+    *,
+    trip: Trip | None = None,
+    user: User | None = None,
+    issued_by: Device | None = None,
 ) -> IssuedCode:
     code = generate_code(CODE_LENGTH)
     expires_at = timezone.now() + lifetime
     Invite.objects.create(
-        code_hash=hash_code(code), kind=kind, trip=trip, user=user, expires_at=expires_at
+        code_hash=hash_code(code),
+        kind=kind,
+        trip=trip,
+        user=user,
+        expires_at=expires_at,
+        issued_by=issued_by,
     )
     return IssuedCode(code, expires_at)
 

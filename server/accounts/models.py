@@ -58,6 +58,7 @@ class Invite(models.Model):
     trip = models.ForeignKey("trips.Trip", null=True, on_delete=models.CASCADE, related_name="+")
     user = models.ForeignKey(User, null=True, on_delete=models.CASCADE, related_name="invites")
     expires_at = models.DateTimeField(null=True)
+    issued_by = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="+")
 
     used_at = models.DateTimeField(null=True)
     used_by = models.ForeignKey(Device, null=True, on_delete=models.SET_NULL, related_name="+")

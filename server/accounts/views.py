@@ -63,7 +63,7 @@ class SessionView(APIView):
     @extend_schema(operation_id="signOut", responses={204: None})
     def delete(self, request: Request) -> Response:
         author = get_author(request)
-        services.revoke_device(user=author.user, device_id=author.device.id)
+        services.sign_out_device(user=author.user, device_id=author.device.id)
         return Response(status=204)
 
 
@@ -94,6 +94,7 @@ class DeviceListView(APIView):
 class DeviceView(APIView):
     @extend_schema(operation_id="revokeDevice", responses={204: None})
     def delete(self, request: Request, device_id: UUID) -> Response:
+        """Ends the device's token and the unused codes that it created."""
         services.revoke_device(user=get_author(request).user, device_id=device_id)
         return Response(status=204)
 
@@ -101,7 +102,7 @@ class DeviceView(APIView):
 class DeviceCodeView(APIView):
     @extend_schema(operation_id="createDeviceCode", request=None, responses=IssuedCodeSerializer)
     def post(self, request: Request) -> Response:
-        code = invite_services.create_device_code(user=get_author(request).user)
+        code = invite_services.create_device_code(issued_by=get_author(request).device)
         return Response(IssuedCodeSerializer(code).data)
 
 
@@ -109,9 +110,10 @@ class SignInCodeView(APIView):
     @extend_schema(operation_id="createSignInCode", request=None, responses=IssuedCodeSerializer)
     def post(self, request: Request, user_id: UUID) -> Response:
         require_owner(get_principal(request))
-        # A week-long code for the owner would outlive the revocation of a lost phone.
         coauthor = get_object_or_404(User, id=user_id, role=Role.COAUTHOR)
-        code = invite_services.create_sign_in_code(user=coauthor)
+        code = invite_services.create_sign_in_code(
+            user=coauthor, issued_by=get_author(request).device
+        )
         return Response(IssuedCodeSerializer(code).data)
 
 
@@ -121,7 +123,7 @@ class RecoveryCodeView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Replaces the caller's recovery code."""
-        code = invite_services.replace_recovery_code(user=get_author(request).user)
+        code = invite_services.replace_recovery_code(issued_by=get_author(request).device)
         return Response(RecoveryCodeSerializer({"code": code}).data)
 
 
@@ -131,5 +133,7 @@ class TripInviteView(APIView):
     @extend_schema(operation_id="createInvite", request=None, responses=IssuedCodeSerializer)
     def post(self, request: Request, trip_id: UUID) -> Response:
         trip = get_owned_trip(get_principal(request), trip_id)
-        code = invite_services.create_coauthor_invite(trip=trip)
+        code = invite_services.create_coauthor_invite(
+            trip=trip, issued_by=get_author(request).device
+        )
         return Response(IssuedCodeSerializer(code).data)

@@ -1,3 +1,5 @@
+import pytest
+
 from tests import factories
 
 
@@ -28,3 +30,26 @@ def test_signing_out_ends_the_token(owner_client):
     owner_client.delete("/session")
 
     assert owner_client.get("/me").status_code == 401
+
+
+@pytest.mark.parametrize("path", ["/recovery-code", "/device-codes", "/trips/{trip_id}/invites"])
+def test_revoking_a_device_withdraws_its_codes(path, owner, owner_client, trip, client):
+    lost_phone = factories.create_client_for(owner)
+    code = lost_phone.post(path.format(trip_id=trip.id)).json()["code"]
+
+    owner_client.delete(f"/devices/{owner.devices.latest('created_at').id}")
+
+    assert redeem_code(client, code).json()["code"] == "invalid_code"
+
+
+def test_recovery_code_outlives_signing_out(owner_client, client):
+    code = owner_client.post("/recovery-code").json()["code"]
+
+    owner_client.delete("/session")
+
+    assert redeem_code(client, code).status_code == 200
+
+
+def redeem_code(client, code):
+    body = {"code": code, "deviceName": "New phone"}
+    return client.post("/auth", body, content_type="application/json")

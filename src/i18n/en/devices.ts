@@ -15,7 +15,7 @@ export const devices = {
   revoke: {
     title: 'Sign out “{{name}}”?',
     message:
-      'It loses access to your server at once. Anything it has not uploaded waits there until you sign in on it again.',
+      'It loses access to your server at once, and codes made on it stop working, a recovery code too. Anything it has not uploaded waits there until you sign in on it again.',
     done: '“{{name}}” was signed out',
   },
   add: {

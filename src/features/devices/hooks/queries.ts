@@ -36,11 +36,16 @@ export function useProfile(isEnabled = true) {
 
 export function useDeviceRevocation() {
   const api = useSessionApi();
-  const queryKey = queryKeys.devices(useSession()?.userId);
+  const userId = useSession()?.userId;
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (deviceId: string) => revokeDevice(requireApi(api), deviceId),
     onError: showErrorToast,
-    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+    // The profile changes when the recovery code came from that device.
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: queryKeys.devices(userId) }),
+        queryClient.invalidateQueries({ queryKey: queryKeys.profile(userId) }),
+      ]),
   });
 }
