@@ -1,6 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/stack/prerequisites';
+
+// Each worker's server takes connections from PostgreSQL's default limit of 100.
+const MAX_WORKER_COUNT = 4;
 
 // Workers inherit this, so concurrent runs keep their output apart.
 process.env.E2E_OUTPUT_DIR ??= `test-results/${process.pid}`;
@@ -11,7 +16,9 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: true,
   retries: 0,
-  workers: 2,
+  fullyParallel: true,
+  // The extra worker uses the CPU while another waits for an animation or a backoff.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -22,7 +29,10 @@ export default defineConfig({
     timezoneId: 'Europe/Rome',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ],
     },
   },
 });

@@ -94,7 +94,7 @@ export class ServerStack {
     this.processes.worker ??= await startProcess({
       name: 'worker',
       command: ['server/start.sh', 'worker'],
-      environment: { ...environment, RUN_SCHEDULER: 'true' },
+      environment: { RUN_SCHEDULER: 'true', ...environment },
       logLine,
     });
     this.processes.web ??= await startProcess({

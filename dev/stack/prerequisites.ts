@@ -4,7 +4,13 @@ import which from 'which';
 
 import { PYTHON_PATH } from '../paths';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser interface, so a new context costs less CPU.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Its message is the one line that tells the developer what to install or start. */
 export class PrerequisiteError extends Error {}

@@ -7,7 +7,6 @@ import {
 
 import { ApiAuthor } from '../../dev/api/ApiAuthor';
 import type { Login } from '../../dev/demo/logins';
-import type { Environment } from '../../dev/stack/processes';
 import type { ServerStack } from '../../dev/stack/ServerStack';
 import {
   removeTemporaryStack,
@@ -25,9 +24,8 @@ const PHONE_OPTIONS: BrowserContextOptions = {
 };
 
 interface WorkerFixtures {
-  /** Set these two with `test.use` at the top of a file. */
+  /** Set this with `test.use` at the top of a file. */
   serverPath: string;
-  serverEnvironment: Environment;
   workerStack: ServerStack;
 }
 
@@ -55,13 +53,15 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   serverPath: ['', { option: true, scope: 'worker' }],
-  serverEnvironment: [{}, { option: true, scope: 'worker' }],
   workerStack: [
-    async ({ serverPath, serverEnvironment }, provide) => {
+    async ({ serverPath }, provide) => {
       const stack = await startTemporaryStack({
         tileUrl: process.env.E2E_TILE_URL!,
         pathPrefix: serverPath,
-        environment: serverEnvironment,
+        environment: {
+          // Periodic tasks would make a test depend on the minute in which it runs.
+          RUN_SCHEDULER: 'false',
+        },
         logLine: console.log,
       });
       await provide(stack);

@@ -3,14 +3,14 @@ import { promisify } from 'node:util';
 
 import { requireServerPackages } from '../../dev/stack/prerequisites';
 import { startBuiltPreview } from '../../dev/stack/startBuiltPreview';
-import { startTileServer } from '../../dev/stack/startTileServer';
+import { startBlankTileServer } from './startBlankTileServer';
 
 /** Starts what all workers share, unless the environment names a running one. */
 export default async function startSharedServers() {
   requireServerPackages();
   const servers: { stop(): Promise<void> }[] = [];
   if (!process.env.E2E_TILE_URL) {
-    const tileServer = await startTileServer(console.log);
+    const tileServer = await startBlankTileServer();
     process.env.E2E_TILE_URL = tileServer.tileUrl;
     servers.push(tileServer);
   }

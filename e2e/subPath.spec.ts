@@ -1,3 +1,4 @@
+import { createApi, getHealth } from '../src/api';
 import {
   clickButton,
   followInReader,
@@ -9,6 +10,24 @@ import { createPhoto, expect, test } from './support';
 
 // The gateway answers 404 outside this path, which fails the test.
 test.use({ serverPath: '/trips' });
+
+test('a device syncs with a server under a path', async ({
+  ownerApi,
+  ownerDevice,
+  trip,
+}) => {
+  await ownerDevice.getText(trip.title).tap();
+
+  await ownerApi.createStep(trip.id, { placeName: 'Florence' });
+
+  await expect(ownerDevice.getText('Florence')).toBeVisible();
+});
+
+test('a request outside the path gets a 404 page', async ({ server }) => {
+  const api = createApi({ serverUrl: new URL(server.url).origin });
+
+  await expect(getHealth(api)).rejects.toMatchObject({ status: 404 });
+});
 
 test('reader, API, media and socket keep the path of the server', async ({
   page,
