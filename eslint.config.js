@@ -1,5 +1,11 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
+function includeMtsFiles(config) {
+  return config.files?.includes('**/*.ts')
+    ? { ...config, files: [...config.files, '**/*.mts'] }
+    : config;
+}
+
 module.exports = [
   {
     ignores: [
@@ -13,9 +19,9 @@ module.exports = [
       'src/api/schema.d.ts',
     ],
   },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeMtsFiles),
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'no-restricted-imports': [

@@ -1,11 +1,10 @@
+import { MS_PER_MINUTE } from '../../src/domain/days';
 import './DateTimePicker.css';
 
 import { useEffect, useRef, useState, type FormEvent } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { DateTimePickerProps } from '../../src/platform/components';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Returns `YYYY-MM-DDTHH:mm` in the browser's time zone. */
 function formatLocalDateTime(date: Date): string {

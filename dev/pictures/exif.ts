@@ -1,9 +1,9 @@
 import piexif from 'piexifjs';
 
+import { MS_PER_MINUTE } from '../../src/domain/days';
 import type { Position } from '../../src/domain/types';
 
 const OFFSET_TIME_ORIGINAL = 0x9011;
-const MS_PER_MINUTE = 60_000;
 
 // piexifjs predates EXIF 2.31, which added the offset tags.
 Object.assign(piexif.TAGS.Exif, {

@@ -14,6 +14,7 @@ export function createOutboxEntryFixture(
     tripTitle: 'Alps to Sicily',
     stepId: 'step-1',
     text: 'Florence',
+    unsentText: null,
     media: null,
     ...overrides,
   };

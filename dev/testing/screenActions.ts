@@ -1,4 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 /** Longer than any animation, and shorter than a toast or the first retry. */
 const SETTLE_DURATION_MS = 1000;
@@ -41,5 +46,24 @@ export async function openTab(name: string): Promise<void> {
 export async function typeText(label: string, text: string): Promise<void> {
   await runAndSettle(() =>
     fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+export async function pressChoice(
+  role: 'checkbox' | 'radio',
+  name: RegExp,
+): Promise<void> {
+  await runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+/** Drags the `Pager` named `testID`; a negative `distance` turns forward. */
+export function swipePager(testID: string, distance: number): Promise<void> {
+  const translation = { translationX: distance, translationY: distance };
+  return runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId(testID), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, velocityX: 0, velocityY: 0, ...translation },
+    ]),
   );
 }

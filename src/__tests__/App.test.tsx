@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { connectFollower, createFakeServices } from '../../dev/fakes';
+import { getRouteName, openRoute } from '../../dev/testing/navigation';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createOwnerWithTrip, STEP_FIELDS } from '../../dev/testing/scenarios';
 import {
@@ -10,7 +11,6 @@ import {
   setUpFakeTimers,
 } from '../../dev/testing/screenActions';
 import { buildFollowAppLink } from '../domain/links';
-import { navigationRef } from '../navigation/navigationRef';
 
 setUpFakeTimers();
 
@@ -37,11 +37,11 @@ describe('start', () => {
 
     await renderApp(services);
 
-    expect(navigationRef.getCurrentRoute().name).toBe('Following');
+    expect(getRouteName()).toBe('Following');
   });
 });
 
-test('the Bell tab counts unread notifications', async () => {
+test('the notifications tab counts unread notifications', async () => {
   const services = createFakeServices({ server: owner.server });
   await connectFollower(services, owner.client, owner.tripId);
   await owner.client.steps.createStep(owner.tripId, STEP_FIELDS);
@@ -101,9 +101,7 @@ describe('crash screen', () => {
     await owner.client.steps.createStep(owner.tripId, STEP_FIELDS);
     await renderApp(owner.services);
 
-    await runAndSettle(() =>
-      navigationRef.navigate('Trip', { tripId: owner.tripId }),
-    );
+    await openRoute('Trip', { tripId: owner.tripId });
     await pressButton('Start again');
     await openTab('Settings');
 

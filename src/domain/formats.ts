@@ -75,10 +75,10 @@ export function formatDateRange(
   return `${formatDate(startDate, startStyle, locale)} – ${end}`;
 }
 
-/** "1,140 km", with one decimal below 10 km. */
+/** "1,140", without the unit and with one decimal below 10 km. */
 export function formatDistance(distanceKm: number, locale?: string): string {
   const maximumFractionDigits = distanceKm < 10 ? 1 : 0;
-  return `${distanceKm.toLocaleString(locale, { maximumFractionDigits })} km`;
+  return distanceKm.toLocaleString(locale, { maximumFractionDigits });
 }
 
 /** "0:24", as minutes and seconds. */

@@ -1,5 +1,5 @@
 import { getDayNumber } from './days';
-import type { Media, Step, Trip } from './types';
+import type { Media, Step, Trip, TripAuthor } from './types';
 
 type TripDates = Pick<Trip, 'startDate' | 'endDate'>;
 
@@ -41,6 +41,10 @@ export function isDisplayable(media: Media): boolean {
 
 export function getCoverMedia(step: Step): Media | undefined {
   return step.media.find(isDisplayable);
+}
+
+export function listActiveAuthors(trip: Trip): TripAuthor[] {
+  return trip.authors.filter(author => author.isActive);
 }
 
 /** Returns null on a trip with one author, where a name adds nothing. */

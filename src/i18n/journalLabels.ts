@@ -51,7 +51,8 @@ export function formatTripTotals(totals: TripTotals): string {
   return joinLabels(
     totals.dayCount > 0 && i18n.t('trips:dayCount', { count: totals.dayCount }),
     i18n.t('trips:stepCount', { count: totals.stepCount }),
-    totals.distanceKm > 0 && formatDistance(totals.distanceKm),
+    totals.distanceKm > 0 &&
+      i18n.t('trips:distance', { value: formatDistance(totals.distanceKm) }),
   );
 }
 

@@ -162,13 +162,6 @@ export const tripRoutes: Routes = {
         tripId: getPermittedTrip(context, canManageTrip).id,
       }),
     ),
-  'GET /trips/{tripId}/authors': context => {
-    const { authors } = serializeTrip(
-      context.database,
-      getPermittedTrip(context, isAuthor),
-    );
-    return replyWith(authors.filter(author => author.isActive));
-  },
   'DELETE /trips/{tripId}/authors/{userId}': context => {
     const trip = getPermittedTrip(context, canManageTrip);
     ensure(context.secondId in trip.coauthors, 'not_found');

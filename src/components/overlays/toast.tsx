@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { spacing } from '../../theme/tokens';
+import { FontScaleLimit } from '../basics/FontScaleLimit';
+import { HEADER_BAR_HEIGHT } from '../layout/Header';
 import { Banner } from '../status/Banner';
 import { MESSAGE_ICONS, type MessageTone } from '../status/InlineMessage';
 
@@ -11,12 +13,14 @@ const VISIBILITY_MS = { success: 2500, neutral: 4000, danger: 5000 };
 function renderToast(tone: MessageTone, message: string | undefined) {
   return message === undefined ? null : (
     <View style={styles.toast}>
-      <Banner
-        isFloating
-        tone={tone}
-        icon={MESSAGE_ICONS[tone]}
-        title={message}
-      />
+      <FontScaleLimit>
+        <Banner
+          isFloating
+          tone={tone}
+          icon={MESSAGE_ICONS[tone]}
+          title={message}
+        />
+      </FontScaleLimit>
     </View>
   );
 }
@@ -39,11 +43,22 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** A toast sits below the header's buttons and passes touches to what it covers. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      swipeable={false}
+      topOffset={insets.top + HEADER_BAR_HEIGHT + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

@@ -1,5 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type RefObject } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type RefObject } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 interface SheetPresentation {
@@ -15,6 +16,8 @@ export function useSheetPresentation(
   const ref = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented blocks its next presentation.
   const isPresented = useRef(false);
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => {
     if (isOpen === isPresented.current) {
@@ -27,6 +30,12 @@ export function useSheetPresentation(
       ref.current?.dismiss();
     }
   }, [isOpen]);
+
+  // A sheet is drawn above every screen, so it closes when its own is covered.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') {

@@ -44,6 +44,10 @@ export const exportStrings = {
     saveMore: 'Save {{count, number}} more to photo library',
     saving: 'Saving to photo library',
     saved: 'Saved to photo library',
+    saveAgain: 'Save again',
+    saveAgainTitle: 'Save everything again?',
+    saveAgainMessage:
+      'Do this if you deleted the photos from your library. Any that are still there will appear twice.',
     stopLabel: 'Stop saving',
     blocked: 'Roampost needs access to your photos. Tap to open settings.',
   },

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
+import { openRoute } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
+import {
+  addCoauthor,
+  createOwnerWithTrip,
+} from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import {
-  addCoauthor,
-  openTripScreen,
-} from '../../../../dev/testing/socialScenario';
 import { parseAppLink } from '../../../domain/links';
 import { getSyncClient } from '../../../sync';
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function openCoauthors(services = owner.services) {
   await renderApp(services);
-  await openTripScreen('Coauthors', owner.tripId);
+  await openRoute('Coauthors', { tripId: owner.tripId });
 }
 
 /** Signs a new device in with the app link of the message that was sent. */

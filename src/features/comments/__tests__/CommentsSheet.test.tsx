@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import {
   createJournal,
   openApp,
-  openRoute,
   setUpJournalTests,
-} from '../../../../dev/testing/journalHarness';
+} from '../../../../dev/testing/journalScenario';
+import { openRoute } from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,
@@ -59,6 +59,10 @@ function getFieldText() {
   return screen.getAllByLabelText(FIELD_LABEL).at(-1).props.value;
 }
 
+function readDraft() {
+  return follower.client.comments.readDraft(journal.tripId, stepId);
+}
+
 describe('writing', () => {
   beforeEach(() => openComments(follower));
 
@@ -94,6 +98,31 @@ describe('writing', () => {
       showsComments: true,
     });
     expect(getFieldText()).toBe('Half a thou');
+  });
+
+  test('keeps a draft after the app quits', async () => {
+    await typeText(FIELD_LABEL, 'Half a thou');
+
+    screen.unmount();
+    await openComments({ ...follower, services: { ...follower.services } });
+
+    expect(getFieldText()).toBe('Half a thou');
+  });
+
+  test('stores no draft of a sent comment', async () => {
+    await sendComment('Wow');
+
+    expect(await readDraft()).toBe('');
+  });
+
+  test('stores no draft of a forgotten trip', async () => {
+    await typeText(FIELD_LABEL, 'Half a thou');
+
+    await runAndSettle(() =>
+      follower.client.following.forgetTrip(journal.tripId),
+    );
+
+    expect(await readDraft()).toBe('');
   });
 
   test('works offline and sends on reconnect', async () => {

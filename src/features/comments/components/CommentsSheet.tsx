@@ -14,10 +14,8 @@ import {
   useServerInfo,
   useSyncClient,
 } from '../../../hooks';
+import { useCommentDraft } from '../hooks/useCommentDraft';
 import { CommentsView, type CommentsViewProps } from './CommentsSheet.view';
-
-/** Unsent text outlives the sheet and the story, until the app quits. */
-const draftsByStepId = new Map<string, string>();
 
 interface CommentsSheetProps {
   step: Step;
@@ -28,12 +26,18 @@ interface CommentsSheetProps {
   onClose(): void;
 }
 
-export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
+export function CommentsSheet({
+  step,
+  isEnded,
+  isOpen,
+  ...props
+}: CommentsSheetProps) {
   const { tripId, id: stepId } = step;
   const { t } = useTranslation(['comments', 'common']);
   const client = useSyncClient();
   const confirm = useConfirm();
   const comments = useComments(tripId, stepId);
+  const draft = useCommentDraft(step, isOpen);
   const nowMs = useCurrentTimeMs();
   const server = useServerInfo(tripId);
   const { isConnected } = useNetworkState();
@@ -65,11 +69,12 @@ export function CommentsSheet({ step, isEnded, ...props }: CommentsSheetProps) {
   return (
     <CommentsView
       {...props}
+      isOpen={isOpen && draft.initialText !== null}
       comments={comments}
       nowMs={nowMs}
       restriction={getRestriction()}
-      draft={draftsByStepId.get(stepId) ?? ''}
-      onDraftChange={text => draftsByStepId.set(stepId, text)}
+      draft={draft.initialText ?? ''}
+      onDraftChange={draft.saveText}
       onSend={text =>
         awaitWithErrorToast(client.comments.addComment(tripId, stepId, text))
       }

@@ -35,14 +35,20 @@ function saveRecoveryCode() {
 }
 
 describe('the device list', () => {
-  test('signs another device out, but never this one', async () => {
+  test('offers no sign-out for this device', async () => {
+    await openDevices();
+
+    expect(screen.getByText('Test phone')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Sign out Test phone')).toBeNull();
+  });
+
+  test('signs another device out', async () => {
     const tablet = createFakeServices({
       server: owner.server,
       deviceName: 'Tablet',
     });
     await connectOwner(tablet, owner.server, 'Lea');
     await openDevices();
-    expect(screen.queryByLabelText('Sign out Test phone')).toBeNull();
 
     await pressButton('Sign out Tablet');
     await pressButton('Sign out');

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createExportScenario } from '../../../../dev/testing/exportScenarios';
+import { createExportScenario } from '../../../../dev/testing/exportScenario';
+import { openRoute } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   openTab,
   pressButton,
-  runAndSettle,
   setUpFakeTimers,
   typeText,
 } from '../../../../dev/testing/screenActions';
-import { navigationRef } from '../../../navigation/navigationRef';
 
 setUpFakeTimers();
 
@@ -21,9 +20,7 @@ beforeEach(async () => {
 
 async function openExport() {
   await renderApp(scenario.services);
-  await runAndSettle(() =>
-    navigationRef.navigate('Export', { tripId: scenario.tripId }),
-  );
+  await openRoute('Export', { tripId: scenario.tripId });
 }
 
 async function submitSettings(url, apiKey) {
@@ -74,6 +71,19 @@ describe('offline album', () => {
     expect(
       screen.getByRole('button', { name: 'Download album' }),
     ).toBeDisabled();
+  });
+
+  test('it can be saved again after its library copy was deleted', async () => {
+    const { savedItems } = scenario.services.photoLibrary;
+    await scenario.offlineAlbum.downloadAlbum();
+    await openExport();
+    await pressButton(/^Save to photo library/);
+    savedItems.length = 0;
+
+    await pressButton('Save again');
+    await pressButton('Save again');
+
+    expect(savedItems).toHaveLength(3);
   });
 
   test('a blocked library is explained and gets no file', async () => {

@@ -1,6 +1,6 @@
 import { connectFollower, createFakeServices } from '../../../../dev/fakes';
 import { createErrorResponse } from '../../../../dev/in-memory-server';
-import { createExportScenario } from '../../../../dev/testing/exportScenarios';
+import { createExportScenario } from '../../../../dev/testing/exportScenario';
 import { TransferError } from '../../../platform/files';
 import { getSyncClient } from '../../../sync';
 import { listStoredMedia } from '../album/albumFiles';
@@ -196,6 +196,30 @@ describe('offline album', () => {
     await scenario.offlineAlbum.downloadAlbum();
 
     expect(listAlbumPaths()).toEqual([]);
+  });
+
+  test.each([
+    ['a deleted step', (steps, { tripId, id }) => steps.deleteStep(tripId, id)],
+    [
+      'a removed medium',
+      (steps, { tripId, id, media }) =>
+        steps.removeMedia(tripId, id, media[0].id),
+    ],
+  ])('the files of %s leave the album', async (_name, deleteContent) => {
+    const { client, tripId, mediaIds } = scenario;
+    await scenario.offlineAlbum.downloadAlbum();
+    const expectedPaths = listAlbumPaths().filter(
+      path => !path.includes(mediaIds[0]),
+    );
+
+    await deleteContent(
+      client.steps,
+      client.trips.getTripState(tripId).steps[0],
+    );
+    await client.outbox.flushOutbox();
+    await client.trips.refreshTrip(tripId);
+
+    expect(listAlbumPaths()).toEqual(expectedPaths);
   });
 
   test('removing the album deletes its files', async () => {

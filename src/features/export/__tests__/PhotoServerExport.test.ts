@@ -1,4 +1,4 @@
-import { createExportScenario } from '../../../../dev/testing/exportScenarios';
+import { createExportScenario } from '../../../../dev/testing/exportScenario';
 import { createJpeg } from '../../../../dev/testing/mediaFiles';
 import { getSyncClient } from '../../../sync';
 import { getExporter } from '../Exporter';

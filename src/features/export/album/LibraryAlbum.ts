@@ -34,6 +34,15 @@ export class LibraryAlbum {
     );
   }
 
+  /** The library reports no deletion, so only the user knows when this is needed. */
+  async saveAlbumAgain(
+    storedMedia: StoredMedia[],
+    albumName: string,
+  ): Promise<void> {
+    await this.savedRecords.removeRecords(storedMedia.map(({ id }) => id));
+    await this.saveAlbum(storedMedia, albumName);
+  }
+
   private async saveUnsavedMedia(
     storedMedia: StoredMedia[],
     albumName: string,
@@ -45,10 +54,7 @@ export class LibraryAlbum {
     await ensureFreeSpace(fileSystem, sumByteSizes(unsavedMedia));
 
     let refusedCount = 0;
-    for (const [
-      index,
-      { id, kind, path, byteSize },
-    ] of unsavedMedia.entries()) {
+    for (const [index, media] of unsavedMedia.entries()) {
       if (signal.aborted) {
         return;
       }
@@ -59,13 +65,13 @@ export class LibraryAlbum {
         remainingMs: null,
       });
       try {
-        await photoLibrary.saveToAlbum(path, kind, albumName);
+        await photoLibrary.saveToAlbum(media.path, media.kind, albumName);
       } catch {
-        await ensureFreeSpace(fileSystem, byteSize);
+        await ensureFreeSpace(fileSystem, media.byteSize);
         refusedCount += 1;
         continue;
       }
-      await this.savedRecords.writeRecord(id, true);
+      await this.savedRecords.writeRecord(media.id, true);
     }
     if (refusedCount > 0) {
       throw new ExportError({ code: 'libraryRefused', count: refusedCount });

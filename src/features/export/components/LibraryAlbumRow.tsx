@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineMessage, ListRow } from '../../../components';
+import { Button, InlineMessage, ListRow } from '../../../components';
 import { spacing } from '../../../theme/tokens';
 import type { BatchProgress, JobState } from '../jobs/Job';
 import { formatFailure } from '../labels';
@@ -51,7 +51,19 @@ export function LibraryAlbumRow({
   }
   if (unsavedCount === 0) {
     return (
-      <ListRow icon={Check} title={t('library.saved')} subtitle={subtitle} />
+      <ListRow
+        icon={Check}
+        title={t('library.saved')}
+        subtitle={subtitle}
+        trailing={
+          <Button
+            variant="text"
+            size="small"
+            label={t('library.saveAgain')}
+            onPress={onSave}
+          />
+        }
+      />
     );
   }
   return (

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showErrorToast, usePermission } from '../../../components';
+import { showErrorToast, useConfirm, usePermission } from '../../../components';
 import { useServices } from '../../../platform/ServicesContext';
 import type { StoredMedia } from '../album/albumFiles';
 import type { LibraryAlbumModel } from '../components/LibraryAlbumRow';
@@ -12,6 +13,8 @@ export function useLibraryAlbum(
   albumName: string,
   storedMedia: StoredMedia[],
 ): LibraryAlbumModel {
+  const { t } = useTranslation('export');
+  const confirm = useConfirm();
   const permission = usePermission('photoLibrary');
   const { libraryAlbum } = getExporter(useServices()).getTripExports(tripId);
   const { unsavedCount } = useStore(libraryAlbum.store);
@@ -22,6 +25,17 @@ export function useLibraryAlbum(
     libraryAlbum.loadUnsavedMedia(storedMedia).catch(showErrorToast);
   }, [libraryAlbum, storedMedia]);
 
+  async function saveAlbumAgain() {
+    const isConfirmed = await confirm({
+      title: t('library.saveAgainTitle'),
+      message: t('library.saveAgainMessage'),
+      confirmLabel: t('library.saveAgain'),
+    });
+    if (isConfirmed) {
+      await libraryAlbum.saveAlbumAgain(storedMedia, albumName);
+    }
+  }
+
   async function saveAlbum() {
     if (isBlocked) {
       await permission.openSettings();
@@ -31,7 +45,9 @@ export function useLibraryAlbum(
       ? 'granted'
       : await permission.request();
     if (status === 'granted' || status === 'limited') {
-      await libraryAlbum.saveAlbum(storedMedia, albumName);
+      await (unsavedCount === 0
+        ? saveAlbumAgain()
+        : libraryAlbum.saveAlbum(storedMedia, albumName));
     }
   }
 

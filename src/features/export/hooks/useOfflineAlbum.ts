@@ -32,9 +32,10 @@ export function useOfflineAlbum(
   const job = useStore(offlineAlbum.job.store);
   const hasOriginals = entry !== null && isAuthor(entry.viewer);
 
+  // A sync that deletes one of `tripMedia` also removes its files.
   useEffect(() => {
     offlineAlbum.loadFiles().catch(showErrorToast);
-  }, [offlineAlbum]);
+  }, [offlineAlbum, tripMedia]);
 
   const { storedMedia, ...summary } = useMemo(() => {
     const storedFiles = files ?? [];

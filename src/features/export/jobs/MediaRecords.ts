@@ -25,6 +25,10 @@ export class MediaRecords<Value> {
     return this.storage.setItem(this.getKey(mediaId), JSON.stringify(value));
   }
 
+  removeRecords(mediaIds: string[]): Promise<void> {
+    return this.storage.removeMany(mediaIds.map(id => this.getKey(id)));
+  }
+
   private getKey(mediaId: string): string {
     return `${this.keyPrefix}:${mediaId}`;
   }

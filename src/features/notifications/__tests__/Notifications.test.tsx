@@ -2,19 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices, fetchShareLink } from '../../../../dev/fakes';
 import { InMemoryServer } from '../../../../dev/in-memory-server';
+import { openRoute } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
+import {
+  addFollower,
+  createOwnerWithTrip,
+  postComment,
+  postStep,
+} from '../../../../dev/testing/scenarios';
 import {
   openTab,
   pressButton,
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import {
-  addFollower,
-  postComment,
-  postStep,
-} from '../../../../dev/testing/socialScenario';
+import { Sheet } from '../../../components';
 import { getSyncClient } from '../../../sync';
 
 setUpFakeTimers();
@@ -29,7 +31,7 @@ beforeEach(async () => {
   target = { tripId: owner.tripId, stepId: await postStep(owner) };
 });
 
-async function openBell(services) {
+async function openNotificationsTab(services) {
   await renderApp(services);
   await openTab('Bell');
 }
@@ -39,9 +41,13 @@ async function followTrip(services, { client, tripId }) {
   await getSyncClient(services).following.followTrip({ link, name: 'Noor' });
 }
 
-describe('the Bell', () => {
+function listUnread({ client }) {
+  return client.notifications.listNotifications().filter(({ read }) => !read);
+}
+
+describe('the notifications tab', () => {
   test('a step row opens the step and is marked read', async () => {
-    await openBell(follower.services);
+    await openNotificationsTab(follower.services);
 
     await pressButton(/^Unread · Lea added Florence/);
 
@@ -53,7 +59,7 @@ describe('the Bell', () => {
   test('a comment row opens the comments and marks those of the step read', async () => {
     await postComment(follower.client, target, 'Lovely');
     await postComment(follower.client, target, 'Miss you');
-    await openBell(owner.services);
+    await openNotificationsTab(owner.services);
 
     await pressButton(/Mia commented on Florence · Lovely/);
 
@@ -63,7 +69,7 @@ describe('the Bell', () => {
 
   test('"Mark all read" clears the count, also offline', async () => {
     await postStep(owner, 'Rome');
-    await openBell(follower.services);
+    await openNotificationsTab(follower.services);
     await runAndSettle(() =>
       follower.services.network.setState({ isConnected: false }),
     );
@@ -88,7 +94,7 @@ describe('the Bell', () => {
     await postStep(owner, 'Rome');
     await postStep(otherOwner, 'Skye');
 
-    await openBell(services);
+    await openNotificationsTab(services);
 
     expect(screen.getByText('Lea added Rome')).toBeOnTheScreen();
     expect(screen.getByText('Lea added Skye')).toBeOnTheScreen();
@@ -122,6 +128,54 @@ describe('a press on a system notification', () => {
   });
 });
 
+describe('an open sheet', () => {
+  // The closing animation needs a native layout, so the sheet stays rendered.
+  function isSheetOpen(title) {
+    return screen
+      .UNSAFE_getAllByType(Sheet)
+      .some(({ props }) => props.isOpen && title.test(props.title));
+  }
+
+  test.each([
+    ['Trip', 'Trip menu', /Alps to Sicily/],
+    ['Story', 'Write a comment', /Comments/],
+  ])(
+    'on the %s screen closes at a press on a system notification',
+    async (routeName, buttonName, title) => {
+      await renderApp(follower.services);
+      await openRoute(routeName, target);
+      await pressButton(buttonName);
+      expect(isSheetOpen(title)).toBe(true);
+
+      await runAndSettle(() =>
+        follower.services.notificationPresenter.pressNotification(target),
+      );
+
+      expect(isSheetOpen(title)).toBe(false);
+    },
+  );
+});
+
+describe('a step opened without its notification', () => {
+  test('marks that notification read', async () => {
+    await postStep(owner, 'Rome');
+    await renderApp(follower.services);
+
+    await openRoute('Story', target);
+
+    expect(listUnread(follower)).toMatchObject([{ placeName: 'Rome' }]);
+  });
+
+  test('leaves its comments unread while they are closed', async () => {
+    await postComment(follower.client, target, 'Lovely');
+    await renderApp(owner.services);
+
+    await openRoute('Story', target);
+
+    expect(listUnread(owner)).toMatchObject([{ commentText: 'Lovely' }]);
+  });
+});
+
 describe('the permission', () => {
   function checkPermission({ permissions }) {
     return permissions.checkPermission('notifications');
@@ -145,9 +199,9 @@ describe('the permission', () => {
     expect(await checkPermission(services)).toBe('granted');
   });
 
-  test('is offered in the Bell until it is granted', async () => {
+  test('is offered in the notifications tab until it is granted', async () => {
     owner.services.permissions.setStatus('notifications', 'requestable');
-    await openBell(owner.services);
+    await openNotificationsTab(owner.services);
 
     await pressButton('Turn on');
 

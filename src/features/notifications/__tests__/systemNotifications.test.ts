@@ -1,8 +1,13 @@
+import { createNotificationFixture } from '../../../../dev/testing/notificationFixtures';
 import {
   createOwnerWithTrip,
   STEP_FIELDS,
 } from '../../../../dev/testing/scenarios';
-import { connectFollower, createFakeServices } from '../../../../dev/fakes';
+import {
+  connectFollower,
+  createFakeServices,
+  FakePushChannel,
+} from '../../../../dev/fakes';
 import { getSyncClient } from '../../../sync';
 import { startSystemNotifications } from '../systemNotifications';
 
@@ -67,4 +72,17 @@ test('a refused display leaves the notification unread', async () => {
   await getSyncClient(services).runBackgroundSync();
 
   expect(getSyncClient(services).notifications.getUnreadCount()).toBe(1);
+});
+
+test('a message of any push channel is displayed', async () => {
+  const pushChannel = new FakePushChannel();
+  services = { ...services, createPushChannel: () => pushChannel };
+  startSystemNotifications(services);
+  await pushChannel.register();
+
+  await pushChannel.emitMessages([createNotificationFixture()]);
+
+  expect(services.notificationPresenter.displayed).toMatchObject([
+    { body: 'Jonas added Rome' },
+  ]);
 });

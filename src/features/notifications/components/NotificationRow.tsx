@@ -6,6 +6,7 @@ import {
   MediaImage,
   Text,
   Touchable,
+  useFontScale,
   useIsNarrow,
 } from '../../../components';
 import { joinLabels } from '../../../i18n/journalLabels';
@@ -13,6 +14,9 @@ import { formatTimeAgo } from '../../../i18n/timeLabels';
 import type { AppNotification } from '../../../sync';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { formatAction } from '../notificationText';
+
+/** Above this font scale, the text needs the avatar's width. */
+const MAX_AVATAR_FONT_SCALE = 1.4;
 
 interface NotificationRowProps {
   notification: AppNotification;
@@ -27,6 +31,7 @@ export function NotificationRow({
 }: NotificationRowProps) {
   const { t } = useTranslation('notifications');
   const isNarrow = useIsNarrow();
+  const hasAvatar = useFontScale() <= MAX_AVATAR_FONT_SCALE;
   const { actorName, commentText, coverMediaId, read } = notification;
   const action = formatAction(notification);
   const detail = joinLabels(
@@ -47,7 +52,7 @@ export function NotificationRow({
       onPress={() => onOpen(notification)}
       style={[styles.row, !read && styles.unreadRow]}
     >
-      <Avatar name={actorName} size={isNarrow ? 32 : 40} />
+      {hasAvatar && <Avatar name={actorName} size={isNarrow ? 32 : 40} />}
       <View style={styles.labels}>
         <Text variant="secondary" numberOfLines={4}>
           <Text variant="secondary" weight="semiBold">

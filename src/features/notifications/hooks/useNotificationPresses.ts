@@ -1,17 +1,22 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useSyncClient } from '../../../hooks';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { useServices } from '../../../platform/ServicesContext';
-import { openNotification } from '../openNotification';
+import { getStoryParams } from '../storyParams';
 
 /** Includes the press that started the app. Navigation must be ready. */
 export function useNotificationPresses(): void {
-  const client = useSyncClient();
   const { notificationPresenter } = useServices();
 
+  // `navigate` would reuse an open story, and leave its menu open on another step.
   useEffect(
     () =>
-      notificationPresenter.onPress(target => openNotification(client, target)),
-    [client, notificationPresenter],
+      notificationPresenter.onPress(target =>
+        navigationRef.dispatch(
+          StackActions.push('Story', getStoryParams(target)),
+        ),
+      ),
+    [notificationPresenter],
   );
 }

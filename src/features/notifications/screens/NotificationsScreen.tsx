@@ -10,7 +10,7 @@ import {
   useSyncClient,
 } from '../../../hooks';
 import { NotificationOffer } from '../components/NotificationOffer';
-import { openNotification } from '../openNotification';
+import { getStoryParams } from '../storyParams';
 import { NotificationsView } from './NotificationsScreen.view';
 
 export function NotificationsScreen() {
@@ -39,12 +39,8 @@ export function NotificationsScreen() {
       nowMs={nowMs}
       isOffline={!isConnected}
       permissionOffer={<NotificationOffer />}
-      onOpen={({ tripId, stepId, commentId }) =>
-        openNotification(client, {
-          tripId,
-          stepId,
-          commentId: commentId ?? undefined,
-        })
+      onOpen={notification =>
+        navigation.navigate('Story', getStoryParams(notification))
       }
       onMarkAllRead={() =>
         client.notifications.markAllRead().catch(showErrorToast)

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
+import {
+  getCurrentRoute,
+  getRouteName,
+} from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
 import {
@@ -11,7 +15,6 @@ import {
 } from '../../../../dev/testing/screenActions';
 import { revokeShareLink } from '../../../api';
 import { buildFollowAppLink } from '../../../domain/links';
-import { navigationRef } from '../../../navigation/navigationRef';
 
 setUpFakeTimers();
 
@@ -44,7 +47,7 @@ test('a link and a name open the trip', async () => {
   await typeText('Your name', 'Mia');
   await pressButton('Follow this trip');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
+  expect(getCurrentRoute()).toMatchObject({
     name: 'Trip',
     params: { tripId: owner.tripId },
   });
@@ -120,5 +123,5 @@ test('the link of a trip on this phone opens it without a name', async () => {
 
   await pressButton('Open trip');
 
-  expect(navigationRef.getCurrentRoute().name).toBe('Trip');
+  expect(getRouteName()).toBe('Trip');
 });

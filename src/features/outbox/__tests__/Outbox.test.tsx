@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../../dev/in-memory-server';
+import { getRouteName } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   createOwnerWithTrip,
@@ -12,7 +13,6 @@ import {
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import { navigationRef } from '../../../navigation/navigationRef';
 
 const EMPTY_TEXT = 'Everything is uploaded';
 
@@ -69,6 +69,15 @@ test('Retry sends a failed step', async () => {
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
+test('the text of a refused step can be copied', async () => {
+  refuseStepWrites('not_found');
+  await openOutboxWithStep({ ...STEP_FIELDS, text: 'Up the dome' });
+
+  await pressButton('Copy text');
+
+  expect(await owner.services.clipboard.getText()).toBe('Up the dome');
+});
+
 test('discarding asks first', async () => {
   owner.services.network.setState({ isConnected: false });
   await openOutboxWithStep();
@@ -85,7 +94,7 @@ test('a step without a position leads to the location picker', async () => {
 
   await pressButton('Set location');
 
-  expect(navigationRef.getCurrentRoute().name).toBe('LocationPicker');
+  expect(getRouteName()).toBe('LocationPicker');
 });
 
 test('a text conflict leads to both versions', async () => {
@@ -99,7 +108,7 @@ test('a text conflict leads to both versions', async () => {
 
   await pressButton('Compare');
 
-  expect(navigationRef.getCurrentRoute().name).toBe('EditConflict');
+  expect(getRouteName()).toBe('EditConflict');
 });
 
 test('reports the steps that a restored server had lost', async () => {

@@ -160,16 +160,24 @@ describe('signing out', () => {
     expect(screen.getByText('Run your own server')).toBeOnTheScreen();
   });
 
-  test('names unsent work, and cancelling keeps it', async () => {
-    owner.services.network.setState({ isConnected: false });
-    await owner.client.steps.createStep(owner.tripId, STEP_FIELDS);
-    await openSettings();
+  describe('with unsent work', () => {
+    beforeEach(async () => {
+      owner.services.network.setState({ isConnected: false });
+      await owner.client.steps.createStep(owner.tripId, STEP_FIELDS);
+      await openSettings();
 
-    await pressButton('Sign out');
-    expect(screen.getByText(/Not uploaded yet: 1 step\./)).toBeOnTheScreen();
-    await pressButton('Cancel');
+      await pressButton('Sign out');
+    });
 
-    expect(screen.getByText('1 waiting')).toBeOnTheScreen();
+    test('names it', () => {
+      expect(screen.getByText(/Not uploaded yet: 1 step\./)).toBeOnTheScreen();
+    });
+
+    test('keeps it after Cancel', async () => {
+      await pressButton('Cancel');
+
+      expect(screen.getByText('1 waiting')).toBeOnTheScreen();
+    });
   });
 });
 

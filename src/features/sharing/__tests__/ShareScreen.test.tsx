@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { openRoute } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
+import {
+  addCoauthor,
+  addFollower,
+  createOwnerWithTrip,
+} from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import {
-  addCoauthor,
-  addFollower,
-  openTripScreen,
-} from '../../../../dev/testing/socialScenario';
 
 setUpFakeTimers();
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 async function openShare(services = owner.services, tripId = owner.tripId) {
   await renderApp(services);
-  await openTripScreen('Share', tripId);
+  await openRoute('Share', { tripId });
 }
 
 async function revokeLink() {

@@ -2,20 +2,20 @@ import { render, screen } from '@testing-library/react-native';
 
 import { fetchShareLink } from '../../../../dev/fakes';
 import { createStepSeries } from '../../../../dev/fixtures';
+import { openRoute } from '../../../../dev/testing/navigation';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
+import {
+  addCoauthor,
+  addFollower,
+  createOwnerWithTrip,
+  postComment,
+  postStep,
+} from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import {
-  addCoauthor,
-  addFollower,
-  openTripScreen,
-  postComment,
-  postStep,
-} from '../../../../dev/testing/socialScenario';
 import { StoryProviders } from '../../../../dev/testing/StoryProviders';
 import { StatsView } from '../screens/StatsScreen.view';
 
@@ -32,7 +32,7 @@ describe('with a follower', () => {
 
   async function openStats(services = owner.services) {
     await renderApp(services);
-    await openTripScreen('Stats', owner.tripId);
+    await openRoute('Stats', { tripId: owner.tripId });
   }
 
   async function isLinkUnchanged() {

@@ -1,7 +1,8 @@
 import { connectOwner, createFakeServices } from '../../../../dev/fakes';
-import { AuthorApp, pressChoice } from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
 import {
   pressButton,
+  pressChoice,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
 

@@ -1,14 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  AuthorApp,
-  FLORENCE,
-  getRouteName,
-  pressChoice,
-} from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
 import { createJpeg, createMovie } from '../../../../dev/testing/mediaFiles';
+import { getRouteName } from '../../../../dev/testing/navigation';
+import { FLORENCE } from '../../../../dev/testing/scenarios';
 import {
   pressButton,
+  pressChoice,
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';

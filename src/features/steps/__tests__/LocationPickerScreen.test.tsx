@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  AuthorApp,
-  emitPlatformEvent,
-  FLORENCE,
-} from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
+import { emitPlatformEvent } from '../../../../dev/testing/platformComponents';
+import { FLORENCE } from '../../../../dev/testing/scenarios';
 import { approximatePosition } from '../../../domain/positions';
 import {
   pressButton,
@@ -37,7 +35,7 @@ const getStep = () => app.listSteps().at(-1);
 test('a pin on the map lets the step sync', async () => {
   await openPickerForPhoto(null);
 
-  await emitPlatformEvent('map', 'mapPress', FLORENCE);
+  await emitPlatformEvent('route-map', 'mapPress', FLORENCE);
   await pressButton(CONFIRM_LABEL);
   await pressButton('Done');
 
@@ -47,7 +45,7 @@ test('a pin on the map lets the step sync', async () => {
 test('a pin past the 180th meridian is stored in range', async () => {
   await openPickerForPhoto(null);
 
-  await emitPlatformEvent('map', 'mapPress', { ...FIJI, lon: 180.5 });
+  await emitPlatformEvent('route-map', 'mapPress', { ...FIJI, lon: 180.5 });
   await pressButton(CONFIRM_LABEL);
 
   expect(getStep().position).toEqual(FIJI);
@@ -56,7 +54,7 @@ test('a pin past the 180th meridian is stored in range', async () => {
 test("a later photo's GPS does not move a pin", async () => {
   app.addPhoto('later.jpg');
   await openPickerForPhoto(null);
-  await emitPlatformEvent('map', 'mapPress', FIJI);
+  await emitPlatformEvent('route-map', 'mapPress', FIJI);
   await pressButton(CONFIRM_LABEL);
 
   await pressButton('Add photos or videos');
@@ -105,7 +103,7 @@ test('"Same as the previous step" takes its position and place', async () => {
 
 test('"From the photo" undoes a pin', async () => {
   await openPickerForPhoto(FLORENCE);
-  await emitPlatformEvent('map', 'mapPress', FIJI);
+  await emitPlatformEvent('route-map', 'mapPress', FIJI);
   await pressButton(CONFIRM_LABEL);
 
   await pressButton(/^Location/);

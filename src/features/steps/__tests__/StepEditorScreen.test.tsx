@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  AuthorApp,
-  emitPlatformEvent,
-  FLORENCE,
-  getRouteName,
-} from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
 import { createJpeg, createMovie } from '../../../../dev/testing/mediaFiles';
+import { getRouteName } from '../../../../dev/testing/navigation';
+import { emitPlatformEvent } from '../../../../dev/testing/platformComponents';
+import { FLORENCE } from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   setUpFakeTimers,
@@ -83,7 +81,7 @@ describe('position and time', () => {
 
     await pressButton(/^Time/);
     const deviceClock = new Date(2026, 5, 10, 18, 45);
-    await emitPlatformEvent('dateTimePicker', 'confirm', deviceClock);
+    await emitPlatformEvent('date-picker', 'confirm', deviceClock);
 
     expect(getStep().takenAt).toBe('2026-06-10T16:45:00.000Z');
   });

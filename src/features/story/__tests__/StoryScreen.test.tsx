@@ -2,15 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createJournal,
-  getCurrentRoute,
   openApp,
-  openRoute,
   setUpJournalTests,
-  swipePager,
-} from '../../../../dev/testing/journalHarness';
+} from '../../../../dev/testing/journalScenario';
+import {
+  getCurrentRoute,
+  getRouteName,
+  openRoute,
+} from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,
+  swipePager,
 } from '../../../../dev/testing/screenActions';
 import { revokeShareLink } from '../../../api';
 
@@ -199,7 +202,7 @@ describe('the step menu', () => {
     expect(journal.server.database.steps.get(stepIds.venice).isDeleted).toBe(
       true,
     );
-    expect(getCurrentRoute().name).toBe('Trip');
+    expect(getRouteName()).toBe('Trip');
   });
 });
 

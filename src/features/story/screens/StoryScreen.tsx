@@ -28,6 +28,7 @@ import { CommentsSheet } from '../../comments';
 import { MissingStep } from '../components/MissingStep';
 import { type PlaybackProps, StoryVideo } from '../components/StoryVideo';
 import { useIsForeground } from '../hooks/useIsForeground';
+import { useNotificationReadMarks } from '../hooks/useNotificationReadMarks';
 import { useStepVisit } from '../hooks/useStepVisit';
 import { StoryView } from './StoryScreen.view';
 
@@ -105,18 +106,18 @@ function LoadedStory({
         viewer={state.viewer}
         isEnded={state.isEnded}
         subtitle={joinLabels(entry.step.placeName, formatDayLabel(entry.day))}
-        // A sheet is drawn above every screen, including one that covers this story.
-        isOpen={showsComments && isFocused}
+        isOpen={showsComments}
         onClose={() => navigation.setParams({ showsComments: false })}
       />
     </>
   );
 }
 
-/** The route's params are the position, so a notification can move an open story. */
+/** The route's params are the position in the story. */
 export function StoryScreen(props: RootScreenProps<'Story'>) {
   const { tripId, stepId } = props.route.params;
   const state = useTrip(tripId);
+  useNotificationReadMarks(props.route.params);
   const timeline = useMemo(
     () =>
       state.status === 'ready'

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { AuthorApp, getRouteName } from '../../../../dev/testing/authorApp';
+import { AuthorApp } from '../../../../dev/testing/AuthorApp';
+import { getRouteName } from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,

@@ -2,11 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createJournal,
-  getCurrentRoute,
   openApp,
-  openRoute,
   setUpJournalTests,
-} from '../../../../dev/testing/journalHarness';
+} from '../../../../dev/testing/journalScenario';
+import {
+  getCurrentRoute,
+  getRouteName,
+  openRoute,
+} from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,
@@ -73,7 +76,7 @@ describe('a new trip', () => {
       .mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Create trip');
     expect(screen.getByText(/Could not save on this phone/)).toBeOnTheScreen();
-    expect(getCurrentRoute().name).toBe('TripEditor');
+    expect(getRouteName()).toBe('TripEditor');
   });
 });
 
@@ -109,7 +112,7 @@ describe('an existing trip', () => {
       await typeText('Title', 'Southbound');
       await pressButton('Back');
       await pressButton(answer);
-      expect(getCurrentRoute().name).toBe(expectedRoute);
+      expect(getRouteName()).toBe(expectedRoute);
     },
   );
 

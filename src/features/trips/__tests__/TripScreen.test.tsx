@@ -3,15 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../../dev/in-memory-server';
 import {
   createJournal,
-  getCurrentRoute,
   openApp,
-  openRoute,
   setUpJournalTests,
-  swipePager,
-} from '../../../../dev/testing/journalHarness';
+} from '../../../../dev/testing/journalScenario';
+import { getCurrentRoute, openRoute } from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,
+  swipePager,
 } from '../../../../dev/testing/screenActions';
 import { revokeShareLink } from '../../../api';
 
@@ -278,6 +277,7 @@ describe('the banner', () => {
     const { server, owner, tripId } = await createItalyJournal();
     server.setFault(() => 'timeout');
     await openTrip(owner, tripId);
+    expect(screen.getByText('Could not check for news')).toBeOnTheScreen();
     server.setFault(null);
     await pressButton('Retry');
     expect(screen.queryByText('Could not check for news')).toBeNull();

@@ -4,11 +4,13 @@ import { createStepSeries } from '../../../../dev/fixtures';
 import {
   createJournal,
   openApp,
-  openRoute,
   setUpJournalTests,
+} from '../../../../dev/testing/journalScenario';
+import { openRoute } from '../../../../dev/testing/navigation';
+import {
+  runAndSettle,
   swipePager,
-} from '../../../../dev/testing/journalHarness';
-import { runAndSettle } from '../../../../dev/testing/screenActions';
+} from '../../../../dev/testing/screenActions';
 
 setUpJournalTests();
 
@@ -40,7 +42,7 @@ async function createLongJournal(stepCount) {
 }
 
 /** Every render creates elements, so their number measures what `action` re-renders. */
-async function countWork(action) {
+async function countRenderedElements(action) {
   const jsxRuntime = require('react/jsx-runtime');
   const spies = [jest.spyOn(jsxRuntime, 'jsx'), jest.spyOn(jsxRuntime, 'jsxs')];
   await action();
@@ -63,7 +65,7 @@ async function openTrip(tripId, stepId) {
 async function measureCardSwipe(stepCount) {
   const { tripId } = await createLongJournal(stepCount);
   await openTrip(tripId, SELECTED_STEP_ID);
-  return countWork(() => swipePager('step-pager', -400));
+  return countRenderedElements(() => swipePager('step-pager', -400));
 }
 
 function createStorySwipeMeasurement(pagerTestId) {
@@ -71,7 +73,7 @@ function createStorySwipeMeasurement(pagerTestId) {
     const { tripId } = await createLongJournal(stepCount);
     await openTrip(tripId, SELECTED_STEP_ID);
     await openRoute('Story', { tripId, stepId: SELECTED_STEP_ID });
-    return countWork(() => swipePager(pagerTestId, -600));
+    return countRenderedElements(() => swipePager(pagerTestId, -600));
   };
 }
 
@@ -83,7 +85,7 @@ async function measureUploadProgress(stepCount) {
   const stepId = await act(() => addStep(4, { mediaKinds: ['photo'] }));
   await openTrip(tripId, stepId);
   const [{ onProgress }] = uploadRange.mock.lastCall;
-  return countWork(() => runAndSettle(() => onProgress(50)));
+  return countRenderedElements(() => runAndSettle(() => onProgress(50)));
 }
 
 test.each([

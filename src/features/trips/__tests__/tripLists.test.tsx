@@ -2,11 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createJournal,
-  getCurrentRoute,
   openApp,
-  openRoute,
   setUpJournalTests,
-} from '../../../../dev/testing/journalHarness';
+} from '../../../../dev/testing/journalScenario';
+import {
+  getCurrentRoute,
+  getRouteName,
+  openRoute,
+} from '../../../../dev/testing/navigation';
 import {
   pressButton,
   runAndSettle,
@@ -43,6 +46,20 @@ describe('the Trips tab', () => {
     });
   });
 
+  test('points to the unsent step of a trip that was deleted elsewhere', async () => {
+    const { owner, tripId, addCoauthor, addStep } = await createJournal();
+    const coauthor = await addCoauthor();
+    coauthor.services.network.setState({ isConnected: false });
+    await addStep(1, { placeName: 'Thun' }, coauthor);
+    await owner.client.trips.deleteTrip(tripId);
+    await openApp(coauthor);
+    await runAndSettle(() =>
+      coauthor.services.network.setState({ isConnected: true }),
+    );
+    await pressButton(/Something did not upload/);
+    expect(screen.getByText('Thun')).toBeOnTheScreen();
+  });
+
   test('invites an owner without trips to create one', async () => {
     const { owner, tripId } = await createJournal();
     await owner.client.trips.deleteTrip(tripId);
@@ -64,7 +81,7 @@ describe('the Trips tab', () => {
     await openApp(await addCoauthor());
     expect(screen.queryByRole('button', { name: 'New trip' })).toBeNull();
     await pressButton('Enter an invite code');
-    expect(getCurrentRoute().name).toBe('ServerConnect');
+    expect(getRouteName()).toBe('ServerConnect');
   });
 
   test('loads a change on pull to refresh', async () => {
@@ -84,7 +101,7 @@ describe('the Following tab', () => {
     await openApp((await createJournal()).owner);
     await openRoute('Tabs', { screen: 'Following' });
     await pressButton('Open a trip link');
-    expect(getCurrentRoute().name).toBe('LinkEntry');
+    expect(getRouteName()).toBe('LinkEntry');
   });
 
   test('marks a trip as ended once its link is revoked', async () => {

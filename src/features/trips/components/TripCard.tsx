@@ -9,9 +9,10 @@ import {
   SyncSummaryBadge,
   Text,
   Touchable,
+  useFontScale,
 } from '../../../components';
 import { isAuthor } from '../../../domain/permissions';
-import { getTripPhase } from '../../../domain/tripSummary';
+import { getTripPhase, listActiveAuthors } from '../../../domain/tripSummary';
 import { formatTripDates, joinLabels } from '../../../i18n/journalLabels';
 import type { TripListEntry } from '../../../sync';
 import { colors, radii, spacing } from '../../../theme/tokens';
@@ -33,11 +34,10 @@ export function TripCard({
   onOpenOutbox,
 }: TripCardProps) {
   const { t } = useTranslation('trips');
+  const hasLargeText = useFontScale() > 1;
   const { trip, viewer, sync, isEnded } = entry;
   const phase = isEnded ? 'ended' : getTripPhase(trip, today);
-  const authorNames = trip.authors
-    .filter(author => author.isActive)
-    .map(author => author.name);
+  const authorNames = listActiveAuthors(trip).map(author => author.name);
 
   return (
     <View>
@@ -52,7 +52,7 @@ export function TripCard({
           variant="preview"
           dominantColor={trip.coverColor}
         />
-        <Scrim edge="bottom" height="70%" />
+        <Scrim edge="bottom" height={hasLargeText ? '100%' : '70%'} />
         <Text variant="heading" color={colors.onDark} numberOfLines={2}>
           {trip.title}
         </Text>

@@ -73,7 +73,7 @@ const meta = {
 } satisfies Meta<typeof InteractiveTripView>;
 
 export default meta;
-type Story = StoryObj<typeof meta>;
+type Story = StoryObj<typeof InteractiveTripView>;
 
 export const Running: Story = {};
 export const Finished: Story = { args: { today: '2026-09-01' } };

@@ -3,11 +3,11 @@ import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
+import { getRouteName } from '../../../../dev/testing/navigation';
 import {
   runAndSettle,
   setUpFakeTimers,
 } from '../../../../dev/testing/screenActions';
-import { getRouteName } from '../../../../dev/testing/authorApp';
 import { getSyncClient } from '../../../sync';
 import './fakeNativeFs';
 

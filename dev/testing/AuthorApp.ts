@@ -1,6 +1,5 @@
 /* Drives the whole app as a signed-in owner, under Jest's fake timers. */
-import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Position, Step } from '../../src/domain/types';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -15,45 +14,16 @@ import {
 import { connectOwner, createFakeServices, type FakeServices } from '../fakes';
 import { InMemoryServer } from '../in-memory-server';
 import { createJpeg } from './mediaFiles';
+import { FAKE_COMPONENTS } from './platformComponents';
 import { renderApp } from './renderApp';
-import { pressButton, runAndSettle } from './screenActions';
-
-export const FLORENCE: Position = { lat: 43.773, lon: 11.256 };
-export const JUNE_TRIP = {
-  title: 'Alps to Sicily',
-  description: null,
-  startDate: '2026-06-01',
-  endDate: '2026-06-20',
-};
-
-export async function pressChoice(
-  role: 'checkbox' | 'radio',
-  name: RegExp,
-): Promise<void> {
-  await runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
-}
-
-/** Calls a prop of the platform's map or date picker, as a gesture would. */
-export async function emitPlatformEvent(
-  testId: 'map' | 'dateTimePicker',
-  eventName: string,
-  value: unknown,
-): Promise<void> {
-  await runAndSettle(() =>
-    fireEvent(screen.getByTestId(testId), eventName, value),
-  );
-}
-
-export function getRouteName(): string | undefined {
-  return navigationRef.getCurrentRoute()?.name;
-}
+import { FLORENCE, JUNE_TRIP, STEP_FIELDS } from './scenarios';
+import { pressButton, pressChoice, runAndSettle } from './screenActions';
 
 export class AuthorApp {
   readonly server = new InMemoryServer();
   services: FakeServices = createFakeServices({
     server: this.server,
-    RouteMap: props => <View testID="map" {...props} />,
-    DateTimePicker: props => <View testID="dateTimePicker" {...props} />,
+    ...FAKE_COMPONENTS,
   });
   tripId = '';
 
@@ -124,10 +94,8 @@ export class AuthorApp {
   async createSentStep(fields: Partial<StepFields> = {}): Promise<string> {
     const stepId = createId();
     const step = {
-      position: FLORENCE,
-      placeName: 'Florence',
+      ...STEP_FIELDS,
       takenAt: '2026-06-09T07:00:00Z',
-      utcOffsetMinutes: 120,
       text: 'First draft',
       ...fields,
     };

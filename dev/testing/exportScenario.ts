@@ -4,7 +4,7 @@ import type { StepFields } from '../../src/sync';
 import { connectOwner, createFakeServices } from '../fakes';
 import { InMemoryServer } from '../in-memory-server';
 import { FakePhotoServer } from '../photo-server/FakePhotoServer';
-import { STEP_FIELDS } from './scenarios';
+import { JUNE_TRIP, STEP_FIELDS } from './scenarios';
 
 interface ScenarioOptions {
   photoCount?: number;
@@ -20,7 +20,7 @@ interface MediaOptions extends Partial<StepFields> {
 /** An owner's uploaded trip, and a photo server that the phone can reach. */
 export async function createExportScenario({
   photoCount = 3,
-  title = 'Alps to Sicily',
+  title = JUNE_TRIP.title,
   immichVersion,
 }: ScenarioOptions = {}) {
   const server = new InMemoryServer();
@@ -28,9 +28,8 @@ export async function createExportScenario({
   const services = createFakeServices({ server, otherServers: [photoServer] });
   const client = await connectOwner(services, server);
   const tripId = await client.trips.saveTrip({
+    ...JUNE_TRIP,
     title,
-    description: null,
-    startDate: '2026-06-01',
     endDate: null,
   });
 

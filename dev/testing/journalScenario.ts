@@ -1,18 +1,4 @@
-import { View } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
-
 import type { MediaKind } from '../../src/domain/types';
-import { navigationRef } from '../../src/navigation/navigationRef';
-import type { RootStackParamList } from '../../src/navigation/types';
-import type {
-  DateTimePickerProps,
-  RouteMapProps,
-  VideoPlayerProps,
-} from '../../src/platform/components';
 import type { Services } from '../../src/platform/services';
 import type { StepFields, SyncClient, TripFields } from '../../src/sync';
 import {
@@ -23,8 +9,10 @@ import {
   type FakeServices,
 } from '../fakes';
 import { InMemoryServer } from '../in-memory-server';
+import { FAKE_COMPONENTS } from './platformComponents';
 import { renderApp } from './renderApp';
-import { runAndSettle, setUpFakeTimers } from './screenActions';
+import { JUNE_TRIP } from './scenarios';
+import { setUpFakeTimers } from './screenActions';
 
 /** Day 12 of the trip that `createJournal` creates. */
 const NOW = new Date('2026-06-12T12:00:00Z');
@@ -47,32 +35,6 @@ export function setUpJournalTests(): void {
   });
 }
 
-function RouteMap({ markers, onMarkerPress, ...props }: RouteMapProps) {
-  return (
-    <View {...props} testID="route-map">
-      {markers.map(({ id, accessibilityLabel, content }) => (
-        <View
-          key={id}
-          accessible
-          accessibilityLabel={accessibilityLabel}
-          onTouchEnd={() => onMarkerPress?.(id)}
-        >
-          {content}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-/** Host views that expose their props to a test. */
-const PROBE_COMPONENTS = {
-  RouteMap,
-  VideoPlayer: (props: VideoPlayerProps) => <View {...props} testID="video" />,
-  DateTimePicker: (props: DateTimePickerProps) => (
-    <View {...props} testID="date-picker" />
-  ),
-};
-
 /** An owner's trip from 1 to 20 June on a new server. */
 export async function createJournal(
   tripFields: Partial<TripFields> = {},
@@ -81,7 +43,7 @@ export async function createJournal(
   async function createDevice(
     connect: (services: Services) => Promise<SyncClient>,
   ): Promise<Device> {
-    const services = createFakeServices({ server, ...PROBE_COMPONENTS });
+    const services = createFakeServices({ server, ...FAKE_COMPONENTS });
     const client = await connect(services);
     startedClients.push(client);
     return { services, client };
@@ -89,10 +51,7 @@ export async function createJournal(
 
   const owner = await createDevice(services => connectOwner(services, server));
   const tripId = await owner.client.trips.saveTrip({
-    title: 'Alps to Sicily',
-    description: null,
-    startDate: '2026-06-01',
-    endDate: '2026-06-20',
+    ...JUNE_TRIP,
     ...tripFields,
   });
   await owner.client.outbox.flushOutbox();
@@ -154,29 +113,4 @@ export async function createJournal(
 export async function openApp({ services, client }: Device): Promise<void> {
   await client.settings.updateSettings({ hasSeenRecoveryOffer: true });
   await renderApp(services);
-}
-
-export function openRoute<Name extends keyof RootStackParamList>(
-  name: Name,
-  params?: RootStackParamList[Name],
-): Promise<void> {
-  return runAndSettle(() =>
-    navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }),
-  );
-}
-
-export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
-}
-
-/** Drags the `Pager` named `testID`; a negative `distance` turns forward. */
-export function swipePager(testID: string, distance: number): Promise<void> {
-  const translation = { translationX: distance, translationY: distance };
-  return runAndSettle(() =>
-    fireGestureHandler(getByGestureTestId(testID), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
-      { state: State.END, velocityX: 0, velocityY: 0, ...translation },
-    ]),
-  );
 }
