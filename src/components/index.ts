@@ -1,7 +1,7 @@
 export { Avatar } from './basics/Avatar';
 export { Button } from './basics/Button';
 export { Chip } from './basics/Chip';
-export { FontScaleLimit } from './basics/FontScaleLimit';
+export { FontScaleLimit, useFontScale } from './basics/FontScaleLimit';
 export { IconButton } from './basics/IconButton';
 export { IconTile } from './basics/IconTile';
 export { Text } from './basics/Text';

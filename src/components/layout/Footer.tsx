@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme/tokens';
+import { FontScaleLimit } from '../basics/FontScaleLimit';
 
 export function Footer({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
@@ -14,7 +15,7 @@ export function Footer({ children }: { children: ReactNode }) {
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

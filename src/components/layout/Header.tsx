@@ -54,7 +54,7 @@ export function Header({
                 variant="headline"
                 align="center"
                 accessibilityRole="header"
-                numberOfLines={1}
+                numberOfLines={2}
               >
                 {title}
               </Text>

@@ -35,7 +35,7 @@ function Placeholder({ hasLabel }: { hasLabel: boolean }) {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.placeholder}>
+    <View style={[styles.placeholder, hasLabel && styles.labelled]}>
       <ImageOff size={hasLabel ? 36 : 20} color={colors.onDarkSecondary} />
       {hasLabel && (
         <Text variant="secondary" color={colors.onDark} align="center">
@@ -113,4 +113,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     backgroundColor: colors.photoControl,
   },
+  // Keeps the label above a story's caption.
+  labelled: { paddingBottom: '40%' },
 });

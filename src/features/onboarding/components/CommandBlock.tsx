@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   },
   command: {
     flex: 1,
+    minWidth: 0,
     paddingVertical: spacing.md,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
     fontSize: 13,

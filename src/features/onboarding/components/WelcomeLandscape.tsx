@@ -10,6 +10,8 @@ import Svg, {
 
 import { colors, illustrationColors as palette } from '../../../theme/tokens';
 
+export const LANDSCAPE_SIZE = { width: 390, height: 340 };
+
 /** Fills its parent, anchored at the bottom so that the headline stays on dark hills. */
 export function WelcomeLandscape() {
   return (
@@ -17,7 +19,7 @@ export function WelcomeLandscape() {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 390 340"
+        viewBox={`0 0 ${LANDSCAPE_SIZE.width} ${LANDSCAPE_SIZE.height}`}
         preserveAspectRatio="xMidYMax slice"
       >
         <Defs>

@@ -10,13 +10,13 @@ export const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   // Fixed shares keep the frame still when the hint changes.
-  aboveFrame: { flex: 2 },
-  belowFrame: { flex: 3 },
+  aboveFrame: { flex: 1 },
+  belowFrame: { flex: 2 },
   hint: {
     maxWidth: 320,
-    marginTop: spacing.lg,
+    marginTop: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.text,

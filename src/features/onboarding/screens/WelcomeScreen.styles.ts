@@ -11,7 +11,6 @@ const PANEL_OVERLAP = 24;
 
 export const styles = StyleSheet.create({
   hero: {
-    minHeight: 340,
     justifyContent: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: 20,

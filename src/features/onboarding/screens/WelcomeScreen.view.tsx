@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Link from 'lucide-react-native/icons/link';
 import Server from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -15,7 +15,10 @@ import {
 } from '../../../components';
 import { colors } from '../../../theme/tokens';
 import { GuideStep } from '../components/GuideStep';
-import { WelcomeLandscape } from '../components/WelcomeLandscape';
+import {
+  LANDSCAPE_SIZE,
+  WelcomeLandscape,
+} from '../components/WelcomeLandscape';
 import { styles } from './WelcomeScreen.styles';
 
 const STEP_NAMES = ['start', 'code', 'connect'] as const;
@@ -33,6 +36,10 @@ export function WelcomeView({
 }: WelcomeViewProps) {
   const { t } = useTranslation(['onboarding', 'common']);
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  // A wider phone gets a taller picture, so that the sky is not cropped.
+  const heroHeight =
+    LANDSCAPE_SIZE.height * Math.max(1, width / LANDSCAPE_SIZE.width);
 
   return (
     <Screen background="card" hasLightStatusBar>
@@ -40,7 +47,7 @@ export function WelcomeView({
         bounces={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <View style={styles.hero}>
+        <View style={[styles.hero, { minHeight: heroHeight }]}>
           <WelcomeLandscape />
           <View style={styles.brand}>
             <Logo size={32} isInverted />
@@ -56,7 +63,7 @@ export function WelcomeView({
             variant="title"
             color={colors.onDark}
             accessibilityRole="header"
-            maxFontSizeMultiplier={1.15}
+            allowFontScaling={false}
           >
             {t('welcome.headline')}
           </Text>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  mapArea: { flex: 1 },
+  mapArea: { flex: 1, minHeight: '38%' },
   overlay: {
     position: 'absolute',
     top: spacing.md,
@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   // With large text the choices scroll, and the map keeps its share of the screen.
   choices: {
     flexGrow: 0,
-    maxHeight: '40%',
+    flexShrink: 1,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

@@ -27,6 +27,12 @@ import { TripChooser } from '../components/TripChooser';
 import type { StepTextField, StepTextValues } from '../hooks/useStepText';
 import { styles } from './StepEditorScreen.styles';
 
+const STATUS_TONES = {
+  saved: 'success',
+  importing: 'neutral',
+  unsaved: 'danger',
+} as const;
+
 interface StepEditorViewProps
   extends
     Omit<MediaGridProps, 'tripId'>,
@@ -111,17 +117,17 @@ export function StepEditorView(props: StepEditorViewProps) {
   const { t } = useTranslation(['steps', 'common']);
   const isImporting = props.media.some(item => item.isImporting);
   const isSaved = !props.hasSaveFailed && !errors.placeName && !errors.text;
+  const savedStatus = isImporting ? 'importing' : 'saved';
+  const status = isSaved ? savedStatus : 'unsaved';
 
   return (
     <FormScreen
       title={t(props.isNew ? 'editor.newTitle' : 'editor.editTitle')}
       subtitle={
-        isSaved && (
-          <InlineMessage
-            tone={isImporting ? 'neutral' : 'success'}
-            message={t(isImporting ? 'editor.importing' : 'editor.saved')}
-          />
-        )
+        <InlineMessage
+          tone={STATUS_TONES[status]}
+          message={t(`editor.${status}`)}
+        />
       }
       onBack={props.onBack}
       headerAction={

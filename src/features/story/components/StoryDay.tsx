@@ -19,6 +19,11 @@ import { StoryProgress } from './StoryProgress';
 import type { PlaybackProps } from './StoryVideo';
 
 /** Without `pageId`, or once that page is gone, the step's first page is meant. */
+const BOTTOM_SCRIMS = {
+  media: { height: 460, opacity: 0.85 },
+  text: { height: 240, opacity: 0.5 },
+};
+
 export interface StoryPosition {
   stepId: string;
   pageId?: string;
@@ -121,7 +126,7 @@ export function StoryDay(props: StoryDayProps) {
       style={styles.pager}
     >
       {page.media && <Scrim edge="top" height={210} opacity={0.7} />}
-      {page.media && <Scrim edge="bottom" height={460} opacity={0.85} />}
+      <Scrim edge="bottom" {...BOTTOM_SCRIMS[page.media ? 'media' : 'text']} />
       <StoryHeader
         day={day}
         step={page.step}

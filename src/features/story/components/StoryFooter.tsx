@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Text, Touchable } from '../../../components';
+import { IconButton, Text, Touchable, useIsNarrow } from '../../../components';
 import type { Day } from '../../../domain/days';
 import type { StoryPage } from '../../../domain/storyPages';
 import { formatDayLabel } from '../../../i18n/journalLabels';
@@ -67,6 +67,9 @@ export function StoryFooter(props: StoryFooterProps) {
   const { step, media } = page;
   const { t } = useTranslation(['story', 'comments']);
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
+  // A text page on a small screen needs the second line for its text.
+  const titleLineCount = isNarrow && !media ? 1 : 2;
 
   return (
     <View
@@ -81,6 +84,8 @@ export function StoryFooter(props: StoryFooterProps) {
             <Text
               variant="caption"
               weight="medium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               color={colors.onDarkSecondary}
             >
               {t('byAuthor', { name: authorName })}
@@ -90,7 +95,7 @@ export function StoryFooter(props: StoryFooterProps) {
             <Text
               variant="title"
               color={colors.onDark}
-              numberOfLines={2}
+              numberOfLines={titleLineCount}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {step.placeName}

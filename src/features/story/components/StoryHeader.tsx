@@ -14,7 +14,7 @@ import type { Step } from '../../../domain/types';
 import { formatDayLabel, joinLabels } from '../../../i18n/journalLabels';
 import { colors, spacing } from '../../../theme/tokens';
 
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.4;
 
 interface StoryHeaderProps {
   day: Day;

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   notice: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    paddingTop: '42%',
+    paddingTop: '52%',
     pointerEvents: 'box-none',
   },
   noticeCard: {

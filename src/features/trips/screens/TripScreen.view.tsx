@@ -157,34 +157,34 @@ export function TripView(props: TripViewProps) {
               />
             </View>
           )}
+          <View
+            onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.bottom,
+              { paddingBottom: Math.max(insets.bottom, spacing.md) },
+            ]}
+          >
+            {entry ? (
+              <>
+                <DayChips
+                  days={timeline.days}
+                  selectedIndex={entry.dayIndex}
+                  onSelect={day => props.onSelectStep(day.steps[0].id)}
+                />
+                <StepCarousel
+                  trip={trip}
+                  entries={timeline.entries}
+                  selectedIndex={selectedIndex}
+                  renderStepStatus={props.renderStepStatus}
+                  onSelect={props.onSelectStep}
+                  onOpen={props.onOpenStep}
+                />
+              </>
+            ) : (
+              <EmptyTripCard isAuthor={props.isAuthor} onAddStep={onAddStep} />
+            )}
+          </View>
         </FontScaleLimit>
-        <View
-          onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
-          style={[
-            styles.bottom,
-            { paddingBottom: Math.max(insets.bottom, spacing.md) },
-          ]}
-        >
-          {entry ? (
-            <FontScaleLimit>
-              <DayChips
-                days={timeline.days}
-                selectedIndex={entry.dayIndex}
-                onSelect={day => props.onSelectStep(day.steps[0].id)}
-              />
-              <StepCarousel
-                trip={trip}
-                entries={timeline.entries}
-                selectedIndex={selectedIndex}
-                renderStepStatus={props.renderStepStatus}
-                onSelect={props.onSelectStep}
-                onOpen={props.onOpenStep}
-              />
-            </FontScaleLimit>
-          ) : (
-            <EmptyTripCard isAuthor={props.isAuthor} onAddStep={onAddStep} />
-          )}
-        </View>
       </View>
       <TripMenu
         trip={trip}

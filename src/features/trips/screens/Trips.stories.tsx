@@ -41,6 +41,12 @@ export const Offline: Story = {
   args: { notice: { type: 'offline', unsentStepCount: 0 } },
 };
 export const ServerOutdated: Story = { args: { notice: { type: 'outdated' } } };
+export const OrphanedWork: Story = {
+  args: {
+    orphanedWork: { tripId: 'deleted-trip', tripTitle: 'Scotland by bike' },
+  },
+};
+
 export const LoadFailed: Story = {
   args: {
     entries: [],
