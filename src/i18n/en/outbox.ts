@@ -36,6 +36,7 @@ export const outbox = {
   actions: {
     setLocation: 'Set location',
     compare: 'Compare',
+    copyText: 'Copy text',
   },
   uploadProgress: 'Upload progress',
   notices: {

@@ -3,7 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes';
 import { InMemoryServer } from '../../../../dev/in-memory-server';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { createOwnerWithTrip } from '../../../../dev/testing/scenarios';
+import {
+  createOwnerWithTrip,
+  postStep,
+} from '../../../../dev/testing/scenarios';
 import {
   pressButton,
   runAndSettle,
@@ -136,4 +139,17 @@ test('an invite for another server asks before it replaces the session', async (
   expect(getSyncClient(services).getTripAccess(tripId).serverUrl).toBe(
     server.url,
   );
+});
+
+test('a code for another account says whose unsent work waits', async () => {
+  const owner = await createOwnerWithTrip();
+  const { server, services } = owner;
+  server.restoreBackup(new InMemoryServer().createBackup());
+  await postStep(owner);
+  await renderApp(services);
+  await pressButton(/You were signed out/);
+
+  await submitForm(server.url, server.createOwnerCode());
+
+  expect(screen.getByText(/waits until Lea signs in/)).toBeOnTheScreen();
 });

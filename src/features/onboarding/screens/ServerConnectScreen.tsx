@@ -3,11 +3,12 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components';
+import { showToast, useConfirm } from '../../../components';
 import { formatCode, parseServerUrl } from '../../../domain/links';
 import { formatServerHost } from '../../../domain/serverHost';
 import {
   useExpiredSession,
+  useOutboxEntries,
   useSession,
   useSettings,
   useSyncClient,
@@ -41,7 +42,9 @@ export function ServerConnectScreen({
   const { displayName } = useSettings();
   const session = useSession();
   const expiredSession = useExpiredSession();
-  const currentUrl = (session ?? expiredSession)?.serverUrl;
+  const currentSession = session ?? expiredSession;
+  const currentUrl = currentSession?.serverUrl;
+  const hasUnsentWork = useOutboxEntries().some(entry => entry.isAuthored);
 
   const form = useForm({
     resolver: zodResolver(connectSchema),
@@ -95,11 +98,14 @@ export function ServerConnectScreen({
     }
     setCheckedUrl(serverUrl);
     try {
-      await client.session.connect({
+      const { userId } = await client.session.connect({
         serverUrl,
         code,
         name: name || undefined,
       });
+      if (currentSession && currentSession.userId !== userId && hasUnsentWork) {
+        showToast(t('connect.otherUser', { name: currentSession.name }));
+      }
     } catch (error) {
       const { field, message } = describeConnectError(error);
       setError(field, { message });

@@ -33,6 +33,7 @@ export default {
     ),
     onRetry() {},
     onRetryAll() {},
+    onCopyText() {},
     onDiscard() {},
     onSetLocation() {},
     onCompare() {},
@@ -76,6 +77,11 @@ export const ServerOutdated: Story = {
 export const Failed: Story = {
   args: {
     entries: [
+      createEntry({
+        status: 'failed',
+        failureCode: 'not_found',
+        unsentText: 'Up the dome',
+      }),
       createUpload('dome', { status: 'failed', failureCode: 'storage_full' }),
       createUpload('river', {
         status: 'failed',

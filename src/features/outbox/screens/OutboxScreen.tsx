@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar, showErrorToast, useConfirm } from '../../../components';
+import {
+  ProgressBar,
+  showErrorToast,
+  useConfirm,
+  useCopyText,
+} from '../../../components';
 import {
   useOutboxEntries,
   useRestoreReports,
@@ -26,6 +31,7 @@ export function OutboxScreen({ navigation, route }: RootScreenProps<'Outbox'>) {
   const tripId = route.params?.tripId;
   const client = useSyncClient();
   const confirm = useConfirm();
+  const copyText = useCopyText();
   const entries = useOutboxEntries(tripId);
   const restoreReports = useRestoreReports();
   const serverInfo = useServerInfo(tripId);
@@ -63,6 +69,7 @@ export function OutboxScreen({ navigation, route }: RootScreenProps<'Outbox'>) {
       onRetryAll={() =>
         client.outbox.retryAll({ tripId }).catch(showErrorToast)
       }
+      onCopyText={copyText}
       onDiscard={discardEntry}
       onSetLocation={entry => openStep('LocationPicker', entry)}
       onCompare={entry => openStep('EditConflict', entry)}

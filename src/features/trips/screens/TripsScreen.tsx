@@ -4,6 +4,7 @@ import {
   useAuthoredTrips,
   useExpiredSession,
   useNetworkState,
+  useOutboxEntries,
   useServerInfo,
   useSession,
   useTripListStatus,
@@ -19,6 +20,13 @@ export function TripsScreen() {
   const expiredSession = useExpiredSession();
   const server = useServerInfo();
   const { isLoading, error } = useTripListStatus();
+  const entries = useAuthoredTrips();
+  const orphanedWork = useOutboxEntries().find(
+    ({ isAuthored, status, tripId }) =>
+      isAuthored &&
+      status === 'failed' &&
+      !entries.some(({ trip }) => trip.id === tripId),
+  );
   const notice = selectTripNotice({
     isOutdated: server?.isOutdated,
     isConnected: useNetworkState().isConnected,
@@ -28,7 +36,8 @@ export function TripsScreen() {
   return (
     <TripsView
       {...useTripListActions()}
-      entries={useAuthoredTrips()}
+      entries={entries}
+      orphanedWork={orphanedWork}
       account={session?.role ?? (expiredSession ? 'expired' : 'none')}
       isLoading={isLoading}
       notice={notice}

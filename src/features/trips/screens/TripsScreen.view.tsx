@@ -15,6 +15,8 @@ import {
 } from '../../../components';
 import type { AuthorRole } from '../../../domain/types';
 import { getErrorMessage } from '../../../i18n';
+import type { OutboxEntry } from '../../../sync';
+import { OrphanedWorkBanner } from '../components/OrphanedWorkBanner';
 import { TripBanner } from '../components/TripBanner';
 import {
   TripList,
@@ -45,6 +47,8 @@ interface TripsViewProps extends TripListProps {
   account: AuthorRole | 'expired' | 'none';
   isLoading: boolean;
   notice: TripNotice | null;
+  /** A failed write to a trip that is not in `entries`. */
+  orphanedWork?: Pick<OutboxEntry, 'tripId' | 'tripTitle'>;
   /** A one-time offer, shown under the title. */
   offer?: ReactNode;
   onCreate(): void;
@@ -56,6 +60,7 @@ export function TripsView({
   account,
   isLoading,
   notice,
+  orphanedWork,
   offer,
   onCreate,
   onConnect,
@@ -67,28 +72,38 @@ export function TripsView({
   const emptyState = EMPTY_STATES[account];
   const onAdd = isOwner ? onCreate : onConnect;
 
-  const banner =
-    account === 'expired' ? (
-      <Banner
-        icon={LogIn}
-        tone="warning"
-        title={t('banner.signedOut.title')}
-        message={t('banner.signedOut.message')}
-        onPress={onConnect}
-      />
-    ) : (
-      notice && (
+  function renderBanner() {
+    if (account === 'expired') {
+      return (
+        <Banner
+          icon={LogIn}
+          tone="warning"
+          title={t('banner.signedOut.title')}
+          message={t('banner.signedOut.message')}
+          onPress={onConnect}
+        />
+      );
+    }
+    if (notice) {
+      return (
         <TripBanner
           notice={notice}
           onRetry={listProps.onRefresh}
           onOpenUpdateGuide={onOpenUpdateGuide}
         />
-      )
-    );
+      );
+    }
+    return orphanedWork ? (
+      <OrphanedWorkBanner
+        tripTitle={orphanedWork.tripTitle}
+        onPress={() => listProps.onOpenOutbox(orphanedWork.tripId)}
+      />
+    ) : null;
+  }
 
   function renderContent() {
     if (listProps.entries.length > 0) {
-      return <TripList {...listProps} header={banner} />;
+      return <TripList {...listProps} header={renderBanner()} />;
     }
     if (notice?.type === 'refreshFailed') {
       return (
@@ -104,7 +119,7 @@ export function TripsView({
     }
     return (
       <>
-        <View style={styles.banner}>{banner}</View>
+        <View style={styles.banner}>{renderBanner()}</View>
         <EmptyState
           illustration={emptyState.illustration}
           title={t(`list.${emptyState.text}.title`)}
