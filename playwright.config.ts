@@ -16,6 +16,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: true,
   retries: 0,
+  preserveOutput: 'failures-only',
   fullyParallel: true,
   // The extra worker uses the CPU while another waits for an animation or a backoff.
   workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),

@@ -7,6 +7,7 @@ import type { ApiAuthor } from '../dev/api/ApiAuthor';
 import type { FakePhotoServer } from '../dev/photo-server/FakePhotoServer';
 import { startPhotoServer } from '../dev/photo-server/startPhotoServer';
 import type { TripRecord } from '../src/api';
+import { confirmDialog, openTab, openTripMenuItem } from './flows/social';
 import { getStepCard, openTrip } from './flows/trips';
 import {
   createPhoto,
@@ -34,14 +35,8 @@ async function addPhotos(api: ApiAuthor, trip: TripRecord, count: number) {
   return media;
 }
 
-function openTab(device: Device, name: string) {
-  return device.page.getByRole('tab', { name }).tap();
-}
-
-async function openExport(device: Device, trip: TripRecord) {
-  await openTrip(device, trip);
-  await device.tapButton('Trip menu');
-  await device.tapButton('Export');
+function openExport(device: Device, trip: TripRecord) {
+  return openTripMenuItem(device, trip, 'Export');
 }
 
 async function connectPhotoServer(device: Device, server: FakePhotoServer) {
@@ -59,10 +54,7 @@ async function clearCache(device: Device) {
   await openTab(device, 'Settings');
   await device.tapButton(/^Offline cache/);
   await device.tapButton('Clear cache');
-  await device.page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Clear cache' })
-    .tap();
+  await confirmDialog(device, 'Clear cache');
   await device.getText('Cache cleared').waitFor();
 }
 

@@ -1,27 +1,9 @@
 import { buildConnectAppLink, buildFollowAppLink } from '../src/domain/links';
+import { connectWithCode, submitConnectForm } from './flows/social';
 import { createPhoto, expect, test, type Device } from './support';
 
 const EMPTY_TRIPS_TEXT = 'No trips yet – create one';
 const WRONG_CODE = 'K7QM-2XWD';
-
-async function submitConnectForm(
-  device: Device,
-  serverUrl: string,
-  code: string,
-) {
-  await device.getField('Server address').fill(serverUrl);
-  await device.getField('Invite code').fill(code);
-  await device.tapButton('Connect');
-}
-
-async function connectFromWelcome(
-  device: Device,
-  serverUrl: string,
-  code: string,
-) {
-  await device.tapButton('Connect my server');
-  await submitConnectForm(device, serverUrl, code);
-}
 
 test('acceptance 1: a fresh install shows the self-hosting guide, and later no trips', async ({
   device,
@@ -31,7 +13,7 @@ test('acceptance 1: a fresh install shows the self-hosting guide, and later no t
   await expect(device.getText('Run your own server')).toBeVisible();
   await expect(device.getText('Copy the owner code')).toBeVisible();
 
-  await connectFromWelcome(
+  await connectWithCode(
     device,
     server.url,
     await server.admin.createOwnerCode(),
@@ -48,7 +30,7 @@ test('acceptance 2: a wrong code shows "Invalid code", and the owner code leads 
 }) => {
   monitor.allowFailedRequests();
 
-  await connectFromWelcome(device, server.url, WRONG_CODE);
+  await connectWithCode(device, server.url, WRONG_CODE);
   await expect(device.getText('Invalid code')).toBeVisible();
   await submitConnectForm(
     device,
@@ -65,7 +47,7 @@ test.describe('bad input gets its own message and stays in the form', () => {
     serverUrl: string,
     expectedMessage: string | RegExp,
   ) {
-    await connectFromWelcome(device, serverUrl, WRONG_CODE);
+    await connectWithCode(device, serverUrl, WRONG_CODE);
 
     await expect(device.getText(expectedMessage)).toBeVisible();
     await expect(device.getField('Server address')).toHaveValue(serverUrl);

@@ -13,7 +13,7 @@ import psycopg
 import redis
 from django.conf import settings
 from django.core.management import call_command
-from django.db import connection
+from django.db import connection, transaction
 from psycopg import sql
 
 
@@ -35,6 +35,13 @@ def drop_database() -> None:
         postgres.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(get_database_name()))
 
 
+def delete_all_rows() -> None:
+    """Empty the database. The TRUNCATE of `flush` is slower and can deadlock with a reader."""
+    with transaction.atomic(), connection.cursor() as cursor:
+        for table_name in connection.introspection.django_table_names():
+            cursor.execute(sql.SQL("DELETE FROM {}").format(sql.Identifier(table_name)))
+
+
 def ping_redis() -> None:
     redis.from_url(settings.REDIS_URL).ping()
 
@@ -47,7 +54,13 @@ def clear_redis_namespace() -> None:
 
 COMMANDS = {
     command.__name__: command
-    for command in (create_database, drop_database, ping_redis, clear_redis_namespace)
+    for command in (
+        create_database,
+        drop_database,
+        delete_all_rows,
+        ping_redis,
+        clear_redis_namespace,
+    )
 }
 
 

@@ -30,7 +30,7 @@ export async function resetTemporaryStack(stack: ServerStack): Promise<void> {
   stack.gateway.reset();
   stack.gateway.hasInjectedFault = false;
   stack.mailInbox.messages = [];
-  await stack.admin.runCommand('flush', '--no-input');
+  await stack.admin.runCommand('delete_all_rows');
   await stack.startProcesses();
 }
 

@@ -34,6 +34,16 @@ export async function copyText(device: Device, name: string): Promise<string> {
   return (await device.getState()).clipboardText;
 }
 
+export async function submitConnectForm(
+  device: Device,
+  serverUrl: string,
+  code: string,
+) {
+  await device.getField('Server address').fill(serverUrl);
+  await device.getField('Invite code').fill(code);
+  await device.tapButton('Connect');
+}
+
 /** From Welcome, submits the connect form. */
 export async function connectWithCode(
   device: Device,
@@ -41,9 +51,7 @@ export async function connectWithCode(
   code: string,
 ) {
   await device.tapButton('Connect my server');
-  await device.getField('Server address').fill(serverUrl);
-  await device.getField('Invite code').fill(code);
-  await device.tapButton('Connect');
+  await submitConnectForm(device, serverUrl, code);
 }
 
 /** From Link Entry with a link, gives `name` and lands in Trip View. */
