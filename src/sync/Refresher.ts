@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError, listTrips, toApiError } from '../api';
+import { getDeviceDate } from '../domain/days';
 import { isAuthor } from '../domain/permissions';
+import { getTripPhase } from '../domain/tripSummary';
 import { replaceFollowerWithAuthor } from './accounts/accountData';
 import type { Account } from './accounts/Accounts';
 import { sendRevocations } from './accounts/revocations';
@@ -9,6 +11,7 @@ import type { SyncContext } from './context';
 import type { NotificationCenter } from './notifications/NotificationCenter';
 import { isPending } from './outbox/items';
 import { retryTransientFailures } from './outbox/retryPolicy';
+import type { TripHeader } from './trips/TripCache';
 import type { TripSyncer } from './trips/TripSyncer';
 import { assertUuid } from './util/assertUuid';
 import { CoalescedTask } from './util/tasks';
@@ -100,12 +103,12 @@ export class Refresher {
     const staleHeaders = tripCache
       .listHeaders(account.id)
       .filter(
-        ({ id, cursor, hasContent, isRestoring }) =>
-          !revisions.has(id) ||
-          cursor.epoch !== epoch ||
-          isRestoring ||
-          ((hasContent || tripCache.getContent(id)) &&
-            cursor.revision !== revisions.get(id)),
+        header =>
+          !revisions.has(header.id) ||
+          header.cursor.epoch !== epoch ||
+          header.isRestoring ||
+          (this.needsContent(header) &&
+            header.cursor.revision !== revisions.get(header.id)),
       );
     const unsettledItems = outbox
       .getItems()
@@ -120,5 +123,12 @@ export class Refresher {
         ...failedIds,
       ]),
     ];
+  }
+
+  /** An unfinished trip is cached before it is opened, so its author can write offline. */
+  private needsContent({ id, trip, hasContent }: TripHeader): boolean {
+    const wasOpened =
+      hasContent || this.context.tripCache.getContent(id) !== undefined;
+    return wasOpened || getTripPhase(trip, getDeviceDate()) !== 'finished';
   }
 }

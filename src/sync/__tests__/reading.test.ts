@@ -7,6 +7,7 @@ import {
   createBytes,
   createScenario,
   enableFakeTimers,
+  TRIP_FIELDS,
 } from './scenario';
 
 enableFakeTimers();
@@ -53,8 +54,25 @@ describe('the trip cache', () => {
     expect(owner.getTripState()).toBe(stateBefore);
   });
 
-  it('reports an error for a trip that was never opened and cannot be fetched', async () => {
+  it('opens a running trip offline although it was never opened', async () => {
     const { owner, server, tripId } = await createScenario();
+    await owner.addStep();
+    const services = createFakeServices({ server });
+    const client = await connectOwner(services, server);
+
+    services.network.setState({ isConnected: false });
+
+    expect(await client.trips.openTrip(tripId)).toMatchObject({ steps: [{}] });
+  });
+
+  it('reports an error for a finished trip that was never opened and cannot be fetched', async () => {
+    jest.setSystemTime(new Date('2026-07-01'));
+    const { owner, server, tripId } = await createScenario();
+    await owner.client.trips.saveTrip({
+      ...TRIP_FIELDS,
+      id: tripId,
+      endDate: '2026-06-20',
+    });
     await owner.addStep();
     const services = createFakeServices({ server });
     const client = await connectOwner(services, server);
