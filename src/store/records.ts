@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../platform/device';
 
-export async function listKeys(
+async function listKeys(
   storage: KeyValueStorage,
   prefix: string,
 ): Promise<string[]> {

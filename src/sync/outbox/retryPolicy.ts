@@ -3,7 +3,7 @@ import type { FailureCode } from '../types';
 import { CLEARED_FAILURE, isSilent, type OutboxItem } from './items';
 import type { Outbox } from './Outbox';
 
-export const MAX_ATTEMPT_COUNT = 10;
+const MAX_ATTEMPT_COUNT = 10;
 const BASE_RETRY_DELAY_MS = 5_000;
 export const MAX_RETRY_DELAY_MS = 600_000;
 
