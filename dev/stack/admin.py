@@ -13,6 +13,7 @@ import psycopg
 import redis
 from django.conf import settings
 from django.core.management import call_command
+from django.core.management.sql import emit_post_migrate_signal
 from django.db import connection, transaction
 from psycopg import sql
 
@@ -40,6 +41,8 @@ def delete_all_rows() -> None:
     with transaction.atomic(), connection.cursor() as cursor:
         for table_name in connection.introspection.django_table_names():
             cursor.execute(sql.SQL("DELETE FROM {}").format(sql.Identifier(table_name)))
+        # Its receivers create the rows of a new database, such as ServerState.
+        emit_post_migrate_signal(verbosity=0, interactive=False, db=connection.alias)
 
 
 def ping_redis() -> None:
