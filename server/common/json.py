@@ -39,12 +39,12 @@ class JsonRenderer(BaseRenderer):
         return b"" if data is None else orjson.dumps(data, option=orjson.OPT_UTC_Z)
 
 
-def encode_array(items: Iterable[Any]) -> orjson.Fragment:
+def encode_array(items: Iterable[Any]) -> bytes:
     """Encode `items` one at a time, because Python objects take far more memory than JSON."""
     buffer = bytearray()
     for item in items:
         buffer += b"," + orjson.dumps(item, option=orjson.OPT_UTC_Z)
-    return orjson.Fragment(b"[" + buffer[1:] + b"]")
+    return b"[" + buffer[1:] + b"]"
 
 
 class JsonContentNegotiation(DefaultContentNegotiation):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import HttpResponseBase
+from django.http import HttpResponse, HttpResponseBase
 from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
 from drf_spectacular.types import OpenApiTypes
@@ -99,9 +99,10 @@ class MediaManifestView(APIView):
     @extend_schema(
         operation_id="getMediaManifest", responses=MediaManifestEntrySerializer(many=True)
     )
-    def get(self, request: Request, trip_id: UUID) -> Response:
+    def get(self, request: Request, trip_id: UUID) -> HttpResponse:
         principal = get_principal(request)
         trip = get_readable_trip(principal, trip_id)
         is_author = isinstance(principal, AuthorPrincipal)
         entries = iterate_manifest_entries(trip_id=trip.id, is_author=is_author)
-        return Response(encode_array(entries))
+        # A DRF Response would keep the uncompressed body until the next full garbage collection.
+        return HttpResponse(encode_array(entries), content_type="application/json")

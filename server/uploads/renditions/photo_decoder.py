@@ -20,8 +20,6 @@ from uploads.renditions.sizes import ICON_EDGE, PREVIEW_LONG_EDGE, THUMBNAIL_LON
 # The "200 MP" sensors of phones write 16,320 x 12,240 or 16,384 x 12,288 pixels.
 MAX_PIXEL_COUNT = 16_384 * 12_288
 JPEG_QUALITY = 80
-# Half the CPU time of Lanczos, and within 0.002 SSIM of it after JPEG encoding.
-RESIZE_FILTER = Image.Resampling.BICUBIC
 
 FORMATS_BY_SIGNATURE = {
     rb"\xff\xd8\xff": ("JPEG",),
@@ -76,7 +74,7 @@ def decode_photo(file: io.BufferedReader) -> dict[str, Any]:
 
     width, height = stored_size[::-1] if orientation in SIDEWAYS_ORIENTATIONS else stored_size
     thumbnail_size = fit_size(preview.size, THUMBNAIL_LONG_EDGE)
-    thumbnail = preview.resize(thumbnail_size, RESIZE_FILTER)
+    thumbnail = preview.resize(thumbnail_size, Image.Resampling.LANCZOS)
     icon = crop_icon(thumbnail if min(thumbnail_size) >= ICON_EDGE else preview)
     return {
         "mime_type": MIME_TYPES[str(image.format)],
@@ -112,7 +110,8 @@ def decode_preview(image: Image.Image, orientation: int) -> Image.Image:
     # libjpeg then decodes at 1/2, 1/4 or 1/8 scale. That needs a size with the stored aspect
     # ratio and an image that is not loaded yet, so the transposition comes last.
     image.draft(None, preview_size)
-    resized = convert_to_8_bit(image).resize(preview_size, RESIZE_FILTER, reducing_gap=2)
+    # Less than a halving is left after that, where bicubic nearly equals Lanczos at half the cost.
+    resized = convert_to_8_bit(image).resize(preview_size, Image.Resampling.BICUBIC, reducing_gap=2)
     preview = convert_to_srgb(resized, image.info)
     # The JPEG encoder would copy some entries of `info`, such as the comment.
     preview.info.clear()
