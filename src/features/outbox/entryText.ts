@@ -22,7 +22,9 @@ export function getEntryReason(entry: OutboxEntry): string | null {
       return t(`reasons.${entry.status}`);
     case 'failed':
     case 'retrying':
-      return getErrorMessage(entry.failureCode ?? 'unknown');
+      return entry.failureCode === 'not_found'
+        ? t('reasons.notFound')
+        : getErrorMessage(entry.failureCode ?? 'unknown');
     default:
       return null;
   }

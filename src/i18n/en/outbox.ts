@@ -31,6 +31,7 @@ export const outbox = {
   },
   reasons: {
     needsLocation: 'This step uploads once it has a place on the map.',
+    notFound: 'Its trip or step was deleted, or you no longer have access.',
     conflict: 'Someone else changed this text while you were editing it.',
   },
   actions: {

@@ -59,6 +59,14 @@ test('a refused step shows the reason', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a step whose trip is gone names the cause', async () => {
+  refuseStepWrites('not_found');
+
+  await openOutboxWithStep();
+
+  expect(screen.getByText(/^Its trip or step was deleted/)).toBeOnTheScreen();
+});
+
 test('Retry sends a failed step', async () => {
   refuseStepWrites('permission_denied');
   await openOutboxWithStep();
