@@ -24,6 +24,15 @@ function listChunks(server) {
   return server.gateway.requests.filter(({ path }) => path.endsWith('/upload'));
 }
 
+/** The outbox backs off for 10 s after one failure, and for 20 s after the next. */
+async function waitForAcceptedChunk(server) {
+  await expect
+    .poll(() => listChunks(server).some(({ status }) => status === 204), {
+      timeout: RECOVERY_TIMEOUT_MS,
+    })
+    .toBe(true);
+}
+
 async function expectOriginals(ownerApi, trip, files) {
   const [step] = await waitForSteps(ownerApi, trip, [files.length]);
   const originals = await Promise.all(
@@ -111,11 +120,7 @@ test('a file passes a proxy that cuts long requests', async ({
 
   await addStep(ownerDevice, trip, [photo]);
 
-  await expect
-    .poll(() => listChunks(server).some(({ status }) => status === 204), {
-      timeout: RECOVERY_TIMEOUT_MS,
-    })
-    .toBe(true);
+  await waitForAcceptedChunk(server);
   await expectOriginals(ownerApi, trip, [photo]);
 });
 
@@ -137,6 +142,7 @@ test('an upload resumes at its offset after the app is killed', async ({
 
   await ownerDevice.restart();
 
+  await waitForAcceptedChunk(server);
   await expectOriginals(ownerApi, trip, [photo]);
   expect(listChunks(server)[0].headers['upload-offset']).toBe('1000000');
 });
@@ -162,6 +168,7 @@ for (const status of [502, 401, 200]) {
 
     server.gateway.reset();
 
+    await waitForAcceptedChunk(server);
     await expectOriginals(ownerApi, trip, [photo]);
   });
 }

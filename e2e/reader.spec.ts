@@ -180,9 +180,9 @@ for (const windowOptions of [PHONE, DESKTOP]) {
 
       await revokeShareLink(ownerApi.api, trip.id);
 
-      await expect(page.getByRole('heading')).toHaveText(
+      await expect(page.getByRole('heading')).toHaveText([
         'Link no longer valid',
-      );
+      ]);
       await expectNoAxeViolations(page);
     });
 
