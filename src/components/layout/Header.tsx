@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   wideSlot: { minWidth: 76 },
   slot: { minWidth: MIN_TOUCH_SIZE },
   actionSlot: { alignItems: 'flex-end', paddingRight: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   subtitle: { alignItems: 'center' },
 });

@@ -58,7 +58,7 @@ export function TileMap({
             <Text
               variant="caption"
               color={colors.textSecondary}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
               style={styles.attribution}
             >
               {tiles.attribution}
