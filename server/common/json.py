@@ -3,6 +3,7 @@ from collections.abc import Iterable, Mapping
 from typing import IO, Any
 
 import orjson
+from django.http import HttpResponse
 from rest_framework.exceptions import ParseError
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import JSONParser
@@ -39,12 +40,17 @@ class JsonRenderer(BaseRenderer):
         return b"" if data is None else orjson.dumps(data, option=orjson.OPT_UTC_Z)
 
 
-def encode_array(items: Iterable[Any]) -> bytes:
+def build_large_response(data: Any) -> HttpResponse:
+    """A DRF Response is in a reference cycle, which keeps `data` until a full collection."""
+    return HttpResponse(JsonRenderer().render(data), content_type=JsonRenderer.media_type)
+
+
+def encode_array(items: Iterable[Any]) -> orjson.Fragment:
     """Encode `items` one at a time, because Python objects take far more memory than JSON."""
     buffer = bytearray()
     for item in items:
         buffer += b"," + orjson.dumps(item, option=orjson.OPT_UTC_Z)
-    return b"[" + buffer[1:] + b"]"
+    return orjson.Fragment(b"[" + buffer[1:] + b"]")
 
 
 class JsonContentNegotiation(DefaultContentNegotiation):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.http import HttpResponse
 from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
@@ -16,6 +17,7 @@ from accounts.principals import (
     require_owner,
 )
 from common.errors import PermissionDeniedError
+from common.json import build_large_response
 from common.serializers import validate_body, validate_data
 from trips import access, selectors, serializers, services, step_services
 from trips.models import ShareLink
@@ -86,13 +88,13 @@ class SyncView(APIView):
         parameters=[serializers.SyncQuerySerializer],
         responses=serializers.SyncPageSerializer,
     )
-    def get(self, request: Request, trip_id: UUID) -> Response:
+    def get(self, request: Request, trip_id: UUID) -> HttpResponse:
         """Changes after revision `since`. Repeat with `since=revision` while `hasMore`."""
         principal = get_principal(request)
         trip = selectors.get_trip_summary(principal, trip_id)
         since = validate_data(serializers.SyncQuerySerializer, request.query_params)["since"]
         page = list_changes(trip, since=since, is_author=isinstance(principal, AuthorPrincipal))
-        return Response(
+        return build_large_response(
             {
                 "epoch": trip.epoch,
                 "revision": page.revision,
