@@ -35,7 +35,7 @@ export const StepCard = memo(function StepCardContent({
     <article className="card step-card" aria-label={title}>
       <div className="step-card__body">
         <p className="step-card__meta">
-          {day.dayNumber !== null && (
+          {day.dayNumber !== null && title !== formatDayLabel(day) && (
             <span className="badge">{formatDayLabel(day)}</span>
           )}
           <span className="step-card__date">

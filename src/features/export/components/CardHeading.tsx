@@ -37,7 +37,7 @@ export function CardHeading({ icon, title, subtitle, stop }: CardHeadingProps) {
         <Text variant="secondary" color={colors.textMuted}>
           {subtitle}
         </Text>
-      </WrappingRow>{' '}
+      </WrappingRow>
     </View>
   );
 }

@@ -130,7 +130,7 @@ export function AccountSection({
               host: formatServerHost(session.serverUrl),
             })}
           </Text>
-        </WrappingRow>{' '}
+        </WrappingRow>
       </Touchable>
       <ListRow
         icon={Smartphone}

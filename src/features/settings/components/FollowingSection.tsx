@@ -66,7 +66,7 @@ export function FollowingSection({
                 {t('following.ended')}
               </Text>
             )}
-          </WrappingRow>{' '}
+          </WrappingRow>
         </View>
         {offersEmail && (
           <ListRow

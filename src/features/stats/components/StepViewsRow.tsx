@@ -61,7 +61,7 @@ export function StepViewsRow({
             <Text variant="secondary" weight="semiBold" numberOfLines={1}>
               {title}
             </Text>
-          </WrappingRow>{' '}
+          </WrappingRow>
         </View>
         <ProgressBar
           fraction={viewCount / Math.max(maxViewCount, 1)}

@@ -59,7 +59,7 @@ export function SuggestionCard(props: SuggestionCardProps) {
               media: formatMediaCount(group.assets),
             })}
           </Text>
-        </WrappingRow>{' '}
+        </WrappingRow>
         <Touchable
           style={styles.dismiss}
           accessibilityLabel={t('groupAction', { action: t('dismiss'), title })}

@@ -158,7 +158,12 @@ export function TripView(props: TripViewProps) {
             </View>
           )}
           <View
-            onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              // A screen that another one covers can report a height of 0.
+              if (layout.height > 0) {
+                setBottomHeight(layout.height);
+              }
+            }}
             style={[
               styles.bottom,
               { paddingBottom: Math.max(insets.bottom, spacing.md) },
