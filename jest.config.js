@@ -46,6 +46,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, lazy transforms run inside the first test of a file.
   testTimeout: 120_000,
+  // The default keeps one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
