@@ -10,6 +10,8 @@ import { createPhoto, expect, test } from './support';
 
 // The gateway answers 404 outside this path, which fails the test.
 test.use({ serverPath: '/trips' });
+// One worker runs all of these tests, so only one such server starts.
+test.describe.configure({ mode: 'default' });
 
 test('a device syncs with a server under a path', async ({
   ownerApi,

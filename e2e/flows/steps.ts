@@ -5,6 +5,8 @@ import type { StepRecord, TripRecord } from '../../src/api';
 import type { Device } from '../support';
 
 export const TEXT_LABEL = 'What happened?';
+/** Covers the uploads and the processing of all media of a trip. */
+const SYNC_TIMEOUT_MS = 60_000;
 
 export function getAssetTile(device: Device, file: MediaFile): Locator {
   return device.page.getByRole('checkbox', { name: `${file.fileName},` });
@@ -42,13 +44,18 @@ export async function waitForSteps(
 ): Promise<StepRecord[]> {
   let steps: StepRecord[] = [];
   await expect
-    .poll(async () => {
-      ({ steps } = await api.getTripContent(trip.id));
-      steps.sort((first, second) =>
-        first.takenAt.localeCompare(second.takenAt),
-      );
-      return steps.map(step => step.media.map(media => media.processingState));
-    })
+    .poll(
+      async () => {
+        ({ steps } = await api.getTripContent(trip.id));
+        steps.sort((first, second) =>
+          first.takenAt.localeCompare(second.takenAt),
+        );
+        return steps.map(step =>
+          step.media.map(media => media.processingState),
+        );
+      },
+      { timeout: SYNC_TIMEOUT_MS },
+    )
     .toEqual(mediaCounts.map(count => Array(count).fill('ready')));
   return steps;
 }
