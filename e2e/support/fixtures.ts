@@ -61,6 +61,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         environment: {
           // Periodic tasks would make a test depend on the minute in which it runs.
           RUN_SCHEDULER: 'false',
+          // CI images set this, and every Python process would then compile Django.
+          PYTHONDONTWRITEBYTECODE: '',
         },
         logLine: console.log,
       });
