@@ -4,13 +4,17 @@ import { ApiError, createApi, getSharedTrip } from '../../src/api';
 import { pageData, serverUrl } from './pageData';
 import { getFollower, useVisitorStore } from './visitorStore';
 
+let isReloading = false;
+
 /** All reading uses the link, so it goes on when the owner removes a follower. */
 export const linkApi = createApi({
   serverUrl,
   credential: { shareToken: pageData.shareToken },
   onError(error) {
-    if (error.code === 'link_revoked') {
-      // The server answers with its page for a revoked link.
+    // The server answers with its page for a revoked link. Several requests
+    // fail together, and a second reload would cancel the visitor's next navigation.
+    if (error.code === 'link_revoked' && !isReloading) {
+      isReloading = true;
       window.location.reload();
     }
   },
