@@ -97,7 +97,15 @@ async function startDevelopment(): Promise<void> {
     prepareDemo(stack),
     startProcess({
       name: 'reader',
-      command: ['npm', 'run', '--silent', 'build:reader', '--', '--watch'],
+      command: [
+        'npm',
+        'run',
+        '--silent',
+        'build:reader',
+        '--',
+        '--watch',
+        '--logLevel=warn',
+      ],
       logLine,
     }),
   ]);
