@@ -20,6 +20,10 @@ function getNetworkState() {
   return { isConnected: !isAirplaneMode, isWifi: isWifi && !isAirplaneMode };
 }
 
+// Read at page load, so that an app that is still starting cannot take the link of its next start.
+const { launchUrl } = getState();
+setState({ launchUrl: null });
+
 /** The services that are views of `deviceStore`. */
 export const systemServices = {
   lifecycle: {
@@ -75,11 +79,7 @@ export const systemServices = {
     },
   },
   deepLinks: {
-    async getInitialUrl() {
-      const { launchUrl } = getState();
-      setState({ launchUrl: null });
-      return launchUrl;
-    },
+    getInitialUrl: async () => launchUrl,
     subscribe: listener => addListener(linkListeners, listener),
   },
   notificationPresenter: {

@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 const MOVE_COUNT = 10;
 const FRAME_MS = 16;
+/** Releasing a moving finger starts a fling, and Chromium drops a tap that ends one. */
+const RELEASE_DELAY_MS = 150;
 const DIRECTIONS = {
   left: { x: -1, y: 0 },
   right: { x: 1, y: 0 },
@@ -34,6 +36,7 @@ export async function swipeAcross(
     });
     await page.waitForTimeout(FRAME_MS);
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
