@@ -79,6 +79,14 @@ test('a signed-out phone starts on Welcome', async ({ ownerDevice }) => {
   await ownerDevice.tapButton('Sign out');
   await confirmDialog(ownerDevice, 'Sign out');
   await expect(ownerDevice.getText('Run your own server')).toBeVisible();
+  // A restart before the server's reply repeats the request, which then gets a 401.
+  await expect
+    .poll(() =>
+      ownerDevice.page.evaluate(() =>
+        window.phone.services.storage.getItem('revocations'),
+      ),
+    )
+    .toBe('{}');
 
   await ownerDevice.restart();
 
