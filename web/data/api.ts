@@ -6,16 +6,24 @@ import { getFollower, useVisitorStore } from './visitorStore';
 
 let isReloading = false;
 
+/** Never settles, so the page shows no error while the browser replaces it. */
+function reloadPage(): Promise<never> {
+  // Several requests fail together, and a second reload would cancel the visitor's next navigation.
+  if (!isReloading) {
+    isReloading = true;
+    window.location.reload();
+  }
+  return new Promise(() => {});
+}
+
 /** All reading uses the link, so it goes on when the owner removes a follower. */
 export const linkApi = createApi({
   serverUrl,
   credential: { shareToken: pageData.shareToken },
-  onError(error) {
-    // The server answers with its page for a revoked link. Several requests
-    // fail together, and a second reload would cancel the visitor's next navigation.
-    if (error.code === 'link_revoked' && !isReloading) {
-      isReloading = true;
-      window.location.reload();
+  async onError(error) {
+    if (error.code === 'link_revoked') {
+      // The server answers with its page for a revoked link.
+      await reloadPage();
     }
   },
 });
@@ -31,7 +39,7 @@ export function createFollowerApi(): AxiosInstance {
     credential: { token: follower.token },
     async onError(error) {
       if (error.code === 'link_revoked' || error.code === 'invalid_token') {
-        // Rejects if the link itself was revoked. The token then stays, for a new link.
+        // Reloads if the link itself was revoked. The token then stays, for a new link.
         await getSharedTrip(linkApi);
         useVisitorStore.setState({ follower: null });
       }
