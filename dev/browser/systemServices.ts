@@ -20,9 +20,10 @@ function getNetworkState() {
   return { isConnected: !isAirplaneMode, isWifi: isWifi && !isAirplaneMode };
 }
 
-// Read at page load, so that an app that is still starting cannot take the link of its next start.
+// Read at page load, so that a running app cannot take those of its next start.
 const { launchUrl } = getState();
-setState({ launchUrl: null });
+let { launchTarget } = getState();
+setState({ launchUrl: null, launchTarget: null });
 
 /** The services that are views of `deviceStore`. */
 export const systemServices = {
@@ -90,10 +91,9 @@ export const systemServices = {
       setState({ notifications: [notification, ...others] });
     },
     onPress(listener) {
-      const { launchTarget } = getState();
       if (launchTarget) {
-        setState({ launchTarget: null });
         listener(launchTarget);
+        launchTarget = null;
       }
       return addListener(pressListeners, listener);
     },

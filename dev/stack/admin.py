@@ -6,6 +6,7 @@ One long-lived process saves Django's start-up time on every command.
 import io
 import json
 import sys
+import time
 from contextlib import suppress
 
 import django
@@ -14,8 +15,10 @@ import redis
 from django.conf import settings
 from django.core.management import call_command
 from django.core.management.sql import emit_post_migrate_signal
-from django.db import connection, transaction
+from django.db import OperationalError, connection, transaction
 from psycopg import sql
+
+LOCK_RETRY_SECONDS = 0.05
 
 
 def connect_to_postgres() -> psycopg.Connection:
@@ -36,10 +39,24 @@ def drop_database() -> None:
         postgres.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(get_database_name()))
 
 
+def lock_tables(table_names: list[str]) -> None:
+    """Wait until no transaction writes to `table_names`, then keep writers out until commit."""
+    tables = sql.SQL(", ").join(map(sql.Identifier, table_names))
+    while True:
+        # Waiting for one table while holding another could deadlock with a writer.
+        with suppress(OperationalError), transaction.atomic(), connection.cursor() as cursor:
+            cursor.execute(sql.SQL("LOCK TABLE {} IN EXCLUSIVE MODE NOWAIT").format(tables))
+            return
+        time.sleep(LOCK_RETRY_SECONDS)
+
+
 def delete_all_rows() -> None:
     """Empty the database. The TRUNCATE of `flush` is slower and can deadlock with a reader."""
+    table_names = connection.introspection.django_table_names()
     with transaction.atomic(), connection.cursor() as cursor:
-        for table_name in connection.introspection.django_table_names():
+        # A request or task of the previous test may still be writing.
+        lock_tables(table_names)
+        for table_name in table_names:
             cursor.execute(sql.SQL("DELETE FROM {}").format(sql.Identifier(table_name)))
         # Its receivers create the rows of a new database, such as ServerState.
         emit_post_migrate_signal(verbosity=0, interactive=False, db=connection.alias)

@@ -7,6 +7,8 @@ const HARMLESS_MESSAGES = [
   /`useNativeDriver` is not supported/,
   // React Navigation still passes the prop; only development builds say so.
   /props\.pointerEvents is deprecated/,
+  // Chromium logs it when the app closes a socket that is still connecting.
+  /WebSocket is closed before the connection is established/,
 ];
 const FAILED_REQUEST_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;

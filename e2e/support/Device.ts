@@ -183,10 +183,12 @@ export class Device {
     return this.page.evaluate(() => window.phone.runBackgroundTasks());
   }
 
+  /** Every screen but the splash screen has a button. */
   private async waitForApp(): Promise<void> {
-    await this.page.waitForFunction(() => 'phone' in window, null, {
-      timeout: APP_START_TIMEOUT_MS,
-    });
+    await this.page
+      .getByRole('button')
+      .first()
+      .waitFor({ timeout: APP_START_TIMEOUT_MS });
   }
 
   private transferFiles(files: MediaFile[]) {

@@ -63,6 +63,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
           RUN_SCHEDULER: 'false',
           // CI images set this, and every Python process would then compile Django.
           PYTHONDONTWRITEBYTECODE: '',
+          // CI runs as root, which Celery warns of.
+          PYTHONWARNINGS: "ignore:You're running the worker with superuser",
         },
         logLine: console.log,
       });
