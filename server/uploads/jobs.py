@@ -24,7 +24,7 @@ from uploads.renditions.ffmpeg import is_ffmpeg_installed
 from uploads.renditions.photos import RenderedPhoto, render_photo
 from uploads.renditions.probe import VideoInfo, has_video_signature, probe_video
 from uploads.renditions.videos import can_remux, render_playback, render_poster
-from uploads.services import update_media
+from uploads.services import delete_chunks, update_media
 from uploads.storage import build_variant_key, get_media_storage
 from uploads.storage.disk import create_work_directory
 
@@ -66,6 +66,8 @@ def _run_job(media_id: UUID, process: Callable[[Media, Path], None]) -> bool:
 
 
 def _process_original(media: Media, path: Path) -> None:
+    # The web process may have died between completing the upload and deleting its chunks.
+    delete_chunks(media=media)
     kind = MediaKind.VIDEO if has_video_signature(path) else MediaKind.PHOTO
     if media.byte_size > MAX_BYTE_SIZE[kind]:
         raise InvalidMediaError(FailureCode.TOO_LARGE, f"A {kind} of {media.byte_size} bytes")

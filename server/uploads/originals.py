@@ -3,7 +3,6 @@
 Each chunk is its own file in the media storage, so any web process can take the next one.
 """
 
-import hashlib
 import shutil
 from contextlib import closing, suppress
 from pathlib import Path
@@ -12,17 +11,13 @@ from typing import IO
 from django.utils import timezone
 
 from common.errors import ChecksumMismatchError, InvalidRequestError, OffsetMismatchError
+from common.files import compute_checksum
 from config.celery import enqueue_on_commit
 from uploads.limits import MAX_BYTE_SIZE
 from uploads.locks import acquire_upload_lock
 from uploads.models import Media, ProcessingState, Variant
-from uploads.services import update_media
-from uploads.storage import (
-    build_chunk_directory_key,
-    build_chunk_key,
-    build_variant_key,
-    get_media_storage,
-)
+from uploads.services import delete_chunks, update_media
+from uploads.storage import build_chunk_key, build_variant_key, get_media_storage
 from uploads.storage.disk import create_work_directory, require_free_space
 from uploads.tasks import process_media
 
@@ -86,16 +81,12 @@ def _complete_upload(media: Media, *, last_chunk_path: Path) -> None:
             _concatenate_chunks(media, target)
         shutil.copyfileobj(last_chunk, target)
 
-    had_chunks = media.upload_offset > 0
-    is_intact = _compute_sha256(path) == media.sha256
-    if is_intact:
-        _store_original(media, path)
-    else:
+    if _compute_sha256(path) != media.sha256:
         _save_upload_offset(media, 0)
-    if had_chunks:
-        get_media_storage().delete_directory(build_chunk_directory_key(media.id))
-    if not is_intact:
+        delete_chunks(media=media)
         raise ChecksumMismatchError(headers={"Upload-Offset": "0"})
+    _store_original(media, path)
+    delete_chunks(media=media)
 
 
 def _concatenate_chunks(media: Media, target: IO[bytes]) -> None:
@@ -126,4 +117,4 @@ def _save_upload_offset(media: Media, offset: int) -> None:
 
 def _compute_sha256(path: Path) -> str:
     with path.open("rb") as file:
-        return hashlib.file_digest(file, "sha256").hexdigest()
+        return compute_checksum(file)

@@ -11,7 +11,7 @@ from trips.revisions import lock_trip, mark_step_changed
 from uploads.limits import ABANDONED_UPLOAD_RETENTION, DELETED_MEDIA_RETENTION, MAX_BYTE_SIZE
 from uploads.locks import acquire_upload_lock
 from uploads.models import Media, ProcessingState
-from uploads.storage import build_media_directory_key, get_media_storage
+from uploads.storage import build_chunk_directory_key, build_media_directory_key, get_media_storage
 
 
 @transaction.atomic
@@ -74,6 +74,10 @@ def delete_media(*, media: Media) -> None:
 def delete_media_files(*, media: Media) -> None:
     """Delete the original, the renditions and any chunks. The row is left to the caller."""
     get_media_storage().delete_directory(build_media_directory_key(media.id))
+
+
+def delete_chunks(*, media: Media) -> None:
+    get_media_storage().delete_directory(build_chunk_directory_key(media.id))
 
 
 def purge_deleted_media() -> None:

@@ -1,9 +1,13 @@
+from unittest.mock import Mock
+
 import pytest
 from django.core.files.storage import default_storage
 
+from uploads import originals
 from uploads.models import Media
-from uploads.storage import build_chunk_directory_key, build_chunk_key, get_media_storage
-from uploads.tests.client import get_upload_offset, read_body, register_media, send_chunk
+from uploads.services import delete_chunks
+from uploads.storage import build_chunk_key
+from uploads.tests.client import get_upload_offset, read_body, register_media, run_jobs, send_chunk
 
 CONTENT = b"0123456789"
 
@@ -40,6 +44,16 @@ def test_last_chunk_starts_processing_and_deletes_the_chunks(owner_client, media
 
     media.refresh_from_db()
     assert media.processing_state == "processing"
+    assert not default_storage.exists(build_chunk_key(media.id, 0))
+
+
+def test_job_deletes_the_chunks_that_a_crashed_request_left(owner_client, media, monkeypatch):
+    monkeypatch.setattr(originals, "delete_chunks", Mock(side_effect=RuntimeError("crash")))
+    with pytest.raises(RuntimeError, match="crash"):
+        send_chunk(owner_client, media.id, 4, CONTENT[4:])
+
+    run_jobs(media)
+
     assert not default_storage.exists(build_chunk_key(media.id, 0))
 
 
@@ -80,7 +94,7 @@ def test_checksum_mismatch_restarts_the_upload(owner_client, media):
 
 
 def test_lost_chunks_restart_the_upload(owner_client, media):
-    get_media_storage().delete_directory(build_chunk_directory_key(media.id))
+    delete_chunks(media=media)
 
     response = send_chunk(owner_client, media.id, 4, CONTENT[4:])
 
