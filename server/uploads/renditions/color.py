@@ -1,10 +1,9 @@
 import io
-from collections.abc import Mapping
 from contextlib import suppress
-from typing import Any
 
 from PIL import Image, ImageCms, ImageFilter
 
+from uploads.renditions.cicp import Cicp
 from uploads.renditions.hdr import compress_highlight, compute_weighted_sum, decode_hlg, decode_pq
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
@@ -33,23 +32,22 @@ def convert_to_8_bit(image: Image.Image) -> Image.Image:
     return image.convert("RGB") if image.mode in ("1", "P") else image
 
 
-def convert_to_srgb(image: Image.Image, info: Mapping[Any, Any]) -> Image.Image:
-    """Return opaque sRGB pixels, given the file's `info`. Transparent areas become white."""
+def convert_to_srgb(image: Image.Image, *, icc_profile: bytes | None, cicp: Cicp) -> Image.Image:
+    """Return opaque sRGB pixels. `icc_profile` overrules `cicp`. Transparent areas become white."""
     if image.mode == "RGBA":
         background = Image.new("RGB", image.size, "white")
         background.paste(image, mask=image)
         image = background
-    if icc_profile := info.get("icc_profile"):
+    if icc_profile:
         # Like browsers, read a file with a damaged or mismatched profile as sRGB.
         with suppress(OSError, ImageCms.PyCMSError):
             return apply_icc_profile(image, icc_profile)
-    # A HEIF file may name its primaries and transfer function instead of embedding a profile.
-    return apply_nclx_profile(image.convert("RGB"), info.get("nclx_profile", {}))
+    return apply_cicp(image.convert("RGB"), cicp)
 
 
-def apply_nclx_profile(image: Image.Image, profile: Mapping[str, int]) -> Image.Image:
-    matrix = MATRIX_BY_PRIMARIES.get(profile.get("color_primaries", 0))
-    decode_hdr = HDR_DECODER_BY_TRANSFER.get(profile.get("transfer_characteristics", 0))
+def apply_cicp(image: Image.Image, cicp: Cicp) -> Image.Image:
+    matrix = MATRIX_BY_PRIMARIES.get(cicp.primaries)
+    decode_hdr = HDR_DECODER_BY_TRANSFER.get(cicp.transfer)
     if not (matrix or decode_hdr):
         return image
 

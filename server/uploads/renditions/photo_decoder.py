@@ -14,6 +14,7 @@ from typing import Any
 
 from PIL import ExifTags, Image, ImageOps
 
+from uploads.renditions.cicp import Cicp, read_cicp
 from uploads.renditions.color import compute_dominant_color, convert_to_8_bit, convert_to_srgb
 from uploads.renditions.sizes import ICON_EDGE, PREVIEW_LONG_EDGE, THUMBNAIL_LONG_EDGE, fit_size
 
@@ -68,7 +69,7 @@ def decode_photo(file: io.BufferedReader) -> dict[str, Any]:
             return {"failure_code": "too_large", "message": f"The size is {image.size}"}
         stored_size = image.size
         orientation = read_orientation(image)
-        preview = decode_preview(image, orientation)
+        preview = decode_preview(image, orientation=orientation, cicp=read_cicp(image, file))
     except DECODER_ERRORS as error:
         return {"failure_code": "corrupt_file", "message": str(error)}
 
@@ -105,14 +106,14 @@ def read_orientation(image: Image.Image) -> int:
         return 1
 
 
-def decode_preview(image: Image.Image, orientation: int) -> Image.Image:
+def decode_preview(image: Image.Image, *, orientation: int, cicp: Cicp) -> Image.Image:
     preview_size = fit_size(image.size, PREVIEW_LONG_EDGE)
     # libjpeg then decodes at 1/2, 1/4 or 1/8 scale. That needs a size with the stored aspect
     # ratio and an image that is not loaded yet, so the transposition comes last.
     image.draft(None, preview_size)
     # Less than a halving is left after that, where bicubic nearly equals Lanczos at half the cost.
     resized = convert_to_8_bit(image).resize(preview_size, Image.Resampling.BICUBIC, reducing_gap=2)
-    preview = convert_to_srgb(resized, image.info)
+    preview = convert_to_srgb(resized, icc_profile=image.info.get("icc_profile"), cicp=cicp)
     # The JPEG encoder would copy some entries of `info`, such as the comment.
     preview.info.clear()
     if orientation in TRANSPOSE_BY_ORIENTATION:

@@ -2,9 +2,10 @@
 
 import io
 import json
+import struct
 import subprocess
 
-from PIL import ExifTags, Image, ImageDraw
+from PIL import ExifTags, Image, ImageDraw, PngImagePlugin
 from pillow_heif import register_heif_opener
 
 register_heif_opener()
@@ -39,6 +40,21 @@ def encode_image(image, image_format="JPEG", **options):
     buffer = io.BytesIO()
     image.save(buffer, image_format, **options)
     return buffer.getvalue()
+
+
+def encode_with_cicp(image, image_format, *, primaries, transfer):
+    """Return a file that names its colour space by ITU-T H.273 code points, without a profile."""
+    if image_format == "PNG":
+        chunks = PngImagePlugin.PngInfo()
+        chunks.add(b"cICP", bytes([primaries, transfer, 0, 1]))
+        return encode_image(image, "PNG", pnginfo=chunks)
+    if image_format == "AVIF":
+        # Pillow's encoder has no option for the code points.
+        content = bytearray(encode_image(image, "AVIF", quality=95))
+        struct.pack_into(">HH", content, content.index(b"nclx") + 4, primaries, transfer)
+        return bytes(content)
+    tags = {"color_primaries": primaries, "transfer_characteristics": transfer}
+    return encode_image(image, "HEIF", quality=95, **tags)
 
 
 def create_photo(size=(320, 240), image_format="JPEG"):

@@ -17,6 +17,7 @@ from uploads.tests.media_files import (
     decode_image,
     draw_test_card,
     encode_image,
+    encode_with_cicp,
     find_red_quarter,
     is_close_color,
 )
@@ -28,6 +29,7 @@ MIME_TYPES = {
     "WEBP": "image/webp",
     "AVIF": "image/avif",
 }
+for_cicp_formats = pytest.mark.parametrize("image_format", ["HEIF", "AVIF", "PNG"])
 
 
 @pytest.fixture
@@ -122,6 +124,7 @@ def test_converts_profile_whose_name_only_starts_with_srgb(render):
     assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED[::-1])
 
 
+@for_cicp_formats
 @pytest.mark.parametrize(
     ("transfer", "transfer_code", "color"),
     [
@@ -132,11 +135,10 @@ def test_converts_profile_whose_name_only_starts_with_srgb(render):
         ("arib-std-b67", 18, (180, 180, 180)),
     ],
 )
-def test_hdr_still_keeps_its_colors(render, transfer, transfer_code, color):
+def test_hdr_still_keeps_its_colors(render, image_format, transfer, transfer_code, color):
     image = Image.new("RGB", (64, 64), convert_to_hdr(color, transfer))
-    tags = {"color_primaries": 9, "transfer_characteristics": transfer_code}
 
-    photo = render(encode_image(image, "HEIF", quality=95, **tags))
+    photo = render(encode_with_cicp(image, image_format, primaries=9, transfer=transfer_code))
 
     assert is_close_color(decode_preview(photo).getpixel((20, 20)), color)
 
@@ -146,17 +148,18 @@ def test_hdr_highlights_are_not_clipped(render):
     image = Image.new("RGB", (64, 64), (154, 154, 154))
     image.paste((192, 192, 192), (32, 0, 64, 64))
 
-    photo = render(encode_image(image, "HEIF", color_primaries=9, transfer_characteristics=16))
+    photo = render(encode_with_cicp(image, "HEIF", primaries=9, transfer=16))
 
     preview = decode_preview(photo).convert("L")
     assert 220 < preview.getpixel((8, 8)) < preview.getpixel((56, 8)) - 10
 
 
-def test_converts_display_p3_that_is_named_without_a_profile(render):
+@for_cicp_formats
+def test_converts_display_p3_that_is_named_without_a_profile(render, image_format):
     red_in_display_p3 = (184, 56, 49)
     image = Image.new("RGB", (64, 64), red_in_display_p3)
 
-    photo = render(encode_image(image, "HEIF", quality=95, color_primaries=12))
+    photo = render(encode_with_cicp(image, image_format, primaries=12, transfer=13))
 
     assert is_close_color(decode_preview(photo).getpixel((20, 20)), RED, tolerance=6)
 
