@@ -3,16 +3,19 @@
 from collections import defaultdict
 from collections.abc import Callable, Iterator
 from contextlib import closing
+from datetime import datetime
 from pathlib import Path
+from typing import IO
 from uuid import UUID
-from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from django.db.models import Prefetch
 from django.utils import timezone
 from django.utils.text import slugify
+from pydantic import TypeAdapter
 
-from archives.gpx import render_gpx
-from archives.journal_page import render_journal_page
+from archives.gpx import write_gpx
+from archives.journal_page import RenditionPaths, write_journal_page
 from archives.records import (
     DOCUMENT_PATH,
     FORMAT_NAME,
@@ -36,7 +39,6 @@ ORIGINAL_SUFFIXES = {
     "image/png": ".png",
     "image/webp": ".webp",
     "image/heic": ".heic",
-    "image/heif": ".heic",
     "image/avif": ".avif",
     "video/mp4": ".mp4",
     "video/quicktime": ".mov",
@@ -58,7 +60,7 @@ def export_trip(trip: Trip, output_path: Path) -> list[str]:
     total_bytes = sum(trip_media.values_list("byte_size", flat=True))
     with (
         open_for_replacement(output_path) as file,
-        ZipFile(file, "w", ZIP_DEFLATED) as zip_file,
+        ZipFile(file, "w") as zip_file,
         create_progress_bar(trip.title, total_bytes=total_bytes) as progress_bar,
     ):
         writer = MediaWriter(zip_file, report_progress=progress_bar.update)
@@ -75,11 +77,30 @@ def export_trip(trip: Trip, output_path: Path) -> list[str]:
             exported_at=timezone.now(),
             trip=_build_trip_record(trip, step_records),
         )
-        page = render_journal_page(document.trip, rendition_paths=writer.rendition_paths)
-        zip_file.writestr("index.html", page)
-        zip_file.writestr(DOCUMENT_PATH, document.model_dump_json(indent=2))
-        zip_file.writestr("route.gpx", render_gpx(document.trip))
+        _write_documents(zip_file, document, rendition_paths=writer.rendition_paths)
     return writer.warnings
+
+
+def _write_documents(
+    zip_file: ZipFile, document: Document, *, rendition_paths: RenditionPaths
+) -> None:
+    def open_entry(path: str) -> IO[bytes]:
+        return zip_file.open(_build_entry(path, document.exported_at, ZIP_DEFLATED), "w")
+
+    with open_entry(DOCUMENT_PATH) as file:
+        # Unlike model_dump_json, this returns bytes, which saves a copy of the document.
+        file.write(TypeAdapter(Document).dump_json(document, indent=2))
+    with open_entry("index.html") as file:
+        write_journal_page(file, document.trip, rendition_paths=rendition_paths)
+    with open_entry("route.gpx") as file:
+        write_gpx(file, document.trip)
+
+
+def _build_entry(path: str, modified_at: datetime, compression: int) -> ZipInfo:
+    entry = ZipInfo(path, date_time=modified_at.timetuple()[:6])
+    entry.compress_type = compression
+    entry.external_attr = 0o644 << 16
+    return entry
 
 
 class MediaWriter:
@@ -139,9 +160,7 @@ class MediaWriter:
             source = get_media_storage().open_from_offset(build_variant_key(media.id, variant))
         except FileNotFoundError:
             return None
-        # A bare ZipInfo selects no compression, which media would not gain from.
-        entry = ZipInfo(path, date_time=media.created_at.timetuple()[:6])
-        entry.external_attr = 0o644 << 16
+        entry = _build_entry(path, media.created_at, ZIP_STORED)
         with closing(source), self.zip_file.open(entry, "w") as target:
             return copy_with_checksum(source, target)
 

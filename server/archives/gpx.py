@@ -1,7 +1,8 @@
 """GPX 1.1: https://www.topografix.com/GPX/1/1/"""
 
 import re
-from xml.etree.ElementTree import Element, SubElement, indent, tostring
+from typing import IO
+from xml.etree.ElementTree import Element, ElementTree, SubElement, indent
 
 from archives.records import StepRecord, TripRecord
 
@@ -10,8 +11,8 @@ GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1"
 INVALID_XML_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 
-def render_gpx(trip: TripRecord) -> bytes:
-    """Return a waypoint for each step, and one track through all of them."""
+def write_gpx(file: IO[bytes], trip: TripRecord) -> None:
+    """Write a waypoint for each step, and one track through all of them."""
     root = Element("gpx", xmlns=GPX_NAMESPACE, version="1.1", creator="Roampost")
     metadata = SubElement(root, "metadata")
     _append_text(metadata, "name", trip.title)
@@ -27,8 +28,7 @@ def render_gpx(trip: TripRecord) -> bytes:
     for step in trip.steps:
         _append_point(segment, "trkpt", step)
     indent(root)
-    content: bytes = tostring(root, encoding="UTF-8", xml_declaration=True)
-    return content
+    ElementTree(root).write(file, encoding="UTF-8", xml_declaration=True)
 
 
 def _append_point(parent: Element, tag: str, step: StepRecord) -> Element:

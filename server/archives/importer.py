@@ -32,7 +32,7 @@ from uploads.services import delete_media_files
 from uploads.storage.disk import require_free_space
 from uploads.tasks import process_imported_media
 
-BATCH_SIZE = 500
+BATCH_SIZE = 200
 
 
 @dataclass(frozen=True)
@@ -142,8 +142,13 @@ def _insert_rows(record: TripRecord, steps: list[StepRecord], media_rows: list[M
         return
     trip = lock_trip(record.id)
     _add_inactive_coauthors(trip, record)
-    author_refs = {record.owner.id: owner.id} if record.owner else {}
+    _insert_steps(trip, steps, author_refs={record.owner.id: owner.id} if record.owner else {})
+    Media.objects.bulk_create(media_rows, batch_size=BATCH_SIZE)
+    increment_revision(trip)
+    regroup_stops(trip)
 
+
+def _insert_steps(trip: Trip, steps: list[StepRecord], *, author_refs: dict[UUID, UUID]) -> None:
     step_rows, comment_rows = [], []
     for step in steps:
         # A sync page never splits a revision, so each step gets its own.
@@ -151,10 +156,7 @@ def _insert_rows(record: TripRecord, steps: list[StepRecord], media_rows: list[M
         step_rows.append(_build_step(trip, step))
         comment_rows += _build_comments(trip, step, author_refs)
     Step.objects.bulk_create(step_rows, batch_size=BATCH_SIZE)
-    Media.objects.bulk_create(media_rows, batch_size=BATCH_SIZE)
     Comment.objects.bulk_create(comment_rows, batch_size=BATCH_SIZE)
-    increment_revision(trip)
-    regroup_stops(trip)
 
 
 def _add_inactive_coauthors(trip: Trip, record: TripRecord) -> None:

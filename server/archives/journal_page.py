@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from datetime import date
 from itertools import pairwise
-from typing import Any
+from typing import IO, Any
 from uuid import UUID
 
 from django.template.loader import render_to_string
@@ -17,12 +17,38 @@ from uploads.models import Variant
 RenditionPaths = Mapping[UUID, Mapping[str, str]]
 
 
-def render_journal_page(trip: TripRecord, *, rendition_paths: RenditionPaths) -> str:
+def write_journal_page(
+    file: IO[bytes], trip: TripRecord, *, rendition_paths: RenditionPaths
+) -> None:
+    """Render one day at a time, so that the page of a long trip is never in memory whole."""
+    steps_by_date: defaultdict[date, list[StepRecord]] = defaultdict(list)
+    for step in trip.steps:
+        steps_by_date[step.local_time.date()].append(step)
+    dates = sorted(steps_by_date)
+
+    _write_template(file, "page_start", _build_overview(trip, rendition_paths) | {"dates": dates})
+    for local_date in dates:
+        day = {
+            "date": local_date,
+            "number": (local_date - trip.start_date).days + 1,
+            "cards": [
+                _build_card(trip, step, rendition_paths) for step in steps_by_date[local_date]
+            ],
+        }
+        _write_template(file, "day", day)
+    _write_template(file, "page_end", {"trip": trip})
+
+
+def _write_template(file: IO[bytes], name: str, context: dict[str, Any]) -> None:
+    file.write(render_to_string(f"archives/{name}.html", context).encode())
+
+
+def _build_overview(trip: TripRecord, rendition_paths: RenditionPaths) -> dict[str, Any]:
     steps_by_id = {step.id: step for step in trip.steps}
     points = [RoutePoint(step.taken_at, step.id, step.lat, step.lon) for step in trip.steps]
     stops = [group[0] for group in group_points_into_stops(points)]
     preview_paths = (paths.get(Variant.PREVIEW) for paths in rendition_paths.values())
-    context = {
+    return {
         "trip": trip,
         "authors": [author for author in (trip.owner, *trip.coauthors) if author],
         "cover_path": next(filter(None, preview_paths), None),
@@ -31,19 +57,7 @@ def render_journal_page(trip: TripRecord, *, rendition_paths: RenditionPaths) ->
         "distance_km": f"{sum(compute_distance_km(*pair) for pair in pairwise(stops)):,.0f}",
         "markers": route_drawing.build_markers([steps_by_id[stop.id] for stop in stops]),
         "route_view_box": f"0 0 {route_drawing.WIDTH} {route_drawing.HEIGHT}",
-        "days": _list_days(trip, rendition_paths),
     }
-    return render_to_string("archives/index.html", context)
-
-
-def _list_days(trip: TripRecord, rendition_paths: RenditionPaths) -> list[dict[str, Any]]:
-    cards_by_date: defaultdict[date, list[dict[str, Any]]] = defaultdict(list)
-    for step in trip.steps:
-        cards_by_date[step.local_time.date()].append(_build_card(trip, step, rendition_paths))
-    return [
-        {"date": local_date, "number": (local_date - trip.start_date).days + 1, "cards": cards}
-        for local_date, cards in sorted(cards_by_date.items())
-    ]
 
 
 def _build_card(

@@ -1,3 +1,4 @@
+import io
 import json
 from collections.abc import Iterable, Mapping
 from typing import IO, Any
@@ -45,12 +46,17 @@ def build_large_response(data: Any) -> HttpResponse:
     return HttpResponse(JsonRenderer().render(data), content_type=JsonRenderer.media_type)
 
 
-def encode_array(items: Iterable[Any]) -> orjson.Fragment:
+def build_array_response(items: Iterable[Any]) -> HttpResponse:
     """Encode `items` one at a time, because Python objects take far more memory than JSON."""
-    buffer = bytearray()
-    for item in items:
-        buffer += b"," + orjson.dumps(item, option=orjson.OPT_UTC_Z)
-    return orjson.Fragment(b"[" + buffer[1:] + b"]")
+    renderer = JsonRenderer()
+    body = io.BytesIO()
+    body.write(b"[")
+    for index, item in enumerate(items):
+        if index > 0:
+            body.write(b",")
+        body.write(renderer.render(item))
+    body.write(b"]")
+    return HttpResponse(body.getvalue(), content_type=renderer.media_type)
 
 
 class JsonContentNegotiation(DefaultContentNegotiation):

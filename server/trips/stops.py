@@ -7,6 +7,8 @@ from django.db.models import Count, Q, Sum
 from trips.models import Step, Stop, Trip
 from trips.stop_rule import RoutePoint, compute_distance_km, group_points_into_stops
 
+BATCH_SIZE = 200
+
 
 def regroup_stops(trip: Trip, *, changed_times: Collection[datetime] = ()) -> None:
     """Bring stops, `Step.stop_id` and the trip's totals in line with its steps.
@@ -39,7 +41,7 @@ def regroup_stops(trip: Trip, *, changed_times: Collection[datetime] = ()) -> No
             if stored_stop_ids[point] != group[0].id
         ],
         ["stop_id", "revision"],
-        batch_size=500,
+        batch_size=BATCH_SIZE,
     )
     _replace_stops(
         trip,
@@ -78,10 +80,11 @@ def _replace_stops(
 
     stale_ids = [point.id for point, _ in stored.items() - expected.items()]
     Stop.objects.filter(id__in=stale_ids).delete()
-    Stop.objects.bulk_create(
+    new_stops = [
         Stop(trip=trip, distance_from_previous_km=distance_km, **point._asdict())
         for point, distance_km in expected.items() - stored.items()
-    )
+    ]
+    Stop.objects.bulk_create(new_stops, batch_size=BATCH_SIZE)
 
 
 def _update_totals(trip: Trip) -> None:

@@ -59,7 +59,7 @@ def iterate_manifest_entries(*, trip_id: UUID, is_author: bool) -> Iterator[dict
         .values_list(
             cast_to_text("id"), cast_to_text("step_id"), "kind", "mime_type", "variant_sizes"
         )
-        .iterator()
+        .iterator(chunk_size=500)
     )
     for media_id, step_id, kind, original_mime_type, variant_sizes in rows:
         best_rendition = Variant.PLAYBACK if kind == MediaKind.VIDEO else Variant.PREVIEW

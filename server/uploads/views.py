@@ -14,7 +14,7 @@ from accounts.authentication import authenticate_share_token
 from accounts.permissions import HasCredential
 from accounts.principals import AuthorPrincipal, get_principal
 from common.errors import InvalidTokenError, NotFoundError
-from common.json import build_large_response, encode_array
+from common.json import build_array_response
 from common.serializers import validate_body
 from trips.access import get_editable_step, get_readable_trip
 from uploads import services
@@ -104,4 +104,4 @@ class MediaManifestView(APIView):
         trip = get_readable_trip(principal, trip_id)
         is_author = isinstance(principal, AuthorPrincipal)
         entries = iterate_manifest_entries(trip_id=trip.id, is_author=is_author)
-        return build_large_response(encode_array(entries))
+        return build_array_response(entries)

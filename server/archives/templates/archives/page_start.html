@@ -1,4 +1,4 @@
-<!doctype html>
+{# journal_page.py appends day.html for each day, and then page_end.html. #}<!doctype html>
 <html lang="en">
 <head>
   <meta charset="utf-8">
@@ -31,25 +31,8 @@
       {% if markers|length > 1 %}{% include "archives/route.svg" %}{% endif %}
     </section>
 
-    {% if days|length > 1 %}
+    {% if dates|length > 1 %}
       <nav aria-label="Days">
-        {% for day in days %}<a href="#day-{{ day.date|date:'Y-m-d' }}">{{ day.date|date:"j M" }}</a>{% endfor %}
+        {% for date in dates %}<a href="#day-{{ date|date:'Y-m-d' }}">{{ date|date:"j M" }}</a>{% endfor %}
       </nav>
     {% endif %}
-
-    {% for day in days %}
-      <section class="day" id="day-{{ day.date|date:'Y-m-d' }}">
-        <h2>{% if day.number > 0 %}<span>Day {{ day.number }}</span> {% endif %}{{ day.date|date:"l j F" }}</h2>
-        {% for card in day.cards %}{% include "archives/step.html" with step=card.step %}{% endfor %}
-      </section>
-    {% empty %}
-      <p class="note">This trip has no steps yet.</p>
-    {% endfor %}
-
-    <footer class="note">
-      Saved from Roampost. Keep this page together with the folders next to it.<br>
-      <a href="route.gpx">Route (GPX)</a> · <a href="trip.json">Data (JSON)</a>
-    </footer>
-  </main>
-</body>
-</html>
