@@ -4,6 +4,7 @@ import {
   createScenario,
   enableFakeTimers,
   isStepRequest,
+  MEDIA_DETAILS,
 } from './scenario';
 import { POLL_INTERVAL_MS } from '../SyncEngine';
 
@@ -44,6 +45,41 @@ describe('a full phone', () => {
     await advanceTime(POLL_INTERVAL_MS);
 
     expect(server.database.steps.has(stepId)).toBe(true);
+  });
+});
+
+describe('a shared file whose import ends with the process', () => {
+  const SHARED_PATH = 'shared-media/photo';
+
+  async function interruptImport(serviceName, methodName) {
+    const scenario = await createScenario();
+    const { owner, tripId } = scenario;
+    const { stepId } = await owner.addStep();
+    const file = { path: SHARED_PATH, fileName: null };
+    owner.services.fileSystem.writeFile(file.path, BYTES);
+    jest
+      .spyOn(owner.services[serviceName], methodName)
+      .mockReturnValueOnce(new Promise(() => {}));
+    owner.client.steps.addMedia(tripId, stepId, [
+      { source: { type: 'file', kind: 'photo', file }, details: MEDIA_DETAILS },
+    ]);
+    await advanceTime();
+    await owner.restartApp();
+    return scenario;
+  }
+
+  it('stays in its batch when its item was not stored', async () => {
+    const { owner } = await interruptImport('storage', 'setMany');
+
+    expect(owner.services.fileSystem.readFile(SHARED_PATH)).toEqual(BYTES);
+  });
+
+  it('is uploaded when it was not moved yet', async () => {
+    const { server } = await interruptImport('fileSystem', 'moveFile');
+
+    expect([...server.database.media.values()]).toMatchObject([
+      { bytes: BYTES },
+    ]);
   });
 });
 

@@ -56,6 +56,8 @@ export class Outbox {
       (max, item) => Math.max(max, item.sequence),
       0,
     );
+    // Finishes the moves that the end of the process interrupted.
+    await Promise.allSettled(items.map(item => this.moveImportedFile(item)));
     this.store.setState(sortItems(items), true);
     await this.removeOrphanedFiles();
   }
@@ -90,6 +92,8 @@ export class Outbox {
         KEY_PREFIX,
         remove.map(item => item.id),
       );
+      // After the write, since a pending file without a stored item is deleted.
+      await Promise.all(save.map(item => this.moveImportedFile(item)));
       const changedIds = new Set([...save, ...remove].map(item => item.id));
       const unchanged = this.getItems().filter(
         item => !changedIds.has(item.id),
@@ -128,6 +132,19 @@ export class Outbox {
 
   removeItems(isMatch: (item: OutboxItem) => boolean): Promise<void> {
     return this.applyChange(items => ({ remove: items.filter(isMatch) }));
+  }
+
+  /** Moves a picked or shared file to the `path` of its upload, unless it is gone. */
+  private async moveImportedFile(item: OutboxItem): Promise<void> {
+    const { fileSystem } = this.services;
+    if (
+      item.operation === 'uploadMedia' &&
+      item.source.type === 'file' &&
+      item.byteSize === null &&
+      (await fileSystem.getByteSize(item.source.file.path)) !== null
+    ) {
+      await fileSystem.moveFile(item.source.file.path, item.path);
+    }
   }
 
   private async removeOrphanedFiles(): Promise<void> {

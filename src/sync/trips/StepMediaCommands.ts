@@ -28,13 +28,13 @@ export class StepMediaCommands {
     return this.outboxSelectors.getPendingMedia(stepId);
   }
 
-  /** Stores references only; the importer copies library assets afterwards. */
+  /** Resolves with imported files moved; the importer copies library assets afterwards. */
   async addMedia(
     tripId: string,
     stepId: string,
     newMedia: NewMedia[],
   ): Promise<string[]> {
-    const { device, outbox, services, tripCache } = this.context;
+    const { device, outbox, tripCache } = this.context;
     const owner = getItemOwner(this.context, tripId);
     const { installationId } = device.getState();
     const uploads = newMedia.map(({ source, details = null }) => {
@@ -54,11 +54,6 @@ export class StepMediaCommands {
       };
     });
     await tripCache.loadContent(tripId);
-    for (const { source, path } of uploads) {
-      if (source.type === 'file') {
-        await services.fileSystem.moveFile(source.file.path, path);
-      }
-    }
     await outbox.applyChange(() => {
       const step = this.getExistingStep(tripId, stepId);
       const firstOrder =

@@ -77,6 +77,16 @@ describe('with two trips', () => {
     expect(app.listSteps()).toHaveLength(1);
   });
 
+  test('a file that an interrupted import has taken is not reported', async () => {
+    shareFiles({ 'taken.jpg': JUNE_PHOTO, 'dome.jpg': JUNE_PHOTO });
+    await app.services.fileSystem.removePath('shared/batch/taken.jpg');
+
+    await app.start();
+
+    expect(app.listSteps()).toMatchObject([{ media: [{}] }]);
+    expect(screen.queryByText(/taken\.jpg/)).toBeNull();
+  });
+
   test('the step moves to another trip with its text', async () => {
     shareFiles({ 'dome.jpg': JUNE_PHOTO });
     await app.start();
