@@ -3,6 +3,11 @@ import type { KeyValueStorage, SecureStorage } from '../../src/platform/device';
 export class FakeKeyValueStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
 
+  /** Every key and value in one string, for a test to search. */
+  serialize(): string {
+    return [...this.values].flat().join('\n');
+  }
+
   async getItem(key: string): Promise<string | null> {
     return this.values.get(key) ?? null;
   }

@@ -1,6 +1,6 @@
 import type { NetworkState, Unsubscribe } from '../platform/device';
 import { loadInstallationId } from '../store';
-import { removeOrphanedTrips } from './accounts/accountData';
+import { removeOrphanedData } from './accounts/accountData';
 import type { SyncContext } from './context';
 import { LiveUpdates } from './LiveUpdates';
 import { MediaImporter } from './media/MediaImporter';
@@ -170,7 +170,7 @@ export class SyncEngine {
     ]);
     await Promise.all([
       removeSupersededItems(outbox),
-      removeOrphanedTrips(this.context),
+      removeOrphanedData(this.context),
       accounts.loadMissingTokens(),
       this.notifications.registration.setEnabled(
         stores.settings.getState().notificationsEnabled,

@@ -25,7 +25,7 @@ class Exporter {
     const context = { services, client: getSyncClient(services), tripId };
     const tripExports = this.exportsByTripId.get(tripId) ?? {
       offlineAlbum: new OfflineAlbum(context),
-      libraryAlbum: new LibraryAlbum(services),
+      libraryAlbum: new LibraryAlbum(services, tripId),
       photoServerExport: new PhotoServerExport(context, this.connection),
     };
     this.exportsByTripId.set(tripId, tripExports);

@@ -1,12 +1,16 @@
 import type { KeyValueStorage } from '../../platform/device';
-import { PersistedStore } from '../../store';
+import { getSessionDataKey, PersistedStore } from '../../store';
 import { reportRejections } from './editorStore';
 import type { Rejection } from './rejections';
 
 async function loadRejectionStore(storage: KeyValueStorage) {
-  const store = new PersistedStore(storage, 'storedRejections', {
-    rejections: [] as Rejection[],
-  });
+  const store = new PersistedStore(
+    storage,
+    getSessionDataKey('storedRejections'),
+    {
+      rejections: [] as Rejection[],
+    },
+  );
   await store.loadState();
   return store;
 }

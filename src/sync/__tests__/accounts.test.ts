@@ -184,6 +184,29 @@ describe('signing out', () => {
     expect([fileSystem.files.size, secureStorage.secrets.size]).toEqual([0, 0]);
   });
 
+  it('removes the comment draft of a trip that was never sent', async () => {
+    const { owner } = await createScenario();
+    await owner.setConnected(false);
+    const tripId = await owner.client.trips.saveTrip(TRIP_FIELDS);
+    await owner.client.comments.saveDraft(tripId, 'step', 'Draft');
+
+    await owner.client.session.signOut();
+
+    expect(await owner.client.comments.readDraft(tripId, 'step')).toBe('');
+  });
+
+  it('keeps the comment draft of a followed trip', async () => {
+    const { addFollower, server, tripId } = await createScenario();
+    const { client } = await addFollower();
+    await client.comments.saveDraft(tripId, 'step', 'Draft');
+    server.database.codes.set('COAVTH0R', { role: 'coauthor' });
+    await client.session.connect({ serverUrl: server.url, code: 'COAVTH0R' });
+
+    await client.session.signOut();
+
+    expect(await client.comments.readDraft(tripId, 'step')).toBe('Draft');
+  });
+
   it('finishes at the next start when the process ends midway', async () => {
     const { owner, tripId } = await createScenario();
     await owner.addStep();

@@ -13,7 +13,7 @@ import { runInBackground } from '../util/tasks';
 import {
   removeIdentity,
   removeIdentityWithOutbox,
-  removeOrphanedTrips,
+  removeOrphanedData,
 } from './accountData';
 import { RequestIds } from './RequestIds';
 
@@ -84,7 +84,7 @@ export class SessionCommands {
     const identity = this.context.accounts.getSessionIdentity();
     if (identity) {
       await removeIdentityWithOutbox(this.context, identity);
-      await removeOrphanedTrips(this.context);
+      await removeOrphanedData(this.context);
     }
   }
 

@@ -1,7 +1,12 @@
-import { omitKey, removeAllRecords } from '../../store';
+import {
+  getTripDataPrefix,
+  omitKey,
+  removeAllRecords,
+  SESSION_DATA_PREFIX,
+  TRIP_DATA_PREFIX,
+} from '../../store';
 import type { SyncContext } from '../context';
 import { isPending, isSilent } from '../outbox/items';
-import { getCommentDraftPrefix } from '../trips/commentDrafts';
 import type { TripHeader } from '../trips/TripCache';
 import { runInBackground } from '../util/tasks';
 import type { Identity } from './Accounts';
@@ -13,10 +18,7 @@ export async function removeTripData(
   tripId: string,
 ): Promise<void> {
   await context.mediaCache.removeTripFiles(tripId);
-  await removeAllRecords(
-    context.services.storage,
-    getCommentDraftPrefix(tripId),
-  );
+  await removeAllRecords(context.services.storage, getTripDataPrefix(tripId));
   await context.tripCache.removeTrip(tripId);
 }
 
@@ -32,11 +34,27 @@ async function removeTrips(
   }
 }
 
+/** Includes the values of trips that never reached the server, which have no header. */
+async function removeAuthorValues({
+  services,
+  stores,
+}: SyncContext): Promise<void> {
+  const keys = await services.storage.getAllKeys();
+  const followedPrefixes = Object.keys(stores.followedTrips.getState()).map(
+    getTripDataPrefix,
+  );
+  const isAuthorKey = (key: string) =>
+    key.startsWith(SESSION_DATA_PREFIX) ||
+    (key.startsWith(TRIP_DATA_PREFIX) &&
+      !followedPrefixes.some(prefix => key.startsWith(prefix)));
+  await services.storage.removeMany(keys.filter(isAuthorKey));
+}
+
 /**
- * Removes the trips that belong to no identity. While there is a session, those
- * of an expired session that it replaced are kept: they may be the only copy.
+ * Removes the trips and values that belong to no identity. While there is a session,
+ * those of an expired session that it replaced are kept: they may be the only copy.
  */
-export function removeOrphanedTrips(context: SyncContext): Promise<void> {
+export async function removeOrphanedData(context: SyncContext): Promise<void> {
   const { accounts, tripCache } = context;
   const hasSession = accounts.getSessionIdentity() !== null;
   const isOrphaned = ({ id, accountId }: TripHeader) => {
@@ -44,7 +62,10 @@ export function removeOrphanedTrips(context: SyncContext): Promise<void> {
     return !accounts.getIdentity(accountId) && (wasFollowed || !hasSession);
   };
   const headers = Object.values(tripCache.store.getState().headers);
-  return removeTrips(context, headers.filter(isOrphaned));
+  await removeTrips(context, headers.filter(isOrphaned));
+  if (!hasSession) {
+    await removeAuthorValues(context);
+  }
 }
 
 /** Removes an identity with its token and cached trips, and keeps its outbox. */

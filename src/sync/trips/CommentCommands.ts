@@ -1,9 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 
+import { getTripDataKey } from '../../store';
 import type { SyncContext } from '../context';
 import { queueDeletion } from '../outbox/deletion';
-import { getCommentDraftPrefix } from './commentDrafts';
 import { getItemOwner } from './getItemOwner';
+
+function getDraftKey(tripId: string, stepId: string): string {
+  return getTripDataKey(tripId, `commentDraft/${stepId}`);
+}
 
 export class CommentCommands {
   constructor(private readonly context: SyncContext) {}
@@ -26,13 +30,13 @@ export class CommentCommands {
 
   /** Resolves to the text typed for step `stepId` and not sent yet, or ''. */
   async readDraft(tripId: string, stepId: string): Promise<string> {
-    const key = getCommentDraftPrefix(tripId) + stepId;
+    const key = getDraftKey(tripId, stepId);
     return (await this.context.services.storage.getItem(key)) ?? '';
   }
 
   saveDraft(tripId: string, stepId: string, text: string): Promise<void> {
     const { storage } = this.context.services;
-    const key = getCommentDraftPrefix(tripId) + stepId;
+    const key = getDraftKey(tripId, stepId);
     return text === '' ? storage.removeItem(key) : storage.setItem(key, text);
   }
 

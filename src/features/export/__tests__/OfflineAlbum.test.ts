@@ -183,6 +183,17 @@ describe('offline album', () => {
     expect(getStoredMedia()).toHaveLength(2);
   });
 
+  test('a sign-out removes the record of what the library has', async () => {
+    await scenario.offlineAlbum.downloadAlbum();
+    await scenario.libraryAlbum.saveAlbum(getStoredMedia(), 'Alps');
+
+    await scenario.client.session.signOut();
+
+    expect(scenario.services.storage.serialize()).not.toContain(
+      'libraryAlbumMedia',
+    );
+  });
+
   test('a sign-out during the download leaves no file', async () => {
     const { fileTransfer } = scenario.services;
     jest

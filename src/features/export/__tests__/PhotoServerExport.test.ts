@@ -92,7 +92,7 @@ describe.each([
     await exportTrip();
     const { storage } = scenario.services;
     const keys = await storage.getAllKeys();
-    await storage.removeMany(keys.filter(key => key.startsWith('photoServer')));
+    await storage.removeMany(keys.filter(key => key.includes('/photoServer')));
 
     await exportTrip();
 
@@ -244,6 +244,16 @@ describe('an export', () => {
     await exportTrip();
 
     expect(getJobState().failure.code).toBe('phoneFull');
+  });
+
+  test('leaves no record after a sign-out', async () => {
+    await exportTrip();
+
+    await scenario.client.session.signOut();
+
+    expect(scenario.services.storage.serialize()).not.toContain(
+      photoServer.url,
+    );
   });
 
   test('leaves no temporary file', async () => {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../../../platform/services';
+import { getTripDataKey } from '../../../store';
 import { ExportError } from '../jobs/failures';
 import { Job, type BatchProgress, type JobContext } from '../jobs/Job';
 import { ensureFreeSpace } from '../jobs/mediaFiles';
@@ -13,8 +14,14 @@ export class LibraryAlbum {
   readonly store = createStore(() => ({ unsavedCount: null as number | null }));
   private readonly savedRecords: MediaRecords<true>;
 
-  constructor(private readonly services: Services) {
-    this.savedRecords = new MediaRecords(services.storage, 'libraryAlbumMedia');
+  constructor(
+    private readonly services: Services,
+    tripId: string,
+  ) {
+    this.savedRecords = new MediaRecords(
+      services.storage,
+      getTripDataKey(tripId, 'libraryAlbumMedia'),
+    );
   }
 
   async loadUnsavedMedia(storedMedia: StoredMedia[]): Promise<StoredMedia[]> {

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
+import { getTripDataKey } from '../../../store';
 import {
   ExportError,
   isDeletedMedia,
@@ -216,7 +217,7 @@ export class PhotoServerExport {
   private getRecords(url: string): MediaRecords<SentMedia> {
     return new MediaRecords(
       this.context.services.storage,
-      `photoServerMedia:${url}`,
+      getTripDataKey(this.context.tripId, `photoServerMedia:${url}`),
     );
   }
 

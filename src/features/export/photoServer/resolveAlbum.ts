@@ -1,5 +1,6 @@
 import type { Trip } from '../../../domain/types';
 import type { KeyValueStorage } from '../../../platform/device';
+import { getTripDataKey } from '../../../store';
 import type { PhotoServerSession } from './PhotoServerConnection';
 
 /** Resolves to the album used last time, else one with the trip's title, else a new one. */
@@ -8,7 +9,7 @@ export async function resolveAlbum(
   { immich, url }: PhotoServerSession,
   trip: Trip,
 ): Promise<string> {
-  const storageKey = `photoServerAlbum:${url}:${trip.id}`;
+  const storageKey = getTripDataKey(trip.id, `photoServerAlbum:${url}`);
   const storedId = await storage.getItem(storageKey);
   const albums = await immich.listOwnedAlbums();
   const album =

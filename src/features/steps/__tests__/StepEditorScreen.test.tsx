@@ -7,6 +7,7 @@ import { emitPlatformEvent } from '../../../../dev/testing/platformComponents';
 import { FLORENCE } from '../../../../dev/testing/scenarios';
 import {
   pressButton,
+  runAndSettle,
   setUpFakeTimers,
   typeText,
 } from '../../../../dev/testing/screenActions';
@@ -193,6 +194,14 @@ describe('text', () => {
     await app.openScreen('StepEditor', { stepId });
 
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(text);
+  });
+
+  test('over the limit is removed by a sign-out', async () => {
+    await typeText(TEXT_LABEL, LONG_TEXT);
+
+    await runAndSettle(() => app.client.session.signOut());
+
+    expect(app.services.storage.serialize()).not.toContain(LONG_TEXT);
   });
 
   test('over the limit is not dropped without a question', async () => {

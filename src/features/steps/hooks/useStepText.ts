@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import type { Step } from '../../../domain/types';
 import { useSyncClient } from '../../../hooks';
 import { useServices } from '../../../platform/ServicesContext';
+import { getSessionDataKey } from '../../../store';
 import type { StepFields } from '../../../sync';
 
 export interface StepTextValues {
@@ -29,7 +30,8 @@ export interface StepText {
 }
 
 /** Text over its limit cannot enter the step, so it is stored under this key. */
-const getOverflowKey = (stepId: string): string => `stepTextOverflow/${stepId}`;
+const getOverflowKey = (stepId: string): string =>
+  getSessionDataKey(`stepTextOverflow/${stepId}`);
 
 /** Saves on every keystroke. A field that was not edited follows the step. */
 export function useStepText(step: Step): StepText {

@@ -90,6 +90,17 @@ test('a dismissed group stays hidden after a restart', async () => {
   expect(listSuggestedNames()).toEqual(['hut.jpg']);
 });
 
+test('a sign-out removes the record of dismissed photos', async () => {
+  await app.openScreen('Suggestions');
+  await pressButton('Dismiss: Day 4 · morning');
+
+  await runAndSettle(() => app.client.session.signOut());
+
+  expect(app.services.storage.serialize()).not.toContain(
+    'dismissedSuggestions',
+  );
+});
+
 test('dismissed photos can be shown again', async () => {
   await app.openScreen('Suggestions');
   await pressButton('Dismiss: Day 4 · morning');

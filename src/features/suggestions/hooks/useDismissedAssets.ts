@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { showErrorToast } from '../../../components';
 import { useServices } from '../../../platform/ServicesContext';
-import { PersistedStore } from '../../../store';
+import { getTripDataKey, PersistedStore } from '../../../store';
 
 interface DismissedAssets {
   /** Null until they have been read from storage. */
@@ -15,9 +15,13 @@ export function useDismissedAssets(tripId: string): DismissedAssets {
   const { storage } = useServices();
   const store = useMemo(
     () =>
-      new PersistedStore(storage, `dismissedSuggestions/${tripId}`, {
-        assetIds: [] as string[],
-      }),
+      new PersistedStore(
+        storage,
+        getTripDataKey(tripId, 'dismissedSuggestions'),
+        {
+          assetIds: [] as string[],
+        },
+      ),
     [storage, tripId],
   );
   const [isLoaded, setIsLoaded] = useState(false);

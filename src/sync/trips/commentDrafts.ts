@@ -1,3 +1,0 @@
-export function getCommentDraftPrefix(tripId: string): string {
-  return `commentDraft/${tripId}/`;
-}
