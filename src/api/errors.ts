@@ -9,6 +9,7 @@ export type ApiErrorCode =
   /** The reply came from something else, such as a proxy or captive portal. */
   | 'unexpected_response'
   | 'server_outdated'
+  | 'server_move_declined'
   | 'unknown';
 
 const IS_TRANSIENT_BY_CODE: Record<ApiErrorCode, boolean> = {
@@ -24,6 +25,7 @@ const IS_TRANSIENT_BY_CODE: Record<ApiErrorCode, boolean> = {
   payload_too_large: false,
   checksum_mismatch: false,
   server_outdated: false,
+  server_move_declined: false,
   rate_limited: true,
   storage_full: true,
   server_error: true,

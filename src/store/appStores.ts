@@ -68,6 +68,8 @@ export interface RestoreReport {
 
 export interface AppStores {
   session: PersistedStore<SessionState>;
+  /** By user id, the server address that the user's work on this phone belongs to. */
+  userServerUrls: PersistedStore<Record<string, string>>;
   /** Keyed by trip id. */
   followedTrips: PersistedStore<Record<string, FollowedTrip>>;
   /** Keyed by server URL. */
@@ -92,6 +94,7 @@ export function createAppStores(storage: KeyValueStorage): AppStores {
       session: null,
       isExpired: false,
     }),
+    userServerUrls: new PersistedStore(storage, 'userServerUrls', {}),
     followedTrips: new PersistedStore(storage, 'followedTrips', {}),
     servers: new PersistedStore(storage, 'servers', {}),
     settings: new PersistedStore(storage, 'settings', DEFAULT_SETTINGS),

@@ -78,6 +78,8 @@ export const common = {
       'Something other than Roampost answered. On public Wi-Fi, you may need to sign in first.',
     server_error: 'The server has a problem. Try again in a moment.',
     server_outdated: 'Update your server',
+    server_move_declined:
+      'Not connected. Your trips were not sent to this address.',
     validation_error: 'The server did not accept this. Check what you entered.',
     invalid_code: 'Invalid code',
     limit_exceeded: 'This is more than the server allows.',

@@ -107,6 +107,12 @@ export const onboarding = {
         'This phone writes to one server at a time, so it leaves {{host}}. Your trips stay there, and anything unsent waits until you sign in there again.',
       confirm: 'Switch server',
     },
+    serverMove: {
+      title: 'Is this your server’s new address?',
+      message:
+        '{{host}} says it is the server you use at {{previousHost}}. It would receive your trips and anything unsent. Go on only if you know that your server is at both addresses or has moved.',
+      confirm: 'Yes, same server',
+    },
   },
   name: {
     label: 'Your name',

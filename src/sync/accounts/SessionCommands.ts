@@ -21,6 +21,8 @@ export interface ConnectRequest {
   serverUrl: string;
   code: string;
   name?: string;
+  /** Asks the user whether `serverUrl` is the new address of the server at `previousUrl`. */
+  confirmServerMove?(previousUrl: string): Promise<boolean>;
 }
 
 export class SessionCommands {
@@ -38,7 +40,8 @@ export class SessionCommands {
   }
 
   /** Another user's unsent work stays stored until that user connects again. */
-  async connect({ serverUrl, code, name }: ConnectRequest): Promise<Session> {
+  async connect(request: ConnectRequest): Promise<Session> {
+    const { serverUrl, code, name } = request;
     const { accounts, services, stores } = this.context;
     const { version } = await accounts.refreshHealth(serverUrl);
     if (isServerOutdated(version)) {
@@ -68,6 +71,7 @@ export class SessionCommands {
         `User id ${userId} is the id of a followed trip`,
       );
     }
+    await this.bindUserToServer(userId, request);
     if (accounts.getSessionIdentity()?.id !== userId) {
       await this.releasePreviousUser();
       this.refresher.errors.setState(errors => omitKey(errors, userId), true);
@@ -85,6 +89,9 @@ export class SessionCommands {
     if (identity) {
       await removeIdentityWithOutbox(this.context, identity);
       await removeOrphanedData(this.context);
+      await this.context.stores.userServerUrls.updateState(urls =>
+        omitKey(urls, identity.id),
+      );
     }
   }
 
@@ -99,6 +106,31 @@ export class SessionCommands {
       session: state.session && { ...state.session, name: profile.name },
     }));
     runInBackground(this.refresher.refreshAccount(account.id));
+  }
+
+  /**
+   * Any server can reply with a user id that it has learned, and would then receive
+   * that user's unsent work and cached trips. Only the user can vouch for a new address.
+   */
+  private async bindUserToServer(
+    userId: string,
+    { serverUrl, confirmServerMove }: ConnectRequest,
+  ): Promise<void> {
+    const { userServerUrls } = this.context.stores;
+    const previousUrl = userServerUrls.getState()[userId] ?? serverUrl;
+    if (
+      previousUrl !== serverUrl &&
+      !(await confirmServerMove?.(previousUrl))
+    ) {
+      throw new ApiError(
+        'server_move_declined',
+        `User ${userId} belongs to ${previousUrl}, not to ${serverUrl}`,
+      );
+    }
+    await userServerUrls.updateState(urls => ({
+      ...urls,
+      [userId]: serverUrl,
+    }));
   }
 
   /** An expired session keeps its trips, since its server may yet be restored from a backup. */

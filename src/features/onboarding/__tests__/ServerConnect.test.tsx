@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../../dev/fakes';
+import { connectOwner, createFakeServices } from '../../../../dev/fakes';
 import { InMemoryServer } from '../../../../dev/in-memory-server';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
@@ -152,4 +152,40 @@ test('a code for another account says whose unsent work waits', async () => {
   await submitForm(server.url, server.createOwnerCode());
 
   expect(screen.getByText(/waits until Lea signs in/)).toBeOnTheScreen();
+});
+
+describe('another address that knows the account', () => {
+  async function connectToNewAddress() {
+    const server = new InMemoryServer();
+    const newServer = new InMemoryServer({ url: 'https://new.test' });
+    const services = createFakeServices({ server, otherServers: [newServer] });
+    const client = await connectOwner(services, server);
+    newServer.restoreBackup(server.createBackup());
+    services.deepLinks.initialUrl = buildConnectAppLink(
+      newServer.url,
+      newServer.createOwnerCode(),
+    );
+    await renderApp(services);
+    await pressButton('Connect');
+    await pressButton('Switch server');
+    return client;
+  }
+
+  test('becomes the server once the user confirms the move', async () => {
+    const client = await connectToNewAddress();
+
+    await pressButton('Yes, same server');
+
+    expect(client.selectors.app.getSession().serverUrl).toBe(
+      'https://new.test',
+    );
+  });
+
+  test('is reported as not connected when the user cancels', async () => {
+    await connectToNewAddress();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText(/^Not connected\./)).toBeOnTheScreen();
+  });
 });

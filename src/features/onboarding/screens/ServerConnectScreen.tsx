@@ -92,6 +92,21 @@ export function ServerConnectScreen({
     });
   }
 
+  function confirmServerMove(
+    serverUrl: string,
+    previousUrl: string,
+  ): Promise<boolean> {
+    return confirm({
+      title: t('connect.serverMove.title'),
+      message: t('connect.serverMove.message', {
+        host: formatServerHost(serverUrl),
+        previousHost: formatServerHost(previousUrl),
+      }),
+      confirmLabel: t('connect.serverMove.confirm'),
+      isDestructive: true,
+    });
+  }
+
   async function connect({ serverUrl, code, name }: ConnectValues) {
     if (!(await confirmServerChange(serverUrl))) {
       return;
@@ -102,6 +117,8 @@ export function ServerConnectScreen({
         serverUrl,
         code,
         name: name || undefined,
+        confirmServerMove: previousUrl =>
+          confirmServerMove(serverUrl, previousUrl),
       });
       if (currentSession && currentSession.userId !== userId && hasUnsentWork) {
         showToast(t('connect.otherUser', { name: currentSession.name }));
