@@ -149,3 +149,73 @@ describe('after the server is restored from a backup', () => {
     expect(scenario.owner.getSteps()).toEqual([]);
   });
 });
+
+describe('a comment that is newer than the restored backup', () => {
+  async function addComment(device, stepId) {
+    await device.client.comments.addComment(device.tripId, stepId, 'Newer');
+    await advanceTime();
+  }
+
+  function listServerComments({ database }) {
+    return [...database.comments.values()].map(
+      ({ authorName, text }) => `${authorName}: ${text}`,
+    );
+  }
+
+  it('is resent after the step that it belongs to', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const backup = server.createBackup();
+    await addComment(owner, (await owner.addStep()).stepId);
+
+    await restoreBackup(scenario, backup);
+
+    expect(listServerComments(server)).toEqual(['Ana: Newer']);
+  });
+
+  it('is resent only by the phone of its writer', async () => {
+    const scenario = await createScenario();
+    const { owner, server } = scenario;
+    const follower = await scenario.addFollower();
+    const { stepId } = await owner.addStep();
+    const backup = server.createBackup();
+    await addComment(follower, stepId);
+    follower.stopApp();
+    await restoreBackup(scenario, backup);
+
+    await follower.restartApp();
+
+    expect(listServerComments(server)).toEqual(['Mia: Newer']);
+  });
+
+  it('is resent once another phone has resent its step', async () => {
+    const { owner, addFollower, server } = await createScenario();
+    const follower = await addFollower();
+    const backup = server.createBackup();
+    await addComment(follower, (await owner.addStep()).stepId);
+    owner.stopApp();
+    server.restoreBackup(backup);
+    await follower.restartApp();
+
+    await owner.restartApp();
+
+    expect(listServerComments(server)).toEqual(['Mia: Newer']);
+  });
+
+  it('is dropped when its step was deleted after the restore', async () => {
+    const scenario = await createScenario();
+    const { owner, server, tripId } = scenario;
+    const follower = await scenario.addFollower();
+    const { stepId } = await owner.addStep();
+    const backup = server.createBackup();
+    await addComment(follower, stepId);
+    follower.stopApp();
+    await restoreBackup(scenario, backup);
+    await owner.client.steps.deleteStep(tripId, stepId);
+    await advanceTime();
+
+    await follower.restartApp();
+
+    expect(follower.getEntries()).toEqual([]);
+  });
+});

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { SyncPage, TripRecord } from '../../api';
+import { isAuthor, type Viewer } from '../../domain/permissions';
 import type { Comment, Step } from '../../domain/types';
 import type { KeyValueStorage } from '../../platform/device';
 import {
@@ -16,13 +17,16 @@ import {
   EMPTY_TRIP_CONTENT,
   mergeTripChanges,
   toTripChanges,
+  type TripChanges,
   type TripContent,
 } from './tripContent';
 
 const HEADER_PREFIX = 'trip/';
 const getStepPrefix = (tripId: string) => `step/${tripId}/`;
 const getCommentPrefix = (tripId: string) => `comment/${tripId}/`;
-const getSetAsidePrefix = (tripId: string) => `setAsideStep/${tripId}/`;
+const getSetAsideStepPrefix = (tripId: string) => `setAsideStep/${tripId}/`;
+const getSetAsideCommentPrefix = (tripId: string) =>
+  `setAsideComment/${tripId}/`;
 
 export interface TripHeader {
   id: string;
@@ -31,7 +35,7 @@ export interface TripHeader {
   cursor: SyncCursor;
   /** False while only the summary from the trip list is known. */
   hasContent: boolean;
-  /** Steps are set aside until they are compared with a restored server. */
+  /** The viewer's records are set aside until they are compared with a restored server. */
   isRestoring: boolean;
 }
 
@@ -133,11 +137,7 @@ export class TripCache {
         changes.deletedCommentIds,
       );
       if (isRestoring) {
-        await removeRecords(
-          this.storage,
-          getSetAsidePrefix(trip.id),
-          changes.deletedStepIds,
-        );
+        await this.removeDeletedSetAsideRecords(trip.id, changes);
       }
       const content = this.getContent(trip.id);
       if (content) {
@@ -154,22 +154,26 @@ export class TripCache {
     });
   }
 
-  /** Empties the trip for a new epoch, and first sets aside the steps of `authorId`. */
-  beginRestore(
-    tripId: string,
-    epoch: string,
-    authorId: string | null,
-  ): Promise<void> {
+  /** Empties the trip for a new epoch, and first sets aside what `viewer` wrote. */
+  beginRestore(tripId: string, epoch: string, viewer: Viewer): Promise<void> {
     return this.operations.enqueue(async () => {
       const header = this.getHeader(tripId);
       if (!header) {
         return;
       }
-      const { steps } = await this.readContent(tripId);
+      const { steps, comments } = await this.readContent(tripId);
       const ownSteps = [...steps.values()].filter(
-        step => step.authorId === authorId,
+        step => isAuthor(viewer) && step.authorId === viewer.id,
       );
-      await writeRecords(this.storage, getSetAsidePrefix(tripId), ownSteps);
+      const ownComments = [...comments.values()].filter(
+        comment => comment.authorRef === viewer.id && steps.has(comment.stepId),
+      );
+      await writeRecords(this.storage, getSetAsideStepPrefix(tripId), ownSteps);
+      await writeRecords(
+        this.storage,
+        getSetAsideCommentPrefix(tripId),
+        ownComments,
+      );
       await this.removeContent(tripId);
       await this.saveHeader({
         ...header,
@@ -180,13 +184,17 @@ export class TripCache {
   }
 
   readSetAsideSteps(tripId: string): Promise<Step[]> {
-    return readRecords(this.storage, getSetAsidePrefix(tripId));
+    return readRecords(this.storage, getSetAsideStepPrefix(tripId));
+  }
+
+  readSetAsideComments(tripId: string): Promise<Comment[]> {
+    return readRecords(this.storage, getSetAsideCommentPrefix(tripId));
   }
 
   finishRestore(tripId: string): Promise<void> {
     return this.operations.enqueue(async () => {
       const header = this.getHeader(tripId);
-      await removeAllRecords(this.storage, getSetAsidePrefix(tripId));
+      await this.removeSetAsideRecords(tripId);
       if (header) {
         await this.saveHeader({ ...header, isRestoring: false });
       }
@@ -201,7 +209,7 @@ export class TripCache {
         headers: omitKey(headers, tripId),
       }));
       await this.removeContent(tripId);
-      await removeAllRecords(this.storage, getSetAsidePrefix(tripId));
+      await this.removeSetAsideRecords(tripId);
     });
   }
 
@@ -223,6 +231,34 @@ export class TripCache {
     await removeAllRecords(this.storage, getStepPrefix(tripId));
     await removeAllRecords(this.storage, getCommentPrefix(tripId));
     this.setContent(tripId, EMPTY_TRIP_CONTENT);
+  }
+
+  private async removeSetAsideRecords(tripId: string): Promise<void> {
+    await removeAllRecords(this.storage, getSetAsideStepPrefix(tripId));
+    await removeAllRecords(this.storage, getSetAsideCommentPrefix(tripId));
+  }
+
+  /** What the restored server reports as deleted is not missing, so it is not resent. */
+  private async removeDeletedSetAsideRecords(
+    tripId: string,
+    { deletedStepIds, deletedCommentIds }: TripChanges,
+  ): Promise<void> {
+    const commentIds = (await this.readSetAsideComments(tripId))
+      .filter(
+        ({ id, stepId }) =>
+          deletedCommentIds.includes(id) || deletedStepIds.includes(stepId),
+      )
+      .map(({ id }) => id);
+    await removeRecords(
+      this.storage,
+      getSetAsideStepPrefix(tripId),
+      deletedStepIds,
+    );
+    await removeRecords(
+      this.storage,
+      getSetAsideCommentPrefix(tripId),
+      commentIds,
+    );
   }
 
   private setContent(tripId: string, content: TripContent): void {

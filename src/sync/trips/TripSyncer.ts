@@ -10,7 +10,7 @@ import { assertUuid } from '../util/assertUuid';
 import { CoalescedTask } from '../util/tasks';
 import { pullTripChanges } from './pullTripChanges';
 import { removeDeletedAlbumMedia } from './removeDeletedAlbumMedia';
-import { resendSetAsideSteps } from './restore';
+import { resendSetAsideRecords, retryCommentsOfReturnedSteps } from './restore';
 import { failConflictsOfDeletedSteps, settleItems } from './settleItems';
 
 /** Brings the cache of a trip up to the server's revision. */
@@ -68,7 +68,7 @@ export class TripSyncer {
     }
     const header = tripCache.getHeader(tripId);
     if (header?.isRestoring) {
-      await resendSetAsideSteps(this.context, account, header, exists);
+      await resendSetAsideRecords(this.context, account, header, exists);
     }
     if (!exists && !this.isAwaitingCreation(tripId)) {
       await removeTripData(this.context, tripId);
@@ -91,7 +91,7 @@ export class TripSyncer {
   ): Promise<{ epoch: string; exists: boolean }> {
     const { accounts, tripCache } = this.context;
     const beginRestore = (epoch: string) =>
-      tripCache.beginRestore(tripId, epoch, account.viewer.id);
+      tripCache.beginRestore(tripId, epoch, account.viewer);
     try {
       const { epoch } = await pullTripChanges(
         account.api,
@@ -108,6 +108,7 @@ export class TripSyncer {
               );
             }
             await tripCache.savePage(account.id, page);
+            await retryCommentsOfReturnedSteps(this.context, page);
           },
         },
       );

@@ -1,5 +1,6 @@
+import type { SyncPage } from '../../api';
 import { canManageTrip } from '../../domain/permissions';
-import type { Media, Step } from '../../domain/types';
+import type { Comment, Media, Step } from '../../domain/types';
 import type { LibraryAsset } from '../../platform/files';
 import type { Account } from '../accounts/Accounts';
 import type { SyncContext } from '../context';
@@ -8,6 +9,7 @@ import { CLEARED_FAILURE, type OutboxItem, type Write } from '../outbox/items';
 import { getDeletionOf, isDeletion } from '../outbox/deletion';
 import { findLibraryAssets } from './findLibraryAssets';
 import type { TripHeader } from './TripCache';
+import { sortComments } from './tripContent';
 
 const MANUAL_FLAGS = { isPositionManual: true, isTimeManual: true };
 
@@ -68,6 +70,11 @@ function createTripWrite({ id, trip }: TripHeader): Write {
   };
 }
 
+function createCommentWrite(tripId: string, comment: Comment): Write {
+  const { id, stepId, text } = comment;
+  return { operation: 'comment', tripId, stepId, recordId: id, text };
+}
+
 function hasMedia(serverStep: Step | undefined, mediaId: string): boolean {
   return (
     serverStep?.media.some(
@@ -76,8 +83,8 @@ function hasMedia(serverStep: Step | undefined, mediaId: string): boolean {
   );
 }
 
-/** Queues what a restored server lacks of the author's steps, and reports the rest. */
-export async function resendSetAsideSteps(
+/** Queues what a restored server lacks of the viewer's steps and comments, and reports the rest. */
+export async function resendSetAsideRecords(
   context: SyncContext,
   account: Account,
   header: TripHeader,
@@ -86,7 +93,8 @@ export async function resendSetAsideSteps(
   const { outbox, stores, tripCache } = context;
   const tripId = header.id;
   const owner = { accountId: account.id, tripTitle: header.trip.title };
-  const serverSteps = (await tripCache.loadContent(tripId)).steps;
+  const { steps: serverSteps, comments: serverComments } =
+    await tripCache.loadContent(tripId);
   const tripItems = outbox.getItems().filter(item => item.tripId === tripId);
   const deletedIds = new Set(
     tripItems.filter(isDeletion).map(item => item.recordId),
@@ -96,10 +104,14 @@ export async function resendSetAsideSteps(
     ...deletedIds,
     ...tripItems.filter(getDeletionOf).map(item => item.recordId),
   ]);
-  const setAsideSteps = deletedIds.has(tripId)
-    ? []
-    : await tripCache.readSetAsideSteps(tripId);
-  const steps = setAsideSteps.filter(step => !deletedIds.has(step.id));
+  const isStepKept = (stepId: string) =>
+    !deletedIds.has(tripId) && !deletedIds.has(stepId);
+  const steps = (await tripCache.readSetAsideSteps(tripId)).filter(({ id }) =>
+    isStepKept(id),
+  );
+  const lostComments = (await tripCache.readSetAsideComments(tripId)).filter(
+    ({ id, stepId }) => isStepKept(stepId) && !serverComments.has(id),
+  );
 
   const lostSteps = steps.filter(step => !serverSteps.has(step.id));
   const lostMedia = steps.flatMap(step =>
@@ -124,6 +136,9 @@ export async function resendSetAsideSteps(
       const asset = assets.get(media.id);
       return asset ? createUploadWrite(step, media, asset) : [];
     }),
+    ...sortComments(lostComments).map(comment =>
+      createCommentWrite(tripId, comment),
+    ),
   ].filter(write => !queuedIds.has(write.recordId));
 
   // Either text may be the newer one, so the author chooses.
@@ -173,4 +188,18 @@ export async function resendSetAsideSteps(
     CLEARED_FAILURE,
   );
   await tripCache.finishRestore(tripId);
+}
+
+/** A comment fails while its step is missing, which only the step's author can resend. */
+export function retryCommentsOfReturnedSteps(
+  { outbox }: SyncContext,
+  page: SyncPage,
+): Promise<void> {
+  return outbox.patchItems(
+    item =>
+      item.operation === 'comment' &&
+      item.errorCode === 'not_found' &&
+      page.steps.some(({ id }) => id === item.stepId),
+    CLEARED_FAILURE,
+  );
 }
