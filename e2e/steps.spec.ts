@@ -70,9 +70,11 @@ test('text typed before the app is killed reaches the server', async ({
 
   await ownerDevice.restart();
 
-  expect(await waitForSteps(ownerApi, trip, [1])).toMatchObject([
-    { text: 'Up the dome' },
-  ]);
+  await expect
+    .poll(async () => (await ownerApi.getTripContent(trip.id)).steps)
+    .toMatchObject([
+      { text: 'Up the dome', media: [{ processingState: 'ready' }] },
+    ]);
 });
 
 test('editing changes the text and the media of a step', async ({

@@ -87,6 +87,7 @@ export const steps = {
     pin: 'Where this step is',
     openMap: 'Change the pin on the map',
     saved: 'Saved on this phone',
+    saving: 'Saving…',
     unsaved: 'Not saved',
     importing: 'Reading your photos…',
     locationSource: {

@@ -224,6 +224,18 @@ describe('text', () => {
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('First draft');
   });
 
+  test('is not called saved until it is stored', async () => {
+    for (const method of ['setItem', 'setMany']) {
+      jest
+        .spyOn(app.services.storage, method)
+        .mockReturnValue(new Promise(() => {}));
+    }
+
+    await typeText(TEXT_LABEL, 'Up the dome');
+
+    expect(screen.getByText('Saving…')).toBeVisible();
+  });
+
   test('that could not be stored is reported and can be saved again', async () => {
     const spies = ['setItem', 'setMany'].map(method =>
       jest

@@ -7,6 +7,7 @@ import { useSyncClient } from '../../../hooks';
 import { useServices } from '../../../platform/ServicesContext';
 import { getSessionDataKey } from '../../../store';
 import type { StepFields } from '../../../sync';
+import { useDelayedReset } from './useDelayedReset';
 
 export interface StepTextValues {
   placeName: string;
@@ -17,10 +18,13 @@ export type StepTextField = keyof StepTextValues;
 type Edits = Partial<StepTextValues>;
 
 const FIELDS: StepTextField[] = ['placeName', 'text'];
+/** Longer than the gap between keystrokes, so that the status does not flicker. */
+const SAVING_STATUS_DELAY_MS = 800;
 
 export interface StepText {
   values: StepTextValues;
   errors: Edits;
+  isSaving: boolean;
   hasSaveFailed: boolean;
   /** Whether the step lacks something that was typed. */
   hasUnsavedText: boolean;
@@ -39,6 +43,11 @@ export function useStepText(step: Step): StepText {
   const { storage } = useServices();
   const [edits, setEdits] = useState<Edits>({});
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [pendingSaveCount, setPendingSaveCount] = useState(0);
+  const isSaving = useDelayedReset(
+    pendingSaveCount > 0,
+    SAVING_STATUS_DELAY_MS,
+  );
   const overflowKey = getOverflowKey(step.id);
   const rules = useMemo(
     () => ({
@@ -88,13 +97,16 @@ export function useStepText(step: Step): StepText {
     } else if (hasErrors) {
       writes.push(storage.removeItem(overflowKey));
     }
+    setPendingSaveCount(count => count + 1);
     const results = await Promise.allSettled(writes);
+    setPendingSaveCount(count => count - 1);
     setHasSaveFailed(results.some(({ status }) => status === 'rejected'));
   }
 
   return {
     values: { placeName: step.placeName ?? '', text: step.text, ...edits },
     errors,
+    isSaving,
     hasSaveFailed,
     hasUnsavedText: hasErrors || hasSaveFailed,
     changeField: (field, value) => {

@@ -47,6 +47,7 @@ const meta = {
     tiles: STORY_TILES,
     needsTime: false,
     hasConflict: false,
+    isSaving: false,
     hasSaveFailed: false,
     isOffline: false,
     onBack: () => {},
@@ -136,6 +137,10 @@ export const Conflict: Story = {
     positionSource: 'stored',
     hasConflict: true,
   },
+};
+
+export const Saving: Story = {
+  args: { media: createMedia(2), isSaving: true },
 };
 
 export const SaveFailed: Story = {

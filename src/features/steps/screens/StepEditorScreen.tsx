@@ -99,6 +99,7 @@ function StepEditor({
         isNew={origin !== undefined}
         values={text.values}
         errors={text.errors}
+        isSaving={text.isSaving}
         hasSaveFailed={text.hasSaveFailed}
         trips={canMove ? trips : null}
         isOffline={!isConnected}

@@ -29,6 +29,7 @@ import { styles } from './StepEditorScreen.styles';
 
 const STATUS_TONES = {
   saved: 'success',
+  saving: 'neutral',
   importing: 'neutral',
   unsaved: 'danger',
 } as const;
@@ -45,6 +46,7 @@ interface StepEditorViewProps
   trips: Trip[] | null;
   needsTime: boolean;
   hasConflict: boolean;
+  isSaving: boolean;
   hasSaveFailed: boolean;
   onBack(): void;
   onDone(): void;
@@ -112,13 +114,24 @@ function StepNotices(props: StepEditorViewProps & { isImporting: boolean }) {
   );
 }
 
+function getSaveStatus(
+  { errors, hasSaveFailed, isSaving }: StepEditorViewProps,
+  isImporting: boolean,
+): keyof typeof STATUS_TONES {
+  if (hasSaveFailed || errors.placeName || errors.text) {
+    return 'unsaved';
+  }
+  if (isImporting) {
+    return 'importing';
+  }
+  return isSaving ? 'saving' : 'saved';
+}
+
 export function StepEditorView(props: StepEditorViewProps) {
   const { step, values, errors, trips, onChangeField } = props;
   const { t } = useTranslation(['steps', 'common']);
   const isImporting = props.media.some(item => item.isImporting);
-  const isSaved = !props.hasSaveFailed && !errors.placeName && !errors.text;
-  const savedStatus = isImporting ? 'importing' : 'saved';
-  const status = isSaved ? savedStatus : 'unsaved';
+  const status = getSaveStatus(props, isImporting);
 
   return (
     <FormScreen
