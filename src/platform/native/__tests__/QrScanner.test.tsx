@@ -108,6 +108,15 @@ describe('AndroidQrScanner', () => {
     expect(onScan).toHaveBeenCalledWith(LINK);
   });
 
+  test('continues after a snapshot that cannot be resized', async () => {
+    takeSnapshot.mockResolvedValueOnce({
+      ...renderSnapshot(),
+      resizeAsync: () => Promise.reject(new Error('Out of memory')),
+    });
+    await jest.advanceTimersByTimeAsync(700);
+    expect(onScan).toHaveBeenCalledWith(LINK);
+  });
+
   test('takes no snapshot after the preview stops', async () => {
     act(screen.root.props.onPreviewStopped);
     await jest.advanceTimersByTimeAsync(700);

@@ -24,10 +24,10 @@ export function AndroidQrScanner({ onScan, style }: QrScannerProps) {
 
     async function scanPreview() {
       // Rejects while the preview has no frame; the next attempt follows.
-      const snapshot = await cameraRef.current
+      const text = await cameraRef.current
         ?.takeSnapshot()
+        .then(decodeSnapshot)
         .catch(() => null);
-      const text = snapshot && (await decodeSnapshot(snapshot));
       if (isCancelled) {
         return;
       }
