@@ -82,6 +82,12 @@ describe('listAssets', () => {
     expect(assets[0].position).toBeNull();
   });
 
+  test('ignores a position of 0, 0', async () => {
+    mockPage([{ location: { latitude: 0, longitude: 0 } }]);
+    const { assets } = await photoLibrary.listAssets({ limit: 10 });
+    expect(assets[0].position).toBeNull();
+  });
+
   test('sorts a page newest first', async () => {
     mockPage([{ timestamp: 1 }, { timestamp: 2 }]);
     expect(await listTimes({})).toEqual([2000, 1000]);

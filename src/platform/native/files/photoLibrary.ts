@@ -4,6 +4,7 @@ import {
 } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 
+import { createPosition } from '../../../domain/positions';
 import type { Position } from '../../../domain/types';
 import type {
   LibraryAsset,
@@ -30,8 +31,7 @@ function getPosition({ node }: PhotoIdentifier): Position | null {
   if (Platform.OS === 'android' && node.type.startsWith('video')) {
     return null;
   }
-  const { latitude: lat, longitude: lon } = node.location ?? {};
-  return lat === undefined || lon === undefined ? null : { lat, lon };
+  return createPosition(node.location?.latitude, node.location?.longitude);
 }
 
 function convertAsset(edge: PhotoIdentifier): LibraryAsset {
