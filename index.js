@@ -3,6 +3,7 @@
 import 'react-native-get-random-values';
 
 import notifee from '@notifee/react-native';
+import { useLayoutEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { App } from './App';
@@ -15,7 +16,12 @@ import { getSyncClient } from './src/sync';
 
 const services = createNativeServices();
 
-function Root() {
+// ios/Roampost/SceneDelegate.swift passes `launchUrl`.
+function Root({ launchUrl }) {
+  useLayoutEffect(
+    () => services.deepLinks.setLaunchUrl(launchUrl),
+    [launchUrl],
+  );
   return <App services={services} />;
 }
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import type { BackgroundScheduler } from '../device';
@@ -15,6 +16,10 @@ async function runTask(task: BackgroundTask, taskId: string): Promise<void> {
 
 export const backgroundScheduler: BackgroundScheduler = {
   async schedule(task) {
+    // `configure` rejects while iOS has Background App Refresh turned off.
+    if ((await BackgroundFetch.status()) !== BackgroundFetch.STATUS_AVAILABLE) {
+      return;
+    }
     await BackgroundFetch.configure(
       {
         minimumFetchInterval: 15,
@@ -29,8 +34,13 @@ export const backgroundScheduler: BackgroundScheduler = {
   },
 };
 
-/** Android runs `task` instead of the scheduled one once the app is terminated. */
+/** `task` runs when the system starts the process without mounting the app. */
 export function registerHeadlessTask(task: BackgroundTask): void {
+  if (Platform.OS === 'ios') {
+    // iOS has no headless event. A mounted app replaces `task` with its own.
+    void backgroundScheduler.schedule(task);
+    return;
+  }
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
     if (timeout) {
       BackgroundFetch.finish(taskId);

@@ -7,13 +7,8 @@ import type { Services } from '../services';
 import { backgroundScheduler } from './backgroundScheduler';
 import { AndroidDateTimePicker } from './dateTime/AndroidDateTimePicker';
 import { IosDateTimePicker } from './dateTime/IosDateTimePicker';
-import {
-  clipboard,
-  deepLinks,
-  getDeviceName,
-  lifecycle,
-  shareSheet,
-} from './device';
+import { createDeepLinkSource, type NativeDeepLinkSource } from './deepLinks';
+import { clipboard, getDeviceName, lifecycle, shareSheet } from './device';
 import { fileSystem } from './files/fileSystem';
 import { fileTransfer } from './files/fileTransfer';
 import { photoLibrary } from './files/photoLibrary';
@@ -33,6 +28,7 @@ import { secureStorage } from './secureStorage';
 import { VideoPlayer } from './VideoPlayer';
 
 interface NativeServices extends Services {
+  deepLinks: NativeDeepLinkSource;
   notificationPresenter: NativeNotificationPresenter;
 }
 
@@ -57,7 +53,7 @@ export function createNativeServices(): NativeServices {
     permissions: createPermissions(),
     clipboard,
     shareSheet,
-    deepLinks,
+    deepLinks: createDeepLinkSource(),
     tileCache: createTileCache(),
     RouteMap,
     VideoPlayer,

@@ -1,12 +1,7 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
-import { AppState, Linking, Platform, Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
-import type {
-  AppLifecycle,
-  Clipboard,
-  DeepLinkSource,
-  ShareSheet,
-} from '../device';
+import type { AppLifecycle, Clipboard, ShareSheet } from '../device';
 
 export function getDeviceName(): string {
   return Platform.OS === 'android' ? Platform.constants.Model : 'iPhone';
@@ -36,15 +31,5 @@ export const clipboard: Clipboard = {
 export const shareSheet: ShareSheet = {
   async shareText(text) {
     await Share.share({ message: text });
-  },
-};
-
-export const deepLinks: DeepLinkSource = {
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
-  subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      listener(url),
-    );
-    return () => subscription.remove();
   },
 };
