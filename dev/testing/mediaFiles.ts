@@ -40,6 +40,8 @@ export interface PhotoOptions {
   offsetTimeOriginal?: string;
   dateTimeDigitized?: string;
   dateTime?: string;
+  /** The children of an XMP description, in a JPEG, PNG or WebP. */
+  xmpProperties?: string;
   position?: Position;
   /** 0 writes the 0/0 fractions of a blanked GPS block. */
   gpsDenominator?: number;
@@ -120,6 +122,17 @@ function createTiff(options: PhotoOptions): Buffer {
   );
 }
 
+/** Has no `xpacket` header, like the XMP of an iPhone screenshot. */
+function createXmp(properties: string): string {
+  return `<x:xmpmeta xmlns:x="adobe:ns:meta/">
+    <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+      <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/"
+        xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/"
+        xmlns:xmp="http://ns.adobe.com/xap/1.0/">${properties}</rdf:Description>
+    </rdf:RDF>
+  </x:xmpmeta>`;
+}
+
 export function createJpeg(options: PhotoOptions = {}): Buffer {
   const { width = 400, height = 300, pixelByteCount = 2000 } = options;
   const createSegment = (marker: number, ...parts: Part[]): Buffer => {
@@ -129,6 +142,13 @@ export function createJpeg(options: PhotoOptions = {}): Buffer {
   return concatBytes(
     [0xff, 0xd8],
     createSegment(0xe1, 'Exif\0\0', createTiff(options)),
+    options.xmpProperties
+      ? createSegment(
+          0xe1,
+          'http://ns.adobe.com/xap/1.0/\0',
+          createXmp(options.xmpProperties),
+        )
+      : [],
     createSegment(0xc0, [8], int16(height), int16(width), [1, 1, 0x11, 0]),
     createSegment(0xda, [1, 1, 0, 0, 63, 0]),
     createFiller(pixelByteCount),
@@ -149,6 +169,14 @@ export function createPng(
   return concatBytes(
     '\x89PNG\r\n\x1a\n',
     createChunk('IHDR', int32(width), int32(height), [8, 2, 0, 0, 0]),
+    options.xmpProperties
+      ? createChunk(
+          'iTXt',
+          'XML:com.adobe.xmp',
+          [0, 0, 0, 0, 0],
+          createXmp(options.xmpProperties),
+        )
+      : [],
     ...(options.isExifLast ? [pixels, exif] : [exif, pixels]),
     createChunk('IEND'),
   );
@@ -169,6 +197,9 @@ export function createWebp(options: PhotoOptions = {}): Buffer {
     createRiffChunk('VP8X', [8, 0, 0, 0], ...size),
     createRiffChunk('VP8 ', createFiller(pixelByteCount)),
     createRiffChunk('EXIF', createTiff(options)),
+    options.xmpProperties
+      ? createRiffChunk('XMP ', createXmp(options.xmpProperties))
+      : [],
   );
 }
 

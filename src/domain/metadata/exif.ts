@@ -4,11 +4,13 @@ import { createPosition } from '../positions';
 import { orientSize } from './bytes';
 import { parseTimestamp } from './timestamps';
 import type { Capture, CaptureTime, PixelSize } from './types';
+import { readXmpTime } from './xmp';
 
 /** What a JPEG, PNG or WebP container holds. `size` is as stored. */
 export interface ImageContainer {
   size: PixelSize;
   exifBlock: Uint8Array | null;
+  xmpBlock: Uint8Array | null;
 }
 
 /** Exif orientations 5 to 8 include a quarter turn. */
@@ -37,7 +39,10 @@ function readGpsTime({ exif }: ExpandedTags): CaptureTime | null {
   return parseTimestamp(`${date} ${clock}Z`);
 }
 
-export function readCapture(tags: ExpandedTags): Capture {
+export function readCapture(
+  tags: ExpandedTags,
+  xmpBlock: Uint8Array | null,
+): Capture {
   const { exif = {}, gps } = tags;
   const position = createPosition(gps?.Latitude, gps?.Longitude);
   // `DateTime` is the last edit, which is the capture only in a camera's own file.
@@ -51,6 +56,7 @@ export function readCapture(tags: ExpandedTags): Capture {
       exif.DateTimeDigitized?.description,
       (exif.OffsetTimeDigitized ?? exif.OffsetTime)?.description,
     ) ??
+    (xmpBlock && readXmpTime(xmpBlock)) ??
     (position ? readGpsTime(tags) : null) ??
     (isCameraFile
       ? parseTimestamp(exif.DateTime?.description, exif.OffsetTime?.description)
@@ -60,9 +66,9 @@ export function readCapture(tags: ExpandedTags): Capture {
 
 /** Returns the upright size and the capture data of `container`. */
 export function applyExif(container: ImageContainer): PixelSize & Capture {
-  const { size, exifBlock } = container;
+  const { size, exifBlock, xmpBlock } = container;
   if (!exifBlock) {
-    return { ...size, position: null, captureTime: null };
+    return { ...size, ...readCapture({}, xmpBlock) };
   }
   // The TIFF data follows "Exif\0\0" in a JPEG, and in some PNG and WebP files.
   const hasPrefix = exifBlock[0] === 'E'.charCodeAt(0);
@@ -70,6 +76,6 @@ export function applyExif(container: ImageContainer): PixelSize & Capture {
   const orientation = Number(tags.exif?.Orientation?.value);
   return {
     ...orientSize(size, orientation >= FIRST_SIDEWAYS_ORIENTATION),
-    ...readCapture(tags),
+    ...readCapture(tags, xmpBlock),
   };
 }

@@ -9,10 +9,14 @@ export async function readHeif(
 ): Promise<PixelSize & Capture> {
   const metaBox = requireBox(await listBoxes(source), 'meta');
   const head = await source.readBytes(0, metaBox.end);
-  const exifRanges = (loadTags(head).metadataRange?.blocks ?? []).filter(
-    ({ type, start, end }) =>
-      type === 'exif' && start < end && end <= source.byteSize,
+  const ranges = (loadTags(head).metadataRange?.blocks ?? []).filter(
+    ({ start, end }) => start < end && end <= source.byteSize,
   );
+  const exifRanges = ranges.filter(({ type }) => type === 'exif');
+  const xmpRange = ranges.find(({ type }) => type === 'xmp');
+  const xmpBlock = xmpRange
+    ? await source.readBytes(xmpRange.start, xmpRange.end - xmpRange.start)
+    : null;
 
   // exifreader addresses items by file offset, so the unread gaps stay as zeros.
   const sparseFile = new Uint8Array(
@@ -30,5 +34,8 @@ export async function readHeif(
   };
   // The container's rotation is authoritative; the Exif orientation repeats it.
   const isSideways = (tags.file?.Rotation?.value ?? 0) % 180 !== 0;
-  return { ...orientSize(storedSize, isSideways), ...readCapture(tags) };
+  return {
+    ...orientSize(storedSize, isSideways),
+    ...readCapture(tags, xmpBlock),
+  };
 }

@@ -7,6 +7,8 @@ const MARKER_PREFIX = 0xff;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const APP1 = 0xe1;
+/** An XMP segment is labelled with a namespace URI. */
+const XMP_LABEL_START = 'http';
 const START_OF_FRAME_MARKERS = [
   0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf,
 ];
@@ -40,6 +42,7 @@ async function hasEndMarker(
 export async function readJpeg(source: ByteSource): Promise<ImageContainer> {
   let size: PixelSize | null = null;
   let exifBlock: Uint8Array | null = null;
+  let xmpBlock: Uint8Array | null = null;
   let offset = 2;
   for (let readCount = 0; readCount < MAX_HEADER_READS; readCount += 1) {
     const head = await readView(source, offset, SEGMENT_HEAD_BYTES);
@@ -55,7 +58,7 @@ export async function readJpeg(source: ByteSource): Promise<ImageContainer> {
     }
     if (marker === START_OF_SCAN) {
       if (size && (await hasEndMarker(source, offset))) {
-        return { size, exifBlock };
+        return { size, exifBlock, xmpBlock };
       }
       break;
     }
@@ -63,8 +66,11 @@ export async function readJpeg(source: ByteSource): Promise<ImageContainer> {
     if (START_OF_FRAME_MARKERS.includes(marker)) {
       size = { height: head.getUint16(5), width: head.getUint16(7) };
     }
-    if (marker === APP1 && decodeLatin1(head, 4, 4) === 'Exif' && length > 2) {
+    const label = marker === APP1 && length > 2 && decodeLatin1(head, 4, 4);
+    if (label === 'Exif') {
       exifBlock ??= await source.readBytes(offset + 4, length - 2);
+    } else if (label === XMP_LABEL_START) {
+      xmpBlock ??= await source.readBytes(offset + 4, length - 2);
     }
     offset += 2 + length;
   }

@@ -1,26 +1,35 @@
 /* A PNG is a list of chunks, each a length, a type, data and a checksum. */
-import { decodeLatin1, readView } from './bytes';
+import { decodeLatin1, readView, toView } from './bytes';
 import type { ImageContainer } from './exif';
 import { type ByteSource, MediaFormatError } from './types';
 
 const FIRST_CHUNK_OFFSET = 8;
 const CHUNK_OVERHEAD_BYTES = 12;
 const MAX_LEADING_CHUNKS = 1000;
-const MAX_EXIF_BYTES = 1024 * 1024;
+const MAX_METADATA_BYTES = 1024 * 1024;
 const TAIL_BYTES = 64 * 1024;
+const XMP_KEYWORD = 'XML:com.adobe.xmp';
 
-/** Walks the chunks from `offset` to the next pixel data or the end. */
-async function findExifChunk(
+/** Walks from `startOffset` to the next pixel data. The chunk's data starts with `keyword`. */
+async function findChunk(
   source: ByteSource,
   startOffset: number,
+  chunkType: string,
+  keyword = '',
 ): Promise<Uint8Array | null> {
   let offset = startOffset;
   for (let count = 0; count < MAX_LEADING_CHUNKS; count += 1) {
     const head = await readView(source, offset, 8);
     const length = head.getUint32(0);
     const type = decodeLatin1(head, 4);
-    if (type === 'eXIf' && length > 0) {
-      return source.readBytes(offset + 8, Math.min(length, MAX_EXIF_BYTES));
+    if (type === chunkType && length > 0) {
+      const data = await source.readBytes(
+        offset + 8,
+        Math.min(length, MAX_METADATA_BYTES),
+      );
+      if (decodeLatin1(toView(data), 0, keyword.length) === keyword) {
+        return data;
+      }
     }
     if (type === 'IDAT' || type === 'IEND') {
       break;
@@ -45,6 +54,7 @@ export async function readPng(source: ByteSource): Promise<ImageContainer> {
     trailingIndex >= 0 ? tailOffset + trailingIndex : FIRST_CHUNK_OFFSET;
   return {
     size: { width: header.getUint32(8), height: header.getUint32(12) },
-    exifBlock: await findExifChunk(source, exifOffset),
+    exifBlock: await findChunk(source, exifOffset, 'eXIf'),
+    xmpBlock: await findChunk(source, FIRST_CHUNK_OFFSET, 'iTXt', XMP_KEYWORD),
   };
 }

@@ -6,7 +6,7 @@ import { type ByteSource, MediaFormatError, type PixelSize } from './types';
 const FIRST_CHUNK_OFFSET = 12;
 const HEADER_BYTES = 30;
 const MAX_CHUNKS = 1000;
-const MAX_EXIF_BYTES = 1024 * 1024;
+const MAX_METADATA_BYTES = 1024 * 1024;
 const SIZE_RANGE_14_BITS = 2 ** 14;
 const SIZE_RANGE_24_BITS = 2 ** 24;
 
@@ -41,17 +41,21 @@ export async function readWebp(source: ByteSource): Promise<ImageContainer> {
       `RIFF size ${riffEnd} exceeds byteSize ${source.byteSize}`,
     );
   }
-  const size = readSize(header);
+  const blocks = new Map<string, Uint8Array>();
   let offset = FIRST_CHUNK_OFFSET;
   for (let count = 0; count < MAX_CHUNKS && offset + 8 < riffEnd; count += 1) {
     const head = await readView(source, offset, 8);
     const length = head.getUint32(4, true);
-    if (decodeLatin1(head, 0, 4) === 'EXIF' && length > 0) {
-      const readLength = Math.min(length, MAX_EXIF_BYTES);
-      const exifBlock = await source.readBytes(offset + 8, readLength);
-      return { size, exifBlock };
+    const type = decodeLatin1(head, 0, 4);
+    if ((type === 'EXIF' || type === 'XMP ') && length > 0) {
+      const readLength = Math.min(length, MAX_METADATA_BYTES);
+      blocks.set(type, await source.readBytes(offset + 8, readLength));
     }
     offset += 8 + length + (length % 2);
   }
-  return { size, exifBlock: null };
+  return {
+    size: readSize(header),
+    exifBlock: blocks.get('EXIF') ?? null,
+    xmpBlock: blocks.get('XMP ') ?? null,
+  };
 }
