@@ -91,10 +91,3 @@ export function getStep(
   getTrip(database, caller, step.tripId);
   return step;
 }
-
-export function listFollowers(database: Database, trip: TripRow) {
-  return listRows(
-    database.followers,
-    row => row.shareToken === trip.shareToken && !row.isRemoved,
-  );
-}

@@ -6,49 +6,19 @@ import type {
 } from '../../src/api';
 import { computeRouteDistanceKm } from '../../src/domain/geometry';
 import { isAuthor } from '../../src/domain/permissions';
-import { sortSteps } from '../../src/domain/stepOrder';
 import { groupStepsIntoStops } from '../../src/domain/stops';
 import type { Caller } from './access';
-import {
-  listRows,
-  type CommentRow,
-  type Database,
-  type MediaRow,
-  type StepRow,
-  type TripRow,
+import type {
+  CommentRow,
+  Database,
+  MediaRow,
+  StepRow,
+  TripRow,
 } from './database';
+import { pickFields } from './pickFields';
+import { findCoverMediaId, listMedia, listSteps } from './queries';
 
 const MEDIA_COLOR = '#7a93a8';
-
-export function listMedia(database: Database, stepId: string): MediaRow[] {
-  return listRows(
-    database.media,
-    row => row.stepId === stepId && !row.isDeleted,
-  ).sort(
-    (left, right) => left.order - right.order || (left.id < right.id ? -1 : 1),
-  );
-}
-
-export function findCoverMediaId(
-  database: Database,
-  steps: { id: string }[],
-): string | null {
-  for (const step of steps) {
-    const cover = listMedia(database, step.id).find(
-      media => media.processingState === 'ready',
-    );
-    if (cover) {
-      return cover.id;
-    }
-  }
-  return null;
-}
-
-export function listSteps(database: Database, tripId: string): StepRow[] {
-  return sortSteps(
-    listRows(database.steps, row => row.tripId === tripId && !row.isDeleted),
-  );
-}
 
 function listStops(steps: StepRow[]) {
   return groupStepsIntoStops(
@@ -57,28 +27,21 @@ function listStops(steps: StepRow[]) {
 }
 
 export function serializeTrip(database: Database, trip: TripRow): TripRecord {
-  const {
-    id,
-    title,
-    description,
-    startDate,
-    endDate,
-    ownerId,
-    revision,
-    createdAt,
-  } = trip;
+  const { id, ownerId, createdAt } = trip;
   const steps = listSteps(database, id);
   const stops = listStops(steps);
   const coverMediaId = findCoverMediaId(database, steps);
   return {
-    id,
-    title,
-    description,
-    startDate,
-    endDate,
-    ownerId,
-    revision,
-    createdAt,
+    ...pickFields(trip, [
+      'id',
+      'title',
+      'description',
+      'startDate',
+      'endDate',
+      'ownerId',
+      'revision',
+      'createdAt',
+    ]),
     updatedAt: createdAt,
     authors: Object.entries({ [ownerId]: true, ...trip.coauthors }).map(
       ([userId, isActive]) => ({
@@ -130,58 +93,37 @@ export function serializeStep(
   step: StepRow,
   caller: Caller,
 ): StepRecord {
-  const {
-    id,
-    tripId,
-    authorId,
-    lat,
-    lon,
-    placeName,
-    takenAt,
-    utcOffsetMinutes,
-    text,
-    createdAt,
-    revision,
-  } = step;
-  const media = listMedia(database, id)
+  const media = listMedia(database, step.id)
     .filter(row => isAuthor(caller) || row.processingState === 'ready')
     .map(row => serializeMedia(row, caller));
   return {
-    id,
-    tripId,
-    authorId,
-    lat,
-    lon,
-    placeName,
-    takenAt,
-    utcOffsetMinutes,
-    text,
-    createdAt,
-    revision,
-    stopId: id,
+    ...pickFields(step, [
+      'id',
+      'tripId',
+      'authorId',
+      'lat',
+      'lon',
+      'placeName',
+      'takenAt',
+      'utcOffsetMinutes',
+      'text',
+      'createdAt',
+      'revision',
+    ]),
+    stopId: step.id,
     media,
   };
 }
 
 export function serializeComment(comment: CommentRow): CommentRecord {
-  const {
-    id,
-    stepId,
-    authorKind,
-    authorRef,
-    authorName,
-    text,
-    createdAt,
-    revision,
-  } = comment;
-  return {
-    id,
-    stepId,
-    authorKind,
-    authorRef,
-    authorName,
-    text,
-    createdAt,
-    revision,
-  };
+  return pickFields(comment, [
+    'id',
+    'stepId',
+    'authorKind',
+    'authorRef',
+    'authorName',
+    'text',
+    'createdAt',
+    'revision',
+  ]);
 }

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { FollowReply, FollowRequest, TripStats } from '../../../src/api';
 import { isAuthor } from '../../../src/domain/permissions';
-import { identifyCaller, listFollowers } from '../access';
+import { identifyCaller } from '../access';
 import { createToken } from '../database';
 import { ensure, NO_CONTENT, replyWith } from '../http';
+import { listFollowers, listSteps } from '../queries';
 import type { RouteContext, Routes } from '../route';
-import { listSteps } from '../serializers';
 import { replyOnce } from './accounts';
 import { getPermittedTrip } from './trips';
 

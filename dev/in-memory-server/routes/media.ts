@@ -11,8 +11,8 @@ import { isAuthor } from '../../../src/domain/permissions';
 import { getStep, getTrip } from '../access';
 import type { MediaRow } from '../database';
 import { ensure, NO_CONTENT, replyWith, RouteError } from '../http';
+import { listMedia, listSteps } from '../queries';
 import type { RouteContext, Routes, ServerState } from '../route';
-import { listMedia, listSteps } from '../serializers';
 import { announceStep } from './notifications';
 import { getEditableStep, markStepChanged } from './steps';
 

@@ -5,7 +5,6 @@ import type {
   NotificationRecord,
   Schemas,
 } from '../../../src/api';
-import { listFollowers } from '../access';
 import {
   listRows,
   type CommentRow,
@@ -14,8 +13,8 @@ import {
   type StepRow,
 } from '../database';
 import { ensure, NO_CONTENT, replyWith } from '../http';
+import { findCoverMediaId, listFollowers } from '../queries';
 import type { Routes, ServerState } from '../route';
-import { findCoverMediaId } from '../serializers';
 
 const PAGE_SIZE = 50;
 
