@@ -9,7 +9,7 @@ export const TRIP = {
   startDate: '2026-06-01',
   endDate: null,
 };
-export const STEP = {
+const STEP = {
   lat: 46.7,
   lon: 8,
   placeName: 'Brienz',
@@ -52,6 +52,15 @@ export async function createContractFixture(target) {
     (await requests.getShareLink(owner.api, tripId)).shareToken;
   const createInviteCode = async () =>
     (await requests.createInvite(owner.api, tripId)).code;
+  const addCoauthor = async () =>
+    signIn(await createInviteCode(), { name: 'Ben' });
+  const createStep = (fields, stepId = randomUUID()) =>
+    requests.createStep(owner.api, stepId, {
+      ...STEP,
+      tripId,
+      expectedMediaCount: 0,
+      ...fields,
+    });
 
   return {
     owner,
@@ -61,16 +70,23 @@ export async function createContractFixture(target) {
     signIn,
     getShareToken,
     createInviteCode,
-    addCoauthor: async () => signIn(await createInviteCode(), { name: 'Ben' }),
+    addCoauthor,
     getSyncPage: (caller = owner, since = 0) =>
       requests.getSyncPage(caller.api, tripId, since),
-    createStep: (fields, stepId = randomUUID()) =>
-      requests.createStep(owner.api, stepId, {
-        ...STEP,
-        tripId,
-        expectedMediaCount: 0,
-        ...fields,
-      }),
+    createStep,
+
+    async createDeletedStep() {
+      const step = await createStep();
+      await requests.deleteStep(owner.api, step.id);
+      return step;
+    },
+
+    async createRemovedCoauthor() {
+      const coauthor = await addCoauthor();
+      await requests.removeAuthor(owner.api, tripId, coauthor.id);
+      return coauthor;
+    },
+
     createComment: (caller, stepId, commentId = randomUUID()) =>
       requests.createComment(caller.api, commentId, { stepId, text: 'Lovely' }),
 
@@ -83,16 +99,26 @@ export async function createContractFixture(target) {
       return { id: followerId, token, api: createApi({ token }) };
     },
 
-    buildMediaRequest: stepId => ({
-      id: randomUUID(),
-      stepId,
-      kind: 'photo',
-      byteSize: photoBytes.length,
-      sha256: createHash('sha256').update(photoBytes).digest('hex'),
-      takenAt: null,
-      assetId: 'installation:1',
-      order: 0,
-    }),
+    /** Registers a photo in a new step, and resolves to the request that did so. */
+    async registerMedia(fields) {
+      const media = {
+        id: randomUUID(),
+        stepId: (await createStep()).id,
+        kind: 'photo',
+        byteSize: photoBytes.length,
+        sha256: createHash('sha256').update(photoBytes).digest('hex'),
+        takenAt: null,
+        assetId: 'installation:1',
+        order: 0,
+        ...fields,
+      };
+      await requests.createMedia(owner.api, media);
+      return media;
+    },
+
+    /** Repeats the registration, as every attempt of an upload does. */
+    getUploadOffset: async media =>
+      (await requests.createMedia(owner.api, media)).uploadOffset,
 
     sendChunk: (mediaId, offset, body) =>
       target.sendRequest({

@@ -2,95 +2,96 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import * as requests from '../../../../src/api';
 
+const CHUNK = Buffer.alloc(100);
+const POLL_INTERVAL_MS = 100;
+
 export function createMediaCases({ expect, expectError }) {
   return {
-    'an upload resumes at the stored offset and refuses any other': async ({
-      owner,
-      createStep,
-      buildMediaRequest,
-      sendChunk,
-      photoBytes,
-    }) => {
-      const media = buildMediaRequest((await createStep()).id);
-      await requests.createMedia(owner.api, media);
-      expect(
-        await sendChunk(media.id, 0, photoBytes.subarray(0, 100)),
-      ).toMatchObject({ status: 204, headers: { 'upload-offset': '100' } });
-      expect(
-        (await sendChunk(media.id, 0, photoBytes.subarray(0, 100))).status,
-      ).toBe(409);
-      expect((await requests.createMedia(owner.api, media)).uploadOffset).toBe(
-        100,
-      );
+    'a chunk is answered with the new offset': async fixture => {
+      const { id } = await fixture.registerMedia();
+
+      expect(await fixture.sendChunk(id, 0, CHUNK)).toMatchObject({
+        status: 204,
+        headers: { 'upload-offset': '100' },
+      });
     },
 
-    'a finished upload reports its full size and becomes ready': async ({
-      owner,
-      createStep,
-      buildMediaRequest,
-      sendChunk,
-      photoBytes,
-      getSyncPage,
-    }) => {
-      const media = buildMediaRequest((await createStep()).id);
-      await requests.createMedia(owner.api, media);
-      await sendChunk(media.id, 0, photoBytes);
-      expect((await requests.createMedia(owner.api, media)).uploadOffset).toBe(
-        media.byteSize,
-      );
+    'an upload resumes at the stored offset': async fixture => {
+      const media = await fixture.registerMedia();
+
+      await fixture.sendChunk(media.id, 0, CHUNK);
+
+      expect(await fixture.getUploadOffset(media)).toBe(CHUNK.length);
+    },
+
+    'a chunk at another offset is refused': async fixture => {
+      const media = await fixture.registerMedia();
+      await fixture.sendChunk(media.id, 0, CHUNK);
+
+      const { status } = await fixture.sendChunk(media.id, 0, CHUNK);
+
+      expect(status).toBe(409);
+      expect(await fixture.getUploadOffset(media)).toBe(CHUNK.length);
+    },
+
+    'a finished upload reports its full size': async fixture => {
+      const media = await fixture.registerMedia();
+
+      await fixture.sendChunk(media.id, 0, fixture.photoBytes);
+
+      expect(await fixture.getUploadOffset(media)).toBe(media.byteSize);
+    },
+
+    'a finished upload becomes ready': async fixture => {
+      const { id } = await fixture.registerMedia();
       const getState = async () =>
-        (await getSyncPage()).steps[0].media[0].processingState;
+        (await fixture.getSyncPage()).steps[0].media[0].processingState;
+
+      await fixture.sendChunk(id, 0, fixture.photoBytes);
       while ((await getState()) === 'processing') {
-        await delay(100);
+        await delay(POLL_INTERVAL_MS);
       }
+
       expect(await getState()).toBe('ready');
     },
 
-    'a wrong checksum resets the offset': async ({
-      owner,
-      createStep,
-      buildMediaRequest,
-      sendChunk,
-      photoBytes,
-    }) => {
-      const media = {
-        ...buildMediaRequest((await createStep()).id),
-        sha256: '0'.repeat(64),
-      };
-      await requests.createMedia(owner.api, media);
-      expect((await sendChunk(media.id, 0, photoBytes)).status).toBe(460);
-      expect((await requests.createMedia(owner.api, media)).uploadOffset).toBe(
+    'a wrong checksum resets the offset': async fixture => {
+      const media = await fixture.registerMedia({ sha256: '0'.repeat(64) });
+
+      const { status } = await fixture.sendChunk(
+        media.id,
         0,
+        fixture.photoBytes,
       );
+
+      expect(status).toBe(460);
+      expect(await fixture.getUploadOffset(media)).toBe(0);
     },
 
-    'only authors see an unfinished medium': async ({
-      owner,
-      createStep,
-      buildMediaRequest,
-      addFollower,
-      getSyncPage,
-    }) => {
-      const media = buildMediaRequest((await createStep()).id);
-      await requests.createMedia(owner.api, media);
-      await requests.updateMediaOrder(owner.api, media.id, 3);
-      expect((await getSyncPage()).steps[0].media).toMatchObject([
-        { order: 3, assetId: media.assetId, byteSize: media.byteSize },
-      ]);
-      expect((await getSyncPage(await addFollower())).steps[0].media).toEqual(
-        [],
-      );
+    'an author sees an unfinished medium with its new order': async fixture => {
+      const { id, assetId, byteSize } = await fixture.registerMedia();
+
+      await requests.updateMediaOrder(fixture.owner.api, id, 3);
+
+      const { steps } = await fixture.getSyncPage();
+      expect(steps[0].media).toMatchObject([{ order: 3, assetId, byteSize }]);
     },
 
-    'a deleted medium is not registered again': async ({
-      owner,
-      createStep,
-      buildMediaRequest,
-    }) => {
-      const media = buildMediaRequest((await createStep()).id);
-      await requests.createMedia(owner.api, media);
-      await requests.deleteMedia(owner.api, media.id);
-      await expectError(requests.createMedia(owner.api, media), 'not_found');
+    'a follower does not see an unfinished medium': async fixture => {
+      await fixture.registerMedia();
+
+      const { steps } = await fixture.getSyncPage(await fixture.addFollower());
+
+      expect(steps[0].media).toEqual([]);
+    },
+
+    'a deleted medium is not registered again': async fixture => {
+      const { api } = fixture.owner;
+      const media = await fixture.registerMedia();
+
+      await requests.deleteMedia(api, media.id);
+
+      await expectError(requests.createMedia(api, media), 'not_found');
     },
   };
 }
