@@ -45,15 +45,8 @@ export class FakeNetworkMonitor
 }
 
 export class FakeBackgroundScheduler implements BackgroundScheduler {
-  private task: (() => Promise<void>) | null = null;
-
-  async schedule(task: () => Promise<void>): Promise<void> {
-    this.task = task;
-  }
-
-  async runTask(): Promise<void> {
-    await this.task?.();
-  }
+  /** A test calls `runBackgroundSync` itself. */
+  async schedule(): Promise<void> {}
 }
 
 export class FakeLocationProvider implements LocationProvider {
@@ -68,9 +61,8 @@ export class FakeLocationProvider implements LocationProvider {
   }
 }
 
+/** The user grants every prompt. */
 export class FakePermissions implements Permissions {
-  /** What the user answers to a prompt. */
-  promptResult: PermissionStatus = 'granted';
   openSettingsCount = 0;
   private readonly statuses = new Map<PermissionName, PermissionStatus>();
 
@@ -84,7 +76,7 @@ export class FakePermissions implements Permissions {
 
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses.get(name) === 'requestable') {
-      this.setStatus(name, this.promptResult);
+      this.setStatus(name, 'granted');
     }
     return this.checkPermission(name);
   }

@@ -13,7 +13,6 @@ import type { FakeFileSystem } from './FakeFileSystem';
 export class FakePhotoLibrary implements PhotoLibrary {
   /** What the system picker returns next. */
   pickedFiles: ImportedFile[] = [];
-  extendSelectionCount = 0;
   readonly savedItems: {
     albumName: string;
     kind: MediaKind;
@@ -81,9 +80,7 @@ export class FakePhotoLibrary implements PhotoLibrary {
     return this.pickedFiles.splice(0).slice(0, selectionLimit);
   }
 
-  async extendLimitedSelection(): Promise<void> {
-    this.extendSelectionCount += 1;
-  }
+  async extendLimitedSelection(): Promise<void> {}
 
   async saveToAlbum(
     path: string,

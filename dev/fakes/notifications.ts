@@ -10,7 +10,7 @@ import type {
 import { Emitter } from './Emitter';
 
 export class FakePushChannel implements PushChannel {
-  isRegistered = false;
+  private isRegistered = false;
   private readonly messages = new Emitter<PushMessage[]>();
 
   async register(): Promise<string> {

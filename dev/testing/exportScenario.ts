@@ -1,10 +1,10 @@
 import type { MediaKind } from '../../src/domain/types';
 import { getExporter } from '../../src/features/export/Exporter';
 import type { StepFields } from '../../src/sync';
-import { connectOwner, createFakeServices } from '../fakes';
 import { InMemoryServer } from '../in-memory-server';
 import { FakePhotoServer } from '../photo-server/FakePhotoServer';
-import { JUNE_TRIP, STEP_FIELDS } from './scenarios';
+import { addLibraryMedia } from './libraryMedia';
+import { createOwnerWithTrip, JUNE_TRIP, STEP_FIELDS } from './scenarios';
 
 interface ScenarioOptions {
   photoCount?: number;
@@ -23,14 +23,10 @@ export async function createExportScenario({
   title = JUNE_TRIP.title,
   immichVersion,
 }: ScenarioOptions = {}) {
-  const server = new InMemoryServer();
   const photoServer = new FakePhotoServer(immichVersion);
-  const services = createFakeServices({ server, otherServers: [photoServer] });
-  const client = await connectOwner(services, server);
-  const tripId = await client.trips.saveTrip({
-    ...JUNE_TRIP,
-    title,
-    endDate: null,
+  const { server, services, client, tripId } = await createOwnerWithTrip(new InMemoryServer(), {
+    tripFields: { title, endDate: null },
+    serviceOptions: { otherServers: [photoServer] },
   });
 
   /** Uploads a step with one medium, and resolves to the medium's id. */
@@ -40,28 +36,17 @@ export async function createExportScenario({
       ...STEP_FIELDS,
       ...fields,
     });
-    const asset = services.photoLibrary.addAsset({
-      kind,
-      bytes: bytes ?? Buffer.from(stepId.padEnd(1000)),
-    });
-    const details = {
-      kind,
-      width: 4,
-      height: 3,
-      durationSec: null,
-      takenAt: null,
-      captureTime: null,
-      position: null,
-    };
     const [mediaId] = await client.steps.addMedia(tripId, stepId, [
-      { source: { type: 'library', asset }, details },
+      addLibraryMedia(services.photoLibrary, {
+        kind,
+        bytes: bytes ?? Buffer.from(stepId.padEnd(1000)),
+      }),
     ]);
     await client.outbox.flushOutbox();
     await client.trips.refreshTrip(tripId);
     return mediaId!;
   }
 
-  await client.outbox.flushOutbox();
   await client.trips.openTrip(tripId);
   const mediaIds: string[] = [];
   for (let index = 0; index < photoCount; index += 1) {

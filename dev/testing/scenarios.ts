@@ -1,12 +1,14 @@
 import { buildShareUrl } from '../../src/domain/links';
 import type { Position } from '../../src/domain/types';
-import type { SyncClient } from '../../src/sync';
+import type { SyncClient, TripFields } from '../../src/sync';
 import {
   connectCoauthor,
   connectFollower,
   connectOwner,
   createFakeServices,
   fetchShareLink,
+  type FakeServices,
+  type FakeServicesOptions,
 } from '../fakes';
 import { InMemoryServer } from '../in-memory-server';
 
@@ -26,38 +28,49 @@ export const STEP_FIELDS = {
   text: '',
 };
 
-/** A server whose owner, Lea, has uploaded one trip without steps. */
-export async function createOwnerWithTrip(server = new InMemoryServer()) {
-  const services = createFakeServices({ server });
-  const client = await connectOwner(services, server, 'Lea');
-  const tripId = await client.trips.saveTrip({ ...JUNE_TRIP, endDate: null });
+export interface Device {
+  services: FakeServices;
+  client: SyncClient;
+}
+
+interface OwnerOptions {
+  name?: string;
+  tripFields?: Partial<TripFields>;
+  /** Also applies to the devices that join the trip. */
+  serviceOptions?: FakeServicesOptions;
+}
+
+/** A server whose owner has uploaded one trip, by default open-ended, without steps. */
+export async function createOwnerWithTrip(
+  server = new InMemoryServer(),
+  { name = 'Lea', tripFields = { endDate: null }, serviceOptions }: OwnerOptions = {},
+) {
+  const createServices = () => createFakeServices({ server, ...serviceOptions });
+  const services = createServices();
+  const client = await connectOwner(services, server, name);
+  const tripId = await client.trips.saveTrip({ ...JUNE_TRIP, ...tripFields });
   const { serverUrl, shareToken } = await fetchShareLink(client, tripId);
   const shareUrl = buildShareUrl(serverUrl, shareToken);
-  return { server, services, client, tripId, shareUrl };
+  return { server, services, client, tripId, shareUrl, createServices };
 }
 
 type Owner = Awaited<ReturnType<typeof createOwnerWithTrip>>;
 
-export async function addFollower(owner: Owner, name = 'Mia') {
-  const services = createFakeServices({ server: owner.server });
-  const client = await connectFollower(
-    services,
-    owner.client,
-    owner.tripId,
-    name,
-  );
-  return { services, client };
+async function joinTrip(
+  { client, tripId, createServices }: Owner,
+  connect: typeof connectFollower,
+  name: string,
+): Promise<Device> {
+  const services = createServices();
+  return { services, client: await connect(services, client, tripId, name) };
 }
 
-export async function addCoauthor(owner: Owner, name = 'Jonas') {
-  const services = createFakeServices({ server: owner.server });
-  const client = await connectCoauthor(
-    services,
-    owner.client,
-    owner.tripId,
-    name,
-  );
-  return { services, client };
+export function addFollower(owner: Owner, name = 'Mia'): Promise<Device> {
+  return joinTrip(owner, connectFollower, name);
+}
+
+export function addCoauthor(owner: Owner, name = 'Jonas'): Promise<Device> {
+  return joinTrip(owner, connectCoauthor, name);
 }
 
 /** Resolves to the step id once the server has the step. */

@@ -5,19 +5,10 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+export { setUpFakeTimers } from './fakeTimers';
+
 /** Longer than any animation, and shorter than a toast or the first retry. */
 const SETTLE_DURATION_MS = 1000;
-
-/** Call once at the top of a test file that uses these actions. */
-export function setUpFakeTimers(): void {
-  beforeEach(() => {
-    jest.useFakeTimers();
-  });
-  afterEach(() => {
-    jest.clearAllTimers();
-    jest.useRealTimers();
-  });
-}
 
 /** Runs `action`, then the requests, renders and animations that follow from it. */
 export async function runAndSettle(action?: () => unknown): Promise<void> {

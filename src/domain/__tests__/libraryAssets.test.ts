@@ -8,7 +8,7 @@ const ADDED_MEDIA = createMediaFixture({
   takenAt: TAKEN_AT,
 });
 
-function isAdded(installationId, overrides) {
+function isAssetAdded(installationId, overrides) {
   const asset = createAssetFixture({
     id: 'new-id',
     byteSize: 2_400_000,
@@ -20,11 +20,11 @@ function isAdded(installationId, overrides) {
 }
 
 test('an asset added by this installation matches by id', () => {
-  expect(isAdded('first-install', { id: 'old-id', byteSize: null })).toBe(true);
+  expect(isAssetAdded('first-install', { id: 'old-id', byteSize: null })).toBe(true);
 });
 
 test("another phone's asset with the same library id does not match", () => {
-  expect(isAdded('other-phone', { id: 'old-id', byteSize: 5 })).toBe(false);
+  expect(isAssetAdded('other-phone', { id: 'old-id', byteSize: 5 })).toBe(false);
 });
 
 describe('after a reinstall', () => {
@@ -35,16 +35,16 @@ describe('after a reinstall', () => {
   ])('an asset of the same size with %s matches', (_name, instant) => {
     const createdAtMs = Date.parse(instant);
 
-    expect(isAdded('second-install', { createdAtMs })).toBe(true);
+    expect(isAssetAdded('second-install', { createdAtMs })).toBe(true);
   });
 
   test('another photo with the same name and time does not match', () => {
-    expect(isAdded('second-install', { byteSize: 2_400_001 })).toBe(false);
+    expect(isAssetAdded('second-install', { byteSize: 2_400_001 })).toBe(false);
   });
 
   test('another photo of the same size does not match', () => {
     const createdAtMs = Date.parse('2026-06-09T09:21:00Z');
 
-    expect(isAdded('second-install', { createdAtMs })).toBe(false);
+    expect(isAssetAdded('second-install', { createdAtMs })).toBe(false);
   });
 });

@@ -16,7 +16,7 @@ const createClock = text => ({
   clockMs: Date.parse(`${text}Z`),
 });
 
-function derive(captures, overrides = {}) {
+function derivePlacementOf(captures, overrides = {}) {
   return derivePlacement({
     captures,
     currentTime: NOW,
@@ -29,7 +29,7 @@ function derive(captures, overrides = {}) {
 
 describe('derivePlacement', () => {
   test('takes the first medium that has both a position and a time', () => {
-    const placement = derive([
+    const placement = derivePlacementOf([
       { position: null, captureTime: createClock('2026-06-08T08:00') },
       { position: TOKYO, captureTime: null },
       { position: FLORENCE, captureTime: createClock('2026-06-09T11:20') },
@@ -44,7 +44,7 @@ describe('derivePlacement', () => {
   });
 
   test('keeps the current time and has no position without metadata', () => {
-    expect(derive([{ position: null, captureTime: null }])).toEqual({
+    expect(derivePlacementOf([{ position: null, captureTime: null }])).toEqual({
       ...NOW,
       position: null,
     });
@@ -68,11 +68,11 @@ describe('derivePlacement', () => {
     };
 
     test("is on the photo's day in one step", () => {
-      expect(getLocalDate(derive([video, photo]))).toBe('2026-11-23');
+      expect(getLocalDate(derivePlacementOf([video, photo]))).toBe('2026-11-23');
     });
 
     test("is on the photo's day in a step of its own", () => {
-      const placement = derive([video], { otherSteps: [derive([photo])] });
+      const placement = derivePlacementOf([video], { otherSteps: [derivePlacementOf([photo])] });
 
       expect(getLocalDate(placement)).toBe('2026-11-23');
     });
@@ -83,7 +83,7 @@ describe('derivePlacement', () => {
       { position: null, captureTime: createClock('2026-06-09T11:20') },
     ];
 
-    expect(derive(captures, { manualPosition: TOKYO })).toEqual({
+    expect(derivePlacementOf(captures, { manualPosition: TOKYO })).toEqual({
       position: TOKYO,
       takenAt: '2026-06-09T02:20:00.000Z',
       utcOffsetMinutes: 540,
@@ -91,7 +91,7 @@ describe('derivePlacement', () => {
   });
 
   test('a pin leaves the instant of a text-only step unchanged', () => {
-    expect(derive([], { manualPosition: TOKYO })).toMatchObject({
+    expect(derivePlacementOf([], { manualPosition: TOKYO })).toMatchObject({
       takenAt: NOW.takenAt,
       utcOffsetMinutes: 540,
     });
@@ -102,7 +102,7 @@ describe('derivePlacement', () => {
       { position: TOKYO, captureTime: createClock('2026-06-09T11:20') },
     ];
 
-    expect(derive(captures, { isTimeManual: true })).toMatchObject({
+    expect(derivePlacementOf(captures, { isTimeManual: true })).toMatchObject({
       takenAt: '2026-12-01T02:00:00.000Z',
       utcOffsetMinutes: 540,
     });

@@ -4,14 +4,14 @@ import { computeDistanceKm } from '../geometry';
 import { approximatePosition, isApproximatePosition } from '../positions';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 1000 };
-const anyPosition = fc.record({
+const positionArbitrary = fc.record({
   lat: fc.integer({ min: -90e5, max: 90e5 }).map(value => value / 1e5),
   lon: fc.integer({ min: -180e5, max: 180e5 }).map(value => value / 1e5),
 });
 
 test('an approximate position is within 5 km', () => {
   fc.assert(
-    fc.property(anyPosition, position => {
+    fc.property(positionArbitrary, position => {
       const approximate = approximatePosition(position);
       expect(computeDistanceKm(position, approximate)).toBeLessThan(5);
     }),
@@ -21,7 +21,7 @@ test('an approximate position is within 5 km', () => {
 
 test('an approximate position is recognised', () => {
   fc.assert(
-    fc.property(anyPosition, position =>
+    fc.property(positionArbitrary, position =>
       isApproximatePosition(approximatePosition(position)),
     ),
     PROPERTY_OPTIONS,

@@ -1,16 +1,16 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { ServicesContext } from '../../platform/ServicesContext';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
-} from '../../sync/__tests__/scenario';
+  } from '../../sync/__tests__/scenario';
 import { SyncProvider, useMediaUri, useStepSync, useTrip } from '..';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const PHOTO = { bytes: createBytes(100) };
 

@@ -1,17 +1,17 @@
 import { connectOwner, createFakeServices } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { createInvite, removeAuthor } from '../../api';
 import { getSyncClient } from '..';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   startClient,
   TRIP_FIELDS,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 describe('connecting', () => {
   it('refuses a server that is too old, without using the code', async () => {

@@ -1,14 +1,14 @@
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
+import { MEDIA_DETAILS } from '../../../dev/testing/libraryMedia';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   isStepRequest,
-  MEDIA_DETAILS,
 } from './scenario';
 import { POLL_INTERVAL_MS } from '../SyncEngine';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const DAY_MS = 86_400_000;
 const BYTES = createBytes(100);

@@ -1,14 +1,14 @@
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
+import { MEDIA_DETAILS } from '../../../dev/testing/libraryMedia';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
-  MEDIA_DETAILS,
   STEP_FIELDS,
   TRIP_FIELDS,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const STEP_ID = '0b0f3c5e-5b0a-4c55-9d0e-3f1f6f0c7a11';
 

@@ -1,14 +1,14 @@
 import { fetchShareLink } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { createInvite, createShareLink } from '../../api';
 import {
   advanceTime,
   createScenario,
-  enableFakeTimers,
   startClient,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 describe('following', () => {
   async function revokeLink() {

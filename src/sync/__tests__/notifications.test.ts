@@ -1,12 +1,12 @@
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { BATCH_DELAY_MS } from '../notifications/BatchingFeed';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
-} from './scenario';
+  } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 function spyOnPush(device) {
   const handleMessages = jest.fn();

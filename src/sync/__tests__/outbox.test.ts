@@ -1,17 +1,17 @@
 import { createErrorResponse } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { computeRetryDelayMs } from '../outbox/retryPolicy';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   isChunk,
   isStepRequest,
   STEP_FIELDS,
   TRIP_FIELDS,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const HOUR_MS = 3_600_000;
 const PHOTO = { bytes: createBytes(100) };

@@ -1,4 +1,5 @@
 import { connectOwner, createFakeServices } from '../../../dev/fakes';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { deleteTrip } from '../../api';
 import { getAlbumPath } from '..';
 import { POLL_INTERVAL_MS } from '../SyncEngine';
@@ -6,11 +7,10 @@ import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   TRIP_FIELDS,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 describe('the trip cache', () => {
   it('opens a trip after a restart while the server never answers', async () => {

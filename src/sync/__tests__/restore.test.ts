@@ -1,15 +1,15 @@
 import { connectOwner } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   STEP_FIELDS,
   TRIP_FIELDS,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const BYTES = createBytes(100);
 

@@ -5,6 +5,7 @@ import {
   createFakeServices,
 } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
+import { addLibraryMedia } from '../../../dev/testing/libraryMedia';
 import { getSyncClient } from '..';
 
 export const TRIP_FIELDS = {
@@ -20,16 +21,6 @@ export const STEP_FIELDS = {
   takenAt: '2026-06-01T10:00:00.000Z',
   utcOffsetMinutes: 120,
   text: '',
-};
-
-export const MEDIA_DETAILS = {
-  kind: 'photo',
-  width: 4,
-  height: 3,
-  durationSec: null,
-  takenAt: STEP_FIELDS.takenAt,
-  captureTime: null,
-  position: null,
 };
 
 export function createBytes(byteSize, seed = 0) {
@@ -84,13 +75,9 @@ export class TestDevice {
   }
 
   async addMedia(stepId, mediaList) {
-    const newMedia = mediaList.map(fields => {
-      const asset = this.services.photoLibrary.addAsset(fields);
-      return {
-        source: { type: 'library', asset },
-        details: { ...MEDIA_DETAILS, kind: asset.kind },
-      };
-    });
+    const newMedia = mediaList.map(fields =>
+      addLibraryMedia(this.services.photoLibrary, fields, { takenAt: STEP_FIELDS.takenAt }),
+    );
     const mediaIds = await this.client.steps.addMedia(
       this.tripId,
       stepId,
@@ -153,11 +140,6 @@ export async function createScenario(serverOptions) {
     addCoauthor: () => addDevice(connectCoauthor),
     addFollower: () => addDevice(connectFollower),
   };
-}
-
-export function enableFakeTimers() {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.clearAllTimers());
 }
 
 export function isChunk(request) {

@@ -4,16 +4,16 @@ import {
   createFakeServices,
 } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { listTrips } from '../../api';
 import {
   advanceTime,
   createScenario,
-  enableFakeTimers,
   startClient,
   TestDevice,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 function replaceReply(server, pathSuffix, body) {
   server.setFault(({ path }) =>

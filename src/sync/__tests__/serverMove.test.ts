@@ -1,8 +1,9 @@
 import { connectOwner, createFakeServices } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
-import { advanceTime, enableFakeTimers, TRIP_FIELDS } from './scenario';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
+import { advanceTime, TRIP_FIELDS } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 let oldServer;
 let newServer;

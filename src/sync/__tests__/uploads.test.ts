@@ -1,14 +1,14 @@
 import { createErrorResponse } from '../../../dev/in-memory-server';
+import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { INITIAL_CHUNK_BYTES } from '../media/ChunkSizer';
 import {
   advanceTime,
   createBytes,
   createScenario,
-  enableFakeTimers,
   isChunk,
 } from './scenario';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const PHOTO = { bytes: createBytes(100) };
 const VIDEO = { bytes: createBytes(100), kind: 'video' };

@@ -125,7 +125,7 @@ describe('arbitrary bytes', () => {
   const PROPERTY_OPTIONS = { seed: 20260609, numRuns: 1500 };
 
   /** A read budget proportional to the size turns an endless loop into a failure. */
-  async function expectVerdict(bytes) {
+  async function expectInspectionResult(bytes) {
     const source = createByteSource(bytes);
     let remainingReads = bytes.length + 10;
     const inspection = await inspectMedia({
@@ -146,7 +146,7 @@ describe('arbitrary bytes', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.uint8Array({ maxLength: 300, size: 'max' }), bytes =>
-        expectVerdict(
+        expectInspectionResult(
           concatBytes(signature, createBox('mdat'), createBox('moov', bytes)),
         ),
       ),
@@ -176,7 +176,7 @@ describe('arbitrary bytes', () => {
       fc.asyncProperty(fc.array(mutation, { minLength: 1 }), mutations => {
         const bytes = Buffer.from(original);
         mutations.forEach(([offset, value]) => bytes.writeUInt8(value, offset));
-        return expectVerdict(bytes);
+        return expectInspectionResult(bytes);
       }),
       PROPERTY_OPTIONS,
     );

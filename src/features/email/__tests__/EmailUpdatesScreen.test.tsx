@@ -1,13 +1,11 @@
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { pressButton, setUpFakeTimers, typeText } from '../../../../dev/testing/screenActions';
 import { StoryProviders } from '../../../../dev/testing/StoryProviders';
 import { ApiError } from '../../../api';
 import { EmailUpdatesView } from '../screens/EmailUpdatesScreen.view';
+
+setUpFakeTimers();
 
 function renderView(overrides = {}) {
   const props = {
@@ -25,36 +23,34 @@ function renderView(overrides = {}) {
   return props;
 }
 
-function submitAddress(text) {
-  fireEvent.changeText(screen.getByLabelText('Email address'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Email me updates' }));
+async function submitAddress(text) {
+  await typeText('Email address', text);
+  await pressButton('Email me updates');
 }
 
 test('subscribes the typed address without its spaces', async () => {
   const { onSubscribe } = renderView();
 
-  submitAddress(' mia@example.org ');
+  await submitAddress(' mia@example.org ');
 
-  await waitFor(() =>
-    expect(onSubscribe).toHaveBeenCalledWith('mia@example.org'),
-  );
+  expect(onSubscribe).toHaveBeenCalledWith('mia@example.org');
 });
 
 test('explains an incomplete address and sends nothing', async () => {
   const { onSubscribe } = renderView();
 
-  submitAddress('mia@');
+  await submitAddress('mia@');
 
-  await screen.findByText('Enter an address such as name@example.com.');
+  expect(screen.getByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
   expect(onSubscribe).not.toHaveBeenCalled();
 });
 
-test('sends the confirmation to the same address again', () => {
+test('sends the confirmation to the same address again', async () => {
   const { onSubscribe } = renderView({
     state: { status: 'pending', email: 'mia@example.org', wasResent: false },
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send it again' }));
+  await pressButton('Send it again');
 
   expect(onSubscribe).toHaveBeenCalledWith('mia@example.org');
 });

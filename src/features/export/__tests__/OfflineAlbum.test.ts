@@ -1,11 +1,14 @@
 import { connectFollower, createFakeServices } from '../../../../dev/fakes';
 import { createErrorResponse } from '../../../../dev/in-memory-server';
 import { createExportScenario } from '../../../../dev/testing/exportScenario';
+import { setUpFakeTimers } from '../../../../dev/testing/fakeTimers';
 import { TransferError } from '../../../platform/files';
 import { getSyncClient } from '../../../sync';
 import { listStoredMedia } from '../album/albumFiles';
 import { getExporter } from '../Exporter';
 import { listReadyMedia } from '../jobs/tripMedia';
+
+setUpFakeTimers();
 
 const FILES_PER_PHOTO = 4;
 
@@ -14,7 +17,6 @@ let scenario;
 beforeEach(async () => {
   scenario = await createExportScenario();
 });
-afterEach(() => scenario.client.stop());
 
 function listAlbumPaths(services = scenario.services) {
   return [...services.fileSystem.files.keys()].filter(path =>

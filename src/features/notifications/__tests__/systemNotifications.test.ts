@@ -1,3 +1,4 @@
+import { setUpFakeTimers } from '../../../../dev/testing/fakeTimers';
 import { createNotificationFixture } from '../../../../dev/testing/notificationFixtures';
 import {
   createOwnerWithTrip,
@@ -10,6 +11,8 @@ import {
 } from '../../../../dev/fakes';
 import { getSyncClient } from '../../../sync';
 import { startSystemNotifications } from '../systemNotifications';
+
+setUpFakeTimers();
 
 let owner;
 let services;

@@ -1,10 +1,11 @@
+import { addLibraryMedia } from '../../../../dev/testing/libraryMedia';
 import {
   canDeleteComment,
   canEditStep,
   isAuthor,
 } from '../../../domain/permissions';
 import { createId } from '../..';
-import { createBytes, MEDIA_DETAILS, STEP_FIELDS } from '../scenario';
+import { createBytes, STEP_FIELDS } from '../scenario';
 
 /** What users were told is saved, and what they asked to delete. */
 export class Expectations {
@@ -54,17 +55,12 @@ async function addMediaTo(context, step) {
     expectations.createMarker(),
   );
   const kind = random.pickElement(['photo', 'photo', 'video']);
-  const asset = device.services.photoLibrary.addAsset({ bytes, kind });
+  const newMedia = addLibraryMedia(device.services.photoLibrary, { bytes, kind });
   await editStep(context, step, async () => {
     const [recordId] = await device.client.steps.addMedia(
       device.tripId,
       step.id,
-      [
-        {
-          source: { type: 'library', asset },
-          details: { ...MEDIA_DETAILS, kind },
-        },
-      ],
+      [newMedia],
     );
     expectations.saved.push({
       stepId: step.id,

@@ -1,9 +1,10 @@
-import { advanceTime, createScenario, enableFakeTimers } from '../scenario';
+import { setUpFakeTimers } from '../../../../dev/testing/fakeTimers';
+import { advanceTime, createScenario } from '../scenario';
 import { ACTIONS, Expectations, resolveConflicts } from './actions';
 import { CrashingDevice } from './CrashingDevice';
 import { Random } from './Random';
 
-enableFakeTimers();
+setUpFakeTimers();
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 200);
