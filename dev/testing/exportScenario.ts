@@ -24,10 +24,13 @@ export async function createExportScenario({
   immichVersion,
 }: ScenarioOptions = {}) {
   const photoServer = new FakePhotoServer(immichVersion);
-  const { server, services, client, tripId } = await createOwnerWithTrip(new InMemoryServer(), {
-    tripFields: { title, endDate: null },
-    serviceOptions: { otherServers: [photoServer] },
-  });
+  const { server, services, client, tripId } = await createOwnerWithTrip(
+    new InMemoryServer(),
+    {
+      tripFields: { title, endDate: null },
+      serviceOptions: { otherServers: [photoServer] },
+    },
+  );
 
   /** Uploads a step with one medium, and resolves to the medium's id. */
   async function addMedia(options: MediaOptions = {}): Promise<string> {

@@ -4,7 +4,12 @@ import { InMemoryServer } from '../in-memory-server';
 import { addLibraryMedia } from './libraryMedia';
 import { FAKE_COMPONENTS } from './platformComponents';
 import { renderApp } from './renderApp';
-import { addCoauthor, addFollower, createOwnerWithTrip, type Device } from './scenarios';
+import {
+  addCoauthor,
+  addFollower,
+  createOwnerWithTrip,
+  type Device,
+} from './scenarios';
 import { setUpFakeTimers } from './screenActions';
 
 /** Day 12 of the trip that `createJournal` creates. */

@@ -43,9 +43,14 @@ interface OwnerOptions {
 /** A server whose owner has uploaded one trip, by default open-ended, without steps. */
 export async function createOwnerWithTrip(
   server = new InMemoryServer(),
-  { name = 'Lea', tripFields = { endDate: null }, serviceOptions }: OwnerOptions = {},
+  {
+    name = 'Lea',
+    tripFields = { endDate: null },
+    serviceOptions,
+  }: OwnerOptions = {},
 ) {
-  const createServices = () => createFakeServices({ server, ...serviceOptions });
+  const createServices = () =>
+    createFakeServices({ server, ...serviceOptions });
   const services = createServices();
   const client = await connectOwner(services, server, name);
   const tripId = await client.trips.saveTrip({ ...JUNE_TRIP, ...tripFields });

@@ -20,11 +20,15 @@ function isAssetAdded(installationId, overrides) {
 }
 
 test('an asset added by this installation matches by id', () => {
-  expect(isAssetAdded('first-install', { id: 'old-id', byteSize: null })).toBe(true);
+  expect(isAssetAdded('first-install', { id: 'old-id', byteSize: null })).toBe(
+    true,
+  );
 });
 
 test("another phone's asset with the same library id does not match", () => {
-  expect(isAssetAdded('other-phone', { id: 'old-id', byteSize: 5 })).toBe(false);
+  expect(isAssetAdded('other-phone', { id: 'old-id', byteSize: 5 })).toBe(
+    false,
+  );
 });
 
 describe('after a reinstall', () => {

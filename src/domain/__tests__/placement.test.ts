@@ -68,11 +68,15 @@ describe('derivePlacement', () => {
     };
 
     test("is on the photo's day in one step", () => {
-      expect(getLocalDate(derivePlacementOf([video, photo]))).toBe('2026-11-23');
+      expect(getLocalDate(derivePlacementOf([video, photo]))).toBe(
+        '2026-11-23',
+      );
     });
 
     test("is on the photo's day in a step of its own", () => {
-      const placement = derivePlacementOf([video], { otherSteps: [derivePlacementOf([photo])] });
+      const placement = derivePlacementOf([video], {
+        otherSteps: [derivePlacementOf([photo])],
+      });
 
       expect(getLocalDate(placement)).toBe('2026-11-23');
     });

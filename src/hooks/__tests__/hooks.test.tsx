@@ -7,7 +7,7 @@ import {
   advanceTime,
   createBytes,
   createScenario,
-  } from '../../sync/__tests__/scenario';
+} from '../../sync/__tests__/scenario';
 import { SyncProvider, useMediaUri, useStepSync, useTrip } from '..';
 
 setUpFakeTimers();

@@ -2,11 +2,7 @@ import { fetchShareLink } from '../../../dev/fakes';
 import { InMemoryServer } from '../../../dev/in-memory-server';
 import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { createInvite, createShareLink } from '../../api';
-import {
-  advanceTime,
-  createScenario,
-  startClient,
-} from './scenario';
+import { advanceTime, createScenario, startClient } from './scenario';
 
 setUpFakeTimers();
 

@@ -1,10 +1,6 @@
 import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { BATCH_DELAY_MS } from '../notifications/BatchingFeed';
-import {
-  advanceTime,
-  createBytes,
-  createScenario,
-  } from './scenario';
+import { advanceTime, createBytes, createScenario } from './scenario';
 
 setUpFakeTimers();
 

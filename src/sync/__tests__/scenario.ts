@@ -76,7 +76,9 @@ export class TestDevice {
 
   async addMedia(stepId, mediaList) {
     const newMedia = mediaList.map(fields =>
-      addLibraryMedia(this.services.photoLibrary, fields, { takenAt: STEP_FIELDS.takenAt }),
+      addLibraryMedia(this.services.photoLibrary, fields, {
+        takenAt: STEP_FIELDS.takenAt,
+      }),
     );
     const mediaIds = await this.client.steps.addMedia(
       this.tripId,

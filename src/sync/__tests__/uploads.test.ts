@@ -1,12 +1,7 @@
 import { createErrorResponse } from '../../../dev/in-memory-server';
 import { setUpFakeTimers } from '../../../dev/testing/fakeTimers';
 import { INITIAL_CHUNK_BYTES } from '../media/ChunkSizer';
-import {
-  advanceTime,
-  createBytes,
-  createScenario,
-  isChunk,
-} from './scenario';
+import { advanceTime, createBytes, createScenario, isChunk } from './scenario';
 
 setUpFakeTimers();
 

@@ -1,6 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { pressButton, setUpFakeTimers, typeText } from '../../../../dev/testing/screenActions';
+import {
+  pressButton,
+  setUpFakeTimers,
+  typeText,
+} from '../../../../dev/testing/screenActions';
 import { StoryProviders } from '../../../../dev/testing/StoryProviders';
 import { ApiError } from '../../../api';
 import { EmailUpdatesView } from '../screens/EmailUpdatesScreen.view';
@@ -41,7 +45,9 @@ test('explains an incomplete address and sends nothing', async () => {
 
   await submitAddress('mia@');
 
-  expect(screen.getByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Enter an address such as name@example.com.'),
+  ).toBeOnTheScreen();
   expect(onSubscribe).not.toHaveBeenCalled();
 });
 

@@ -9,9 +9,9 @@ let photoServer;
 
 describe('an export', () => {
   beforeEach(async () => {
-scenario = await createPhotoServerScenario();
-photoServer = scenario.photoServer;
-});
+    scenario = await createPhotoServerScenario();
+    photoServer = scenario.photoServer;
+  });
 
   test('stops after the current item', async () => {
     scenario.setUploadFault(2, () => {
@@ -187,7 +187,7 @@ photoServer = scenario.photoServer;
 describe('a second run', () => {
   beforeEach(async () => {
     scenario = await createPhotoServerScenario();
-photoServer = scenario.photoServer;
+    photoServer = scenario.photoServer;
     await scenario.exportTrip();
   });
 
@@ -212,7 +212,10 @@ photoServer = scenario.photoServer;
 
     await scenario.exportTrip();
 
-    expect(scenario.listStatuses()).toEqual(['alreadyThere', 'alreadyThere', 'done']);
+    expect(scenario.listStatuses()).toEqual([
+      'alreadyThere',
+      'alreadyThere',
+      'done',
+    ]);
   });
 });
-

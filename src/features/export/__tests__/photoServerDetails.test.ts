@@ -14,9 +14,9 @@ describe('details', () => {
   });
 
   beforeEach(async () => {
-scenario = await createPhotoServerScenario({ photoCount: 0 });
-photoServer = scenario.photoServer;
-});
+    scenario = await createPhotoServerScenario({ photoCount: 0 });
+    photoServer = scenario.photoServer;
+  });
 
   test("a file without metadata gets the step's place and local time", async () => {
     await scenario.addMedia({ utcOffsetMinutes: -210 });

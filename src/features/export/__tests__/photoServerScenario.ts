@@ -27,7 +27,9 @@ export async function createPhotoServerScenario(options) {
 
     setUploadFault(uploadNumber, getFault) {
       photoServer.getFault = request =>
-        isUpload(request) && countUploads() === uploadNumber ? getFault() : null;
+        isUpload(request) && countUploads() === uploadNumber
+          ? getFault()
+          : null;
     },
 
     async restartApp() {
@@ -35,7 +37,10 @@ export async function createPhotoServerScenario(options) {
       const services = { ...scenario.services };
       scenario.client = getSyncClient(services);
       await scenario.client.start();
-      Object.assign(scenario, getExporter(services).getTripExports(scenario.tripId));
+      Object.assign(
+        scenario,
+        getExporter(services).getTripExports(scenario.tripId),
+      );
     },
   });
 }

@@ -15,8 +15,11 @@ describe.each([
   ['4.0.1', 'PATCH'],
 ])('Immich %s', (immichVersion, expectedUpdateMethod) => {
   beforeEach(async () => {
-    scenario = await createPhotoServerScenario({ immichVersion, photoCount: 10 });
-photoServer = scenario.photoServer;
+    scenario = await createPhotoServerScenario({
+      immichVersion,
+      photoCount: 10,
+    });
+    photoServer = scenario.photoServer;
     photoServer.permissions = [...REQUIRED_PERMISSIONS, 'asset.update'];
   });
 
@@ -73,4 +76,3 @@ photoServer = scenario.photoServer;
     ).toBe(expectedUpdateMethod);
   });
 });
-

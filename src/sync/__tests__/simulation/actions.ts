@@ -55,7 +55,10 @@ async function addMediaTo(context, step) {
     expectations.createMarker(),
   );
   const kind = random.pickElement(['photo', 'photo', 'video']);
-  const newMedia = addLibraryMedia(device.services.photoLibrary, { bytes, kind });
+  const newMedia = addLibraryMedia(device.services.photoLibrary, {
+    bytes,
+    kind,
+  });
   await editStep(context, step, async () => {
     const [recordId] = await device.client.steps.addMedia(
       device.tripId,
