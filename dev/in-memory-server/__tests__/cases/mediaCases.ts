@@ -5,6 +5,18 @@ import * as requests from '../../../../src/api';
 const CHUNK = Buffer.alloc(100);
 const POLL_INTERVAL_MS = 100;
 
+async function getProcessingState({ getSyncPage }) {
+  return (await getSyncPage()).steps[0].media[0].processingState;
+}
+
+/** Waits for the processing, so that no job outlives its test's database. */
+async function finishUpload(fixture, mediaId) {
+  await fixture.sendChunk(mediaId, 0, fixture.photoBytes);
+  while ((await getProcessingState(fixture)) === 'processing') {
+    await delay(POLL_INTERVAL_MS);
+  }
+}
+
 export function createMediaCases({ expect, expectError }) {
   return {
     'a chunk is answered with the new offset': async fixture => {
@@ -37,22 +49,17 @@ export function createMediaCases({ expect, expectError }) {
     'a finished upload reports its full size': async fixture => {
       const media = await fixture.registerMedia();
 
-      await fixture.sendChunk(media.id, 0, fixture.photoBytes);
+      await finishUpload(fixture, media.id);
 
       expect(await fixture.getUploadOffset(media)).toBe(media.byteSize);
     },
 
     'a finished upload becomes ready': async fixture => {
       const { id } = await fixture.registerMedia();
-      const getState = async () =>
-        (await fixture.getSyncPage()).steps[0].media[0].processingState;
 
-      await fixture.sendChunk(id, 0, fixture.photoBytes);
-      while ((await getState()) === 'processing') {
-        await delay(POLL_INTERVAL_MS);
-      }
+      await finishUpload(fixture, id);
 
-      expect(await getState()).toBe('ready');
+      expect(await getProcessingState(fixture)).toBe('ready');
     },
 
     'a wrong checksum resets the offset': async fixture => {
