@@ -49,10 +49,6 @@ export class FakeFileSystem implements FileSystem {
       .map(([path, bytes]) => ({ path, byteSize: bytes.length }));
   }
 
-  async copyFile(sourcePath: string, targetPath: string): Promise<void> {
-    this.writeFile(targetPath, this.readFile(sourcePath));
-  }
-
   async moveFile(sourcePath: string, targetPath: string): Promise<void> {
     this.writeFile(targetPath, this.readFile(sourcePath));
     this.files.delete(sourcePath);

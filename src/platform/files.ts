@@ -20,7 +20,6 @@ export interface FileSystem {
   computeHash(path: string, algorithm: 'sha1' | 'sha256'): Promise<string>;
   /** Lists the files directly inside `directory`; a missing one has none. */
   listFiles(directory: string): Promise<FileInfo[]>;
-  copyFile(sourcePath: string, targetPath: string): Promise<void>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree; a missing path is not an error. */
   removePath(path: string): Promise<void>;

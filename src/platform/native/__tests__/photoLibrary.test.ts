@@ -142,6 +142,18 @@ describe('copyOriginal', () => {
     await photoLibrary.copyOriginal('content://media/1', 'outbox/a.jpg');
     expect(readDataFile('outbox/a.jpg')).toBe('content://media/1');
   });
+
+  test('leaves no truncated target when an Android copy fails', async () => {
+    setPlatform('android');
+    copyFile.mockImplementationOnce(async (_source, target) => {
+      createFile(target, 'partial');
+      throw new Error('ENOSPC');
+    });
+    await expect(
+      photoLibrary.copyOriginal('content://media/1', 'outbox/a.jpg'),
+    ).rejects.toThrow('ENOSPC');
+    expect(() => readDataFile('outbox/a.jpg')).toThrow('ENOENT');
+  });
 });
 
 describe('openSystemPicker', () => {

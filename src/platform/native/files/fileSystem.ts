@@ -10,7 +10,6 @@ import { toByteArray } from 'base64-js';
 import type { FileSystem } from '../../files';
 import {
   convertPathToUri,
-  copyAtomically,
   listEntries,
   movePath,
   removeIfPresent,
@@ -55,9 +54,6 @@ export const fileSystem: FileSystem = {
         byteSize: size,
       }));
   },
-
-  copyFile: (sourcePath, targetPath) =>
-    copyAtomically(resolveDataPath(sourcePath), resolveDataPath(targetPath)),
 
   moveFile: (sourcePath, targetPath) =>
     movePath(resolveDataPath(sourcePath), resolveDataPath(targetPath)),
