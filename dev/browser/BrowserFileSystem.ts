@@ -72,12 +72,8 @@ export class BrowserFileSystem implements FileSystem {
       .map(([path, blob]) => ({ path, byteSize: blob.size }));
   }
 
-  async copyFile(sourcePath: string, targetPath: string): Promise<void> {
-    await this.writeBlob(targetPath, this.getBlob(sourcePath));
-  }
-
   async moveFile(sourcePath: string, targetPath: string): Promise<void> {
-    await this.copyFile(sourcePath, targetPath);
+    await this.writeBlob(targetPath, this.getBlob(sourcePath));
     await this.removePath(sourcePath);
   }
 
