@@ -101,6 +101,9 @@ export interface LibraryPage {
   nextCursor: string | null;
 }
 
+/** The system picker's copies wait here until a step takes them. */
+export const PICKED_MEDIA_DIRECTORY = 'picked-media';
+
 /** A file that the system picker or another app copied into the data directory. */
 export interface ImportedFile {
   path: string;

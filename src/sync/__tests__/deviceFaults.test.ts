@@ -83,6 +83,16 @@ describe('a shared file whose import ends with the process', () => {
   });
 });
 
+it("removes the system picker's copy that no step took, at the next start", async () => {
+  const { owner } = await createScenario();
+  const { fileSystem } = owner.services;
+  fileSystem.writeFile('picked-media/photo.jpg', BYTES);
+
+  await owner.restartApp();
+
+  expect(await fileSystem.listFiles('picked-media')).toEqual([]);
+});
+
 it('copies a library photo again when its pending file is gone', async () => {
   const { owner, server } = await createScenario();
   await owner.setConnected(false);

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../../platform/device';
+import { PICKED_MEDIA_DIRECTORY } from '../../platform/files';
 import type { Services } from '../../platform/services';
 import {
   readRecords,
@@ -152,6 +153,7 @@ export class Outbox {
     const usedPaths = new Set(
       filterItems(this.getItems(), 'uploadMedia').map(item => item.path),
     );
+    await fileSystem.removePath(PICKED_MEDIA_DIRECTORY);
     const files = await fileSystem.listFiles(PENDING_MEDIA_DIRECTORY);
     await Promise.all(
       files

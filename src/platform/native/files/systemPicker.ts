@@ -1,7 +1,7 @@
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { v4 as createUuid } from 'uuid';
 
-import type { ImportedFile } from '../../files';
+import { PICKED_MEDIA_DIRECTORY, type ImportedFile } from '../../files';
 import {
   convertUriToPath,
   copyAtomically,
@@ -20,7 +20,7 @@ async function importAsset({
   }
   // iOS displays a local file only if it has an extension, of whichever type.
   const extension = type?.startsWith('video') ? 'mp4' : 'jpg';
-  const path = `picked-media/${createUuid()}.${extension}`;
+  const path = `${PICKED_MEDIA_DIRECTORY}/${createUuid()}.${extension}`;
   if (uri.startsWith('file://')) {
     await movePath(convertUriToPath(uri), resolveDataPath(path));
   } else {
