@@ -9,6 +9,8 @@ from followers.models import Follower
 from tests import factories
 from tests.live_server import LiveServer
 from trips.models import ShareLink
+from uploads.tests.client import create_processed_media
+from uploads.tests.media_files import create_photo
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -38,6 +40,12 @@ def share_link(trip):
 def step(trip):
     """The owner's step, which still expects its first medium."""
     return factories.create_step(trip)
+
+
+@pytest.fixture
+def photo(step):
+    """A ready photo in the owner's step, with its files."""
+    return create_processed_media(step, create_photo())
 
 
 @pytest.fixture

@@ -29,11 +29,11 @@ def build_digest(subscription: EmailSubscription, steps: Sequence[Step]) -> Emai
     share_url = build_share_url(subscription.follower.share_link.token)
     previews = build_step_previews(steps[:MAX_DIGEST_STEP_COUNT], trip=trip, share_url=share_url)
     unsubscribe_url = _build_action_url(subscription, "unsubscribe")
-    news = previews[0].title if len(steps) == 1 else f"{len(steps)} new steps"
+    summary = previews[0].title if len(steps) == 1 else f"{len(steps)} new steps"
     message = _build_message(
         subscription,
         template_name="digest",
-        subject=f"{trip.title}: {news}",
+        subject=f"{trip.title}: {summary}",
         context={
             "trip": trip,
             "previews": previews,

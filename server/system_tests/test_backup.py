@@ -56,7 +56,7 @@ def list_finished_media_ids(author):
 
 
 @pytest.fixture(scope="module", params=["directory to S3", "S3 to directory"])
-def restored(request, directory, postgres, photo_content):
+def restored_server(request, directory, postgres, photo_content):
     """The restored server at the first server's address, and what the first one had issued."""
     root = directory / uuid.uuid4().hex
     for name in ("source", "target", "s3"):
@@ -91,39 +91,39 @@ def restored(request, directory, postgres, photo_content):
         yield state
 
 
-def test_uploads_that_finished_before_the_backup_are_present(restored):
-    expected_ids = {upload.fields["id"] for upload in restored.earlier_uploads}
+def test_uploads_that_finished_before_the_backup_are_present(restored_server):
+    expected_ids = {upload.fields["id"] for upload in restored_server.earlier_uploads}
 
-    assert expected_ids <= list_finished_media_ids(restored.author)
+    assert expected_ids <= list_finished_media_ids(restored_server.author)
 
 
-def test_every_finished_medium_has_an_equal_checksum(restored):
-    uploads = {upload.fields["id"]: upload for upload in restored.uploads}
-    media_ids = list_finished_media_ids(restored.author) & uploads.keys()
+def test_every_finished_medium_has_an_equal_checksum(restored_server):
+    uploads = {upload.fields["id"]: upload for upload in restored_server.uploads}
+    media_ids = list_finished_media_ids(restored_server.author) & uploads.keys()
 
     assert len(media_ids) >= MIN_UPLOAD_COUNT
     for media_id in media_ids:
-        restored.author.assert_intact(uploads[media_id])
+        restored_server.author.assert_intact(uploads[media_id])
 
 
-def test_unfinished_upload_completes(restored):
-    restored.author.finish_upload(restored.unfinished_upload)
+def test_unfinished_upload_completes(restored_server):
+    restored_server.author.finish_upload(restored_server.unfinished_upload)
 
-    restored.author.assert_intact(restored.unfinished_upload)
-
-
-def test_existing_link_works(restored):
-    assert httpx.get(restored.share_url).status_code == 200
+    restored_server.author.assert_intact(restored_server.unfinished_upload)
 
 
-def test_existing_follower_token_works(restored):
-    response = restored.author.client.get(
-        f"/trips/{restored.author.trip_id}/sync",
-        headers={"Authorization": f"Bearer {restored.follower_token}"},
+def test_existing_link_works(restored_server):
+    assert httpx.get(restored_server.share_url).status_code == 200
+
+
+def test_existing_follower_token_works(restored_server):
+    response = restored_server.author.client.get(
+        f"/trips/{restored_server.author.trip_id}/sync",
+        headers={"Authorization": f"Bearer {restored_server.follower_token}"},
     )
 
     assert response.status_code == 200
 
 
-def test_epoch_is_new(restored):
-    assert restored.author.client.get("/health").json()["epoch"] != restored.epoch
+def test_epoch_is_new(restored_server):
+    assert restored_server.author.client.get("/health").json()["epoch"] != restored_server.epoch

@@ -97,7 +97,7 @@ def test_every_redis_key_is_in_the_namespace(deployment, author, photo_content):
 
 
 def test_media_tests_pass_against_s3(postgres, s3_environment):
-    modules = ("upload", "delivery", "jobs", "retention", "selectors")
+    modules = ("upload", "delivery", "jobs", "retention", "manifest")
     environment = os.environ | s3_environment | {"DATABASE_URL": postgres.create_database()}
 
     result = subprocess.run(

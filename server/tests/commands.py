@@ -8,7 +8,3 @@ def run_command(name, *arguments):
     output = io.StringIO()
     call_command(name, *map(str, arguments), stdout=output)
     return output.getvalue()
-
-
-def list_files(directory):
-    return sorted(path for path in directory.rglob("*") if path.is_file())

@@ -13,13 +13,6 @@ from tests import factories
 from tests.access_table import EVENT_RECIPIENTS, ROLES, ROUTE_STATUSES, SOCKET_REFUSALS
 from trips.services import revoke_share_link, update_trip
 from trips.step_services import delete_step
-from uploads.tests.client import create_ready_media
-from uploads.tests.media_files import create_photo
-
-
-@pytest.fixture
-def photo(step):
-    return create_ready_media(step, create_photo())
 
 
 @pytest.fixture
@@ -93,7 +86,7 @@ def test_table_has_a_row_for_every_socket_event():
 
 
 @pytest.mark.parametrize("route", ROUTE_STATUSES)
-def test_route_answers_each_role_as_the_table_says(
+def test_route_status_of_each_role_matches_the_table(
     route, clients, path_parameters, request_options
 ):
     method, path = route.split()
@@ -119,7 +112,7 @@ def sockets(request, asgi_server, share_link):
     return {role: asgi_server.connect_socket(auth) for role, auth in auths.items()}
 
 
-def join_all(sockets, trip):
+def join_trip_with_each_socket(sockets, trip):
     """Return the error code of each role that was refused."""
     replies = {
         role: socket.refusal["data"] if socket.refusal else socket.join_trip(trip.id)
@@ -128,12 +121,12 @@ def join_all(sockets, trip):
     return {role: reply["code"] for role, reply in replies.items() if "code" in reply}
 
 
-def test_socket_refuses_each_role_as_the_table_says(sockets, trip):
-    assert join_all(sockets, trip) == SOCKET_REFUSALS
+def test_socket_refusals_match_the_table(sockets, trip):
+    assert join_trip_with_each_socket(sockets, trip) == SOCKET_REFUSALS
 
 
-def test_socket_events_reach_the_roles_that_the_table_names(sockets, trip, owner):
-    join_all(sockets, trip)
+def test_event_recipients_match_the_table(sockets, trip, owner):
+    join_trip_with_each_socket(sockets, trip)
 
     step = factories.create_step(trip, expected_media_count=0)
     factories.create_comment(step, owner)

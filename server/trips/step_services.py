@@ -30,7 +30,6 @@ def create_step(
     place_name: str | None = None,
     text: str = "",
     expected_media_count: int = 0,
-    should_notify: bool = True,
 ) -> Step:
     """Create the step. A repeat changes nothing, and never restores a deleted step."""
     trip = lock_trip(trip_id)
@@ -51,7 +50,6 @@ def create_step(
         text=text,
         stop_id=step_id,
         revision=increment_revision(trip, EventName.STEP_NEW),
-        announced_at=None if should_notify else timezone.now(),
     )
     regroup_stops(trip, changed_times=[taken_at])
     if expected_media_count == 0:

@@ -1,5 +1,6 @@
 import pytest
 
+from accounts.tests.client import sign_in
 from tests import factories
 
 
@@ -12,11 +13,11 @@ def test_list_holds_own_devices_and_marks_the_current_one(owner, owner_client, c
 
 
 def test_revoked_device_is_signed_out(owner, owner_client):
-    lost_phone = factories.create_client_for(owner)
+    revoked_client = factories.create_client_for(owner)
 
     owner_client.delete(f"/devices/{owner.devices.latest('created_at').id}")
 
-    assert lost_phone.get("/me").status_code == 401
+    assert revoked_client.get("/me").status_code == 401
     assert owner_client.get("/me").status_code == 200
 
 
@@ -33,23 +34,18 @@ def test_signing_out_ends_the_token(owner_client):
 
 
 @pytest.mark.parametrize("path", ["/recovery-code", "/device-codes", "/trips/{trip_id}/invites"])
-def test_revoking_a_device_withdraws_its_codes(path, owner, owner_client, trip, client):
-    lost_phone = factories.create_client_for(owner)
-    code = lost_phone.post(path.format(trip_id=trip.id)).json()["code"]
+def test_revoking_a_device_withdraws_its_codes(path, owner, owner_client, trip):
+    revoked_client = factories.create_client_for(owner)
+    code = revoked_client.post(path.format(trip_id=trip.id)).json()["code"]
 
     owner_client.delete(f"/devices/{owner.devices.latest('created_at').id}")
 
-    assert redeem_code(client, code).json()["code"] == "invalid_code"
+    assert sign_in(code).json()["code"] == "invalid_code"
 
 
-def test_recovery_code_outlives_signing_out(owner_client, client):
+def test_recovery_code_outlives_signing_out(owner_client):
     code = owner_client.post("/recovery-code").json()["code"]
 
     owner_client.delete("/session")
 
-    assert redeem_code(client, code).status_code == 200
-
-
-def redeem_code(client, code):
-    body = {"code": code, "deviceName": "New phone"}
-    return client.post("/auth", body, content_type="application/json")
+    assert sign_in(code).status_code == 200

@@ -1,7 +1,8 @@
 import pytest
 
-from archives.tests.polarsteps_export import build_entries, write_zip
+from archives.tests.polarsteps_export import build_entries
 from tests.commands import run_command
+from tests.files import read_zip, write_zip
 
 
 @pytest.fixture(autouse=True)
@@ -38,3 +39,8 @@ def export_trip(tmp_path):
         return path
 
     return export_trip
+
+
+@pytest.fixture
+def read_archive(export_trip):
+    return lambda trip: read_zip(export_trip(trip))

@@ -2,13 +2,13 @@
 
 import json
 from datetime import datetime
-from zipfile import ZipFile
 
 TRIP_DIRECTORY = "user_data/trip/southeast-asia_900"
 TRIP_JSON_PATH = f"{TRIP_DIRECTORY}/trip.json"
+PHOTO_FILES = {"step_1/photos/a.jpg": b"photo"}
 
 
-def to_timestamp(text):
+def parse_timestamp(text):
     return datetime.fromisoformat(text).timestamp()
 
 
@@ -22,9 +22,9 @@ def build_step(step_id=1, **fields):
         "uuid": f"00000000-0000-4000-8000-{step_id:012}",
         "name": f"Step {step_id}",
         "description": None,
-        "start_time": to_timestamp("2023-03-02T07:30+08:00") + step_id * 60,
+        "start_time": parse_timestamp("2023-03-02T07:30+08:00") + step_id * 60,
         "end_time": None,
-        "creation_time": to_timestamp("2023-04-01T12:00Z"),
+        "creation_time": parse_timestamp("2023-04-01T12:00Z"),
         "timezone_id": "Asia/Kuala_Lumpur",
         "is_deleted": False,
         "supertype": "normal",
@@ -39,8 +39,8 @@ def build_trip(steps, **fields):
         "uuid": "11111111-0000-4000-8000-000000000900",
         "name": "Southeast Asia",
         "summary": "",
-        "start_date": to_timestamp("2023-03-01T00:00+08:00"),
-        "end_date": to_timestamp("2023-03-20T23:59+08:00"),
+        "start_date": parse_timestamp("2023-03-01T00:00+08:00"),
+        "end_date": parse_timestamp("2023-03-20T23:59+08:00"),
         "timezone_id": "Asia/Kuala_Lumpur",
         "is_deleted": False,
         "cover_photo_path": "https://covers.invalid/cover.jpg",
@@ -55,15 +55,3 @@ def build_entries(steps, *, files=None, **trip_fields):
         f"{TRIP_DIRECTORY}/locations.json": json.dumps({"locations": []}),
         **{f"{TRIP_DIRECTORY}/{name}": content for name, content in (files or {}).items()},
     }
-
-
-def write_zip(path, entries):
-    with ZipFile(path, "w") as zip_file:
-        for name, content in entries.items():
-            zip_file.writestr(name, content)
-    return path
-
-
-def read_zip(path):
-    with ZipFile(path) as zip_file:
-        return {name: zip_file.read(name) for name in zip_file.namelist()}

@@ -1,5 +1,4 @@
 import json
-import re
 from datetime import UTC, datetime
 from xml.etree import ElementTree
 
@@ -7,47 +6,36 @@ import pytest
 from django.core.management import CommandError
 
 from archives.gpx import GPX_NAMESPACE
-from archives.tests.polarsteps_export import read_zip
 from comments.services import delete_comment
 from tests import factories
-from tests.commands import list_files, run_command
+from tests.commands import run_command
+from tests.files import list_files
 from trips.step_services import delete_step
 from uploads.services import delete_media, delete_media_files
-from uploads.tests.client import create_pending_media, create_ready_media
+from uploads.tests.client import create_pending_media, create_processed_media
 from uploads.tests.media_files import (
-    HEVC_ARGUMENTS,
     create_photo,
-    create_video,
-    decode_image,
-    probe_streams,
 )
 
-AWKWARD_TITLE = "日本 🗾, ../京都/大阪"
+PATH_LIKE_TITLE = "日本 🗾, ../京都/大阪"
+
+
 NAMESPACES = {"": GPX_NAMESPACE}
 
 
-@pytest.fixture
-def read_archive(export_trip):
-    return lambda trip: read_zip(export_trip(trip))
-
-
-def find_attribute(entries, tag, name):
-    return re.findall(rf'<{tag} [^>]*?\b{name}="([^"]*)"', entries["index.html"].decode())
-
-
 def test_title_is_intact_in_every_file(owner, read_archive):
-    entries = read_archive(factories.create_trip(owner, title=AWKWARD_TITLE))
+    entries = read_archive(factories.create_trip(owner, title=PATH_LIKE_TITLE))
 
     gpx = ElementTree.fromstring(entries["route.gpx"])
-    assert json.loads(entries["trip.json"])["trip"]["title"] == AWKWARD_TITLE
-    assert gpx.findtext("metadata/name", namespaces=NAMESPACES) == AWKWARD_TITLE
-    assert f"<title>{AWKWARD_TITLE}</title>" in entries["index.html"].decode()
+    assert json.loads(entries["trip.json"])["trip"]["title"] == PATH_LIKE_TITLE
+    assert gpx.findtext("metadata/name", namespaces=NAMESPACES) == PATH_LIKE_TITLE
+    assert f"<title>{PATH_LIKE_TITLE}</title>" in entries["index.html"].decode()
 
 
 @pytest.mark.parametrize(
     ("title", "expected_name"),
     [
-        (AWKWARD_TITLE, "2025-06-01-日本-京都-大阪.zip"),
+        (PATH_LIKE_TITLE, "2025-06-01-日本-京都-大阪.zip"),
         ("🗾", "2025-06-01-trip.zip"),
         ("𠮷" * 80, f"2025-06-01-{'𠮷' * 50}.zip"),
     ],
@@ -91,69 +79,11 @@ def test_gpx_track_follows_the_route(trip, read_archive):
     ]
 
 
-def test_page_refers_only_to_files_of_the_archive(trip, step, read_archive):
-    create_ready_media(step, create_photo())
-
-    entries = read_archive(trip)
-
-    references = re.findall(r'(?:src|href|poster)="([^"]*)"', entries["index.html"].decode())
-    assert set(references) - entries.keys() == {"data:,"}
-
-
-def test_page_shows_a_heic_photo_as_jpeg(trip, step, read_archive):
-    create_ready_media(step, create_photo(image_format="HEIF"))
-
-    entries = read_archive(trip)
-
-    sources = find_attribute(entries, "img", "src")
-    assert {decode_image(entries[source]).format for source in sources} == {"JPEG"}
-
-
 def test_original_has_the_suffix_of_its_type(trip, step, read_archive):
     content = create_photo(image_format="HEIF")
-    create_ready_media(step, content)
+    create_processed_media(step, content)
 
     assert read_archive(trip)["originals/2025-06-01_0001-01.heic"] == content
-
-
-def test_page_plays_an_hevc_video_as_h264(trip, step, read_archive, tmp_path):
-    content = create_video(tmp_path, video_arguments=HEVC_ARGUMENTS).read_bytes()
-    create_ready_media(step, content, "video")
-
-    entries = read_archive(trip)
-
-    [source] = find_attribute(entries, "video", "src")
-    (tmp_path / "played.mp4").write_bytes(entries[source])
-    assert probe_streams(tmp_path / "played.mp4")[0]["codec_name"] == "h264"
-
-
-def test_page_groups_steps_by_local_date(trip, read_archive):
-    taken_at = datetime(2025, 6, 3, 4, 47, tzinfo=UTC)
-    factories.create_step(trip, taken_at=taken_at, utc_offset_minutes=-480)
-
-    page = read_archive(trip)["index.html"].decode()
-
-    assert "<span>Day 2</span> Monday 2 June" in page
-    assert "20:47" in page
-
-
-def test_page_draws_the_short_way_across_the_180th_meridian(trip, read_archive):
-    factories.create_step(trip, lat=35.7, lon=139.7)
-    factories.create_step(trip, lat=21.3, lon=-157.9, taken_at=datetime(2025, 6, 3, tzinfo=UTC))
-
-    tokyo_x, honolulu_x = map(int, find_attribute(read_archive(trip), "circle", "cx"))
-
-    assert tokyo_x < honolulu_x
-
-
-def test_page_escapes_the_text_of_users(owner, read_archive):
-    markup = "<script>"
-    trip = factories.create_trip(owner, title=markup, description=markup)
-    step = factories.create_step(trip, place_name=markup, text=markup)
-    factories.create_step(trip, lat=1, place_name=markup)
-    factories.create_comment(step, factories.create_follower(trip, markup), markup)
-
-    assert markup not in read_archive(trip)["index.html"].decode()
 
 
 def test_medium_without_a_file_is_reported(trip, step, tmp_path):

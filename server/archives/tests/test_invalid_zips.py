@@ -12,11 +12,10 @@ from archives.tests.polarsteps_export import (
     TRIP_JSON_PATH,
     build_entries,
     build_step,
-    read_zip,
-    write_zip,
 )
 from archives.tests.server_content import clear_server, read_originals
-from tests.commands import list_files, run_command
+from tests.commands import run_command
+from tests.files import list_files, read_zip, write_zip
 from trips.models import Trip
 from uploads.tests.client import create_pending_media
 

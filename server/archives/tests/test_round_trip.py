@@ -3,11 +3,11 @@ from datetime import UTC, datetime
 import pytest
 
 from accounts.models import Role, User
-from archives.tests.polarsteps_export import read_zip, write_zip
 from archives.tests.server_content import clear_server, list_steps, read_content, read_originals
 from comments.models import Comment
 from tests import factories
 from tests.commands import run_command
+from tests.files import read_zip, write_zip
 from trips.models import Trip
 from trips.services import delete_trip
 from uploads.tests.client import create_pending_media
@@ -86,7 +86,7 @@ def test_import_of_an_existing_trip_adds_nothing(archive_path):
     assert read_content() == expected_content
 
 
-def test_deleted_trip_comes_back_once_as_a_copy(archive_path):
+def test_deleted_trip_is_imported_once_as_a_copy(archive_path):
     delete_trip(trip_id=Trip.objects.get().id)
 
     run_command("import_trip", archive_path)

@@ -11,3 +11,8 @@ def isolated_files(settings, tmp_path, media_directory):
 @pytest.fixture
 def backup_directory(tmp_path):
     return tmp_path / "backup"
+
+
+@pytest.fixture(params=["trip", "step"])
+def trip_or_step(request, step):
+    return request.getfixturevalue(request.param)

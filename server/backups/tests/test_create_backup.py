@@ -7,7 +7,8 @@ from accounts.models import User
 from backups import creation
 from backups.manifest import read_manifest
 from common.models import ServerState
-from tests.commands import list_files, run_command
+from tests.commands import run_command
+from tests.files import list_files
 from tests.locks import hold_lock_in_another_session
 from trips.models import Trip
 from uploads.services import delete_media_files

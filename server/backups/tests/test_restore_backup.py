@@ -11,7 +11,8 @@ from backups import postgres, snapshots
 from backups.manifest import FileEntry, read_manifest, write_manifest
 from common.models import ServerState
 from tests import factories
-from tests.commands import list_files, run_command
+from tests.commands import run_command
+from tests.files import list_files
 from trips.models import Step, Trip
 from uploads.tests.client import (
     create_pending_media,

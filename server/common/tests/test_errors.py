@@ -30,11 +30,15 @@ def test_full_database_disk_answers_storage_full(owner_client):
     assert (response.status_code, response.json()["code"]) == (507, "storage_full")
 
 
-def test_log_of_a_server_error_holds_no_token(caplog, owner, share_link, anonymous_client):
+def test_log_of_a_server_error_holds_no_token(
+    caplog, monkeypatch, owner, share_link, anonymous_client
+):
     session_token = factories.create_token(owner)
     anonymous_client.raise_request_exception = False
-    console_handler = next(h for h in logging.getLogger().handlers if h.name == "console")
-    caplog.handler.setFormatter(console_handler.formatter)
+    console_handler = next(
+        handler for handler in logging.root.handlers if handler.name == "console"
+    )
+    monkeypatch.setattr(caplog.handler, "formatter", console_handler.formatter)
 
     def fail_query(*arguments):
         raise RuntimeError(session_token)

@@ -31,7 +31,7 @@ TILE_ATTRIBUTION: str = (
     env.str("TILE_ATTRIBUTION", default="").strip() or "© OpenStreetMap contributors"
 )
 
-# Peers whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
+# Peers whose X-Forwarded-For and X-Forwarded-Proto headers are trusted.
 TRUSTED_PROXIES: list[str] = (
     env.str(
         "TRUSTED_PROXIES",

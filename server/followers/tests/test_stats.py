@@ -35,7 +35,7 @@ def test_authors_do_not_count(get_stats, step, coauthor_client):
     assert get_stats()["steps"][0]["viewCount"] == 0
 
 
-def test_view_leaves_the_revision_alone(trip, step, follower_client):
+def test_view_does_not_increment_the_revision(trip, step, follower_client):
     record_view(follower_client, step)
 
     trip.refresh_from_db()

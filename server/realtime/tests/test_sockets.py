@@ -10,7 +10,7 @@ from trips.services import delete_trip, remove_coauthor, revoke_share_link, upda
 
 
 @pytest.fixture
-def join_as(asgi_server, trip):
+def join_trip_as(asgi_server, trip):
     def join_trip(person):
         socket = asgi_server.connect_socket({"token": factories.create_token(person)})
         assert socket.join_trip(trip.id) == {"tripId": str(trip.id)}
@@ -19,16 +19,16 @@ def join_as(asgi_server, trip):
     return join_trip
 
 
-def test_event_names_the_trip_and_its_revision(join_as, trip, follower):
-    socket = join_as(follower)
+def test_event_names_the_trip_and_its_revision(join_trip_as, trip, follower):
+    socket = join_trip_as(follower)
 
     step = factories.create_step(trip)
 
     assert socket.wait_for_event("step:new") == {"tripId": str(trip.id), "revision": step.revision}
 
 
-def test_rolled_back_write_sends_no_event(join_as, trip, follower):
-    socket = join_as(follower)
+def test_rolled_back_write_sends_no_event(join_trip_as, trip, follower):
+    socket = join_trip_as(follower)
 
     with transaction.atomic():
         factories.create_step(trip)
@@ -39,8 +39,10 @@ def test_rolled_back_write_sends_no_event(join_as, trip, follower):
     assert "step:new" not in dict(socket.events)
 
 
-def test_revoking_the_link_disconnects_followers_but_not_authors(join_as, trip, owner, follower):
-    owner_socket, follower_socket = join_as(owner), join_as(follower)
+def test_revoking_the_link_disconnects_followers_but_not_authors(
+    join_trip_as, trip, owner, follower
+):
+    owner_socket, follower_socket = join_trip_as(owner), join_trip_as(follower)
 
     revoke_share_link(trip_id=trip.id)
 
@@ -56,8 +58,8 @@ def test_deleting_the_trip_disconnects_a_link_reader(asgi_server, trip, share_li
     wait_until(lambda: socket.is_disconnected)
 
 
-def test_removed_follower_is_told_and_disconnected(join_as, trip, follower):
-    socket = join_as(follower)
+def test_removed_follower_gets_link_revoked_and_is_disconnected(join_trip_as, trip, follower):
+    socket = join_trip_as(follower)
 
     remove_follower(follower=follower)
 
@@ -65,16 +67,16 @@ def test_removed_follower_is_told_and_disconnected(join_as, trip, follower):
     wait_until(lambda: socket.is_disconnected)
 
 
-def test_removed_coauthor_is_disconnected(join_as, trip, coauthor):
-    socket = join_as(coauthor)
+def test_removed_coauthor_is_disconnected(join_trip_as, trip, coauthor):
+    socket = join_trip_as(coauthor)
 
     remove_coauthor(trip_id=trip.id, user_id=coauthor.id)
 
     wait_until(lambda: socket.is_disconnected)
 
 
-def test_revoking_a_device_disconnects_only_that_device(join_as, trip, owner):
-    kept_socket, lost_socket = join_as(owner), join_as(owner)
+def test_revoking_a_device_disconnects_only_that_device(join_trip_as, trip, owner):
+    kept_socket, lost_socket = join_trip_as(owner), join_trip_as(owner)
 
     revoke_device(user=owner, device_id=owner.devices.latest("created_at").id)
 
@@ -82,8 +84,8 @@ def test_revoking_a_device_disconnects_only_that_device(join_as, trip, owner):
     assert kept_socket.join_trip(trip.id) == {"tripId": str(trip.id)}
 
 
-def test_malformed_join_is_acknowledged_with_an_error(join_as, follower):
-    client = join_as(follower).client
+def test_malformed_join_is_acknowledged_with_an_error(join_trip_as, follower):
+    client = join_trip_as(follower).client
 
     replies = [client.call("trip:join", payload) for payload in (None, "text", {"tripId": 1})]
 
@@ -91,9 +93,9 @@ def test_malformed_join_is_acknowledged_with_an_error(join_as, follower):
 
 
 @pytest.mark.parametrize("cap_name", ["MAX_SOCKETS", "MAX_SOCKETS_PER_ADDRESS"])
-def test_sockets_are_capped(settings, join_as, follower, cap_name):
+def test_sockets_are_capped(settings, join_trip_as, follower, cap_name):
     setattr(settings, cap_name, 1)
-    join_as(follower)
+    join_trip_as(follower)
 
     with pytest.raises(socketio.exceptions.ConnectionError):
-        join_as(follower)
+        join_trip_as(follower)

@@ -21,7 +21,7 @@ def post_step(trip, **fields):
     return factories.create_step(trip, expected_media_count=0, **fields)
 
 
-def age_last_digest(age):
+def backdate_last_digest(age):
     EmailSubscription.objects.update(digest_sent_at=F("digest_sent_at") - age)
 
 
@@ -75,7 +75,7 @@ def test_digests_are_an_hour_apart(trip, subscription, mailoutbox, age_minutes, 
     post_step(trip)
     send_due_mail()
     post_step(trip)
-    age_last_digest(timedelta(minutes=age_minutes))
+    backdate_last_digest(timedelta(minutes=age_minutes))
 
     send_due_mail()
 
@@ -86,7 +86,7 @@ def test_next_digest_holds_only_later_steps(trip, subscription, mailoutbox):
     post_step(trip, place_name="Brienz")
     send_due_mail()
     post_step(trip, place_name="Zermatt")
-    age_last_digest(timedelta(hours=1))
+    backdate_last_digest(timedelta(hours=1))
 
     send_due_mail()
 

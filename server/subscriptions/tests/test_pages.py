@@ -14,7 +14,7 @@ def client():
     return Client(enforce_csrf_checks=True)
 
 
-def count_confirmed():
+def count_confirmed_subscriptions():
     return EmailSubscription.objects.exclude(confirmed_at=None).count()
 
 
@@ -22,20 +22,20 @@ def count_confirmed():
 def test_scanner_does_not_confirm(client, pending_subscription, method):
     response = getattr(client, method)(f"/email/{pending_subscription.token}/confirm")
 
-    assert (response.status_code, count_confirmed()) == (200, 0)
+    assert (response.status_code, count_confirmed_subscriptions()) == (200, 0)
 
 
 @pytest.mark.parametrize("method", ["get", "head"])
 def test_scanner_does_not_unsubscribe(client, subscription, method):
     response = getattr(client, method)(f"/email/{subscription.token}/unsubscribe")
 
-    assert (response.status_code, count_confirmed()) == (200, 1)
+    assert (response.status_code, count_confirmed_subscriptions()) == (200, 1)
 
 
 def test_button_confirms(client, pending_subscription):
     client.post(f"/email/{pending_subscription.token}/confirm")
 
-    assert count_confirmed() == 1
+    assert count_confirmed_subscriptions() == 1
 
 
 def test_confirming_replaces_the_address_on_another_device(client, trip, subscription):
@@ -65,7 +65,7 @@ def test_one_click_post_unsubscribes(client, subscription):
 
     response = client.post(path, {"List-Unsubscribe": "One-Click"})
 
-    assert (response.status_code, count_confirmed()) == (200, 0)
+    assert (response.status_code, count_confirmed_subscriptions()) == (200, 0)
 
 
 def test_repeated_unsubscribe_succeeds(client, subscription):

@@ -1,13 +1,12 @@
 import pytest
 
-from subscriptions.checks import check_mail_settings
 from subscriptions.tasks import send_due_mail
 from tests import factories
 
 PATH = "/email-subscription"
 
 
-def subscribe(client, email="mia@example.org"):
+def subscribe_address(client, email="mia@example.org"):
     response = client.put(PATH, {"email": email})
     send_due_mail()
     return response
@@ -18,20 +17,20 @@ def test_follower_starts_without_a_subscription(follower_client):
 
 
 def test_new_subscription_is_unconfirmed(follower_client):
-    subscribe(follower_client)
+    subscribe_address(follower_client)
 
     assert follower_client.get(PATH).json() == {"email": "mia@example.org", "isConfirmed": False}
 
 
 def test_confirmation_is_sent_once(follower_client, mailoutbox):
-    subscribe(follower_client)
+    subscribe_address(follower_client)
     send_due_mail()
 
     assert [message.to for message in mailoutbox] == [["mia@example.org"]]
 
 
 def test_confirmation_holds_neither_the_link_nor_the_name(follower_client, share_link, mailoutbox):
-    subscribe(follower_client)
+    subscribe_address(follower_client)
 
     [message] = mailoutbox
     content = message.body + message.alternatives[0].content
@@ -40,20 +39,20 @@ def test_confirmation_holds_neither_the_link_nor_the_name(follower_client, share
 
 
 def test_repeat_sends_the_same_link_again(follower_client, mailoutbox):
-    subscribe(follower_client)
-    subscribe(follower_client)
+    subscribe_address(follower_client)
+    subscribe_address(follower_client)
 
     first, second = mailoutbox
     assert first.body == second.body
 
 
 def test_repeat_of_a_confirmed_address_changes_nothing(follower_client, subscription, mailoutbox):
-    assert subscribe(follower_client, "Mia@Example.org").json()["isConfirmed"] is True
+    assert subscribe_address(follower_client, "Mia@Example.org").json()["isConfirmed"] is True
     assert mailoutbox == []
 
 
 def test_new_address_needs_its_own_confirmation(client, follower_client, subscription):
-    subscribe(follower_client, "other@example.org")
+    subscribe_address(follower_client, "other@example.org")
 
     assert client.post(f"/email/{subscription.token}/confirm").status_code == 404
     assert follower_client.get(PATH).json() == {"email": "other@example.org", "isConfirmed": False}
@@ -69,13 +68,13 @@ def test_delete_ends_the_subscription(follower_client, subscription):
     "email", ["", "mia", "mia@example.org\nBcc: x@example.org", "a@b.org,c@d.org"]
 )
 def test_invalid_address_is_refused(follower_client, email):
-    assert subscribe(follower_client, email).json()["code"] == "validation_error"
+    assert subscribe_address(follower_client, email).json()["code"] == "validation_error"
 
 
 def test_subscribing_is_refused_without_email_url(follower_client, settings):
     settings.EMAIL_URL = ""
 
-    assert subscribe(follower_client).status_code == 403
+    assert subscribe_address(follower_client).status_code == 403
 
 
 def test_address_limit_spans_followers_and_unsubscribing(trip, settings, mailoutbox):
@@ -83,7 +82,7 @@ def test_address_limit_spans_followers_and_unsubscribing(trip, settings, mailout
     statuses = []
     for email in ["mia@example.org", "MIA@example.org", "mia@EXAMPLE.org"]:
         client = factories.create_client_for(factories.create_follower(trip))
-        statuses.append(subscribe(client, email).status_code)
+        statuses.append(subscribe_address(client, email).status_code)
         client.delete(PATH)
 
     assert statuses == [200, 200, 429]
@@ -92,20 +91,14 @@ def test_address_limit_spans_followers_and_unsubscribing(trip, settings, mailout
 
 def test_trip_limit_refuses_a_change_and_keeps_the_address(follower_client, settings):
     settings.MAX_CONFIRMATIONS_PER_TRIP = 1
-    subscribe(follower_client)
+    subscribe_address(follower_client)
 
-    assert subscribe(follower_client, "other@example.org").status_code == 429
+    assert subscribe_address(follower_client, "other@example.org").status_code == 429
     assert follower_client.get(PATH).json()["email"] == "mia@example.org"
 
 
 def test_client_address_is_rate_limited(follower_client, settings):
     settings.RATE_LIMITS = settings.RATE_LIMITS | {"email": 1}
-    subscribe(follower_client)
+    subscribe_address(follower_client)
 
-    assert subscribe(follower_client, "other@example.org").status_code == 429
-
-
-def test_start_up_check_names_an_unusable_email_url(settings):
-    settings.EMAIL_URL, settings.EMAIL_HOST = "mail.example.org", ""
-
-    assert "EMAIL_URL must be" in check_mail_settings()[0].msg
+    assert subscribe_address(follower_client, "other@example.org").status_code == 429

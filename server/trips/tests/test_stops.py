@@ -70,7 +70,8 @@ def test_incremental_regrouping_equals_grouping_all_steps(trip, edits, step_ids)
         stored_stops = list_stored_stops(trip)
         transaction.set_rollback(True)
 
-    stops = group_points_into_stops(RoutePoint(s.taken_at, s.id, s.lat, s.lon) for s in steps)
+    points = [RoutePoint(step.taken_at, step.id, step.lat, step.lon) for step in steps]
+    stops = group_points_into_stops(points)
     assert stored_stops == [[point.id for point in stop] for stop in stops]
     assert (trip.step_count, trip.stop_count) == (len(steps), len(stops))
     assert trip.distance_km == pytest.approx(

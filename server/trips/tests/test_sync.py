@@ -27,7 +27,7 @@ class Replica:
         self.rows = {}
         self.page_count = 0
 
-    def catch_up(self):
+    def pull_changes(self):
         has_more = True
         while has_more:
             page = get_page(self.client, self.trip, self.revision)
@@ -92,10 +92,10 @@ def test_pages_add_up_to_the_whole_trip(monkeypatch, trip, follower, follower_cl
     for hour in range(5):
         step = factories.create_step(trip, taken_at=START_TIME + timedelta(hours=hour))
         factories.create_comment(step, follower)
-    expected_rows = Replica(follower_client, trip).catch_up().rows
+    expected_rows = Replica(follower_client, trip).pull_changes().rows
     monkeypatch.setattr(sync, "PAGE_SIZE", 3)
 
-    replica = Replica(follower_client, trip).catch_up()
+    replica = Replica(follower_client, trip).pull_changes()
 
     assert (replica.rows, replica.page_count) == (expected_rows, 4)
 
@@ -173,10 +173,11 @@ def test_polling_reader_misses_no_change_of_four_writers(trip, owner, follower_c
     def poll_changes():
         replica = Replica(follower_client, trip)
         while len(finished_writers) < 4:
-            replica.catch_up()
-        return replica.catch_up()
+            replica.pull_changes()
+        return replica.pull_changes()
 
-    replica, *_ = run_concurrently([poll_changes, *(partial(write_changes, n) for n in range(4))])
+    writers = [partial(write_changes, seed) for seed in range(4)]
+    replica, *_ = run_concurrently([poll_changes, *writers])
 
     assert replica.page_count > 2
-    assert replica.rows == Replica(follower_client, trip).catch_up().rows
+    assert replica.rows == Replica(follower_client, trip).pull_changes().rows

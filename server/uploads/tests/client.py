@@ -81,7 +81,7 @@ def render_photo_once(path):
     return rendered_photos[content]
 
 
-def create_ready_media(step, content, kind="photo", order=0):
+def create_processed_media(step, content, kind="photo", order=0):
     with patch.object(jobs, "render_photo", render_photo_once):
         media = run_jobs(create_pending_media(step, content, kind, order))
     assert media.processing_state == "ready", media.failure_code

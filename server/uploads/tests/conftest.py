@@ -1,10 +1,13 @@
 import pytest
 
-from uploads.tests.client import create_ready_media
-from uploads.tests.media_files import create_photo
+from uploads.renditions.photos import render_photo
 
 
 @pytest.fixture
-def photo(step):
-    """A ready photo in the owner's step."""
-    return create_ready_media(step, create_photo())
+def render_content(tmp_path):
+    def render_content(content):
+        path = tmp_path / "original"
+        path.write_bytes(content)
+        return render_photo(path)
+
+    return render_content

@@ -71,6 +71,10 @@ def decode_image(content):
     return Image.open(io.BytesIO(content))
 
 
+def decode_preview(rendered_photo):
+    return decode_image(rendered_photo.renditions["preview"])
+
+
 def is_close_color(actual, expected, tolerance=12):
     return all(abs(a - b) <= tolerance for a, b in zip(actual, expected, strict=True))
 

@@ -12,7 +12,7 @@ def test_coauthor_uploads_to_their_own_step(coauthor_client, coauthor, trip):
     assert send_chunk(coauthor_client, media_id, 0, b"x").status_code == 204
 
 
-def test_follower_does_not_learn_of_a_pending_medium(follower_client, step):
+def test_pending_medium_is_not_found_for_a_follower(follower_client, step):
     media = create_pending_media(step, b"x")
 
     assert follower_client.get(f"/media/{media.id}/original").status_code == 404

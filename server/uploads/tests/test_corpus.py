@@ -6,7 +6,7 @@ from pathlib import Path
 
 import pytest
 
-from uploads.tests.client import create_ready_media, read_body
+from uploads.tests.client import create_processed_media, read_body
 from uploads.tests.media_files import decode_first_frame, decode_image, probe_streams
 
 LOCATION_MARKERS = (b"ISO6709", b"\xa9xyz", b"loci")
@@ -17,7 +17,7 @@ if corpus_directory := os.environ.get("MEDIA_CORPUS_DIR"):
 
     def upload_entry(step, entry):
         content = Path(corpus_directory, entry["file"]).read_bytes()
-        return create_ready_media(step, content, entry["kind"])
+        return create_processed_media(step, content, entry["kind"])
 
     @pytest.mark.parametrize("entry", entries, ids=lambda entry: entry["file"])
     def test_preview_is_upright_and_carries_no_metadata(entry, step, follower_client):

@@ -6,16 +6,12 @@ from django.utils import timezone
 from accounts.codes import hash_code
 from accounts.invite_services import create_coauthor_invite, create_owner_invite
 from accounts.models import Device, Invite, User
+from accounts.tests.client import sign_in
 from tests import factories
 from tests.concurrency import run_concurrently
 from trips.services import delete_trip
 
 pytestmark = pytest.mark.django_db
-
-
-def sign_in(code, client=None, **fields):
-    client = client or factories.create_client()
-    return client.post("/auth", {"code": code, "deviceName": "Pixel 8"} | fields)
 
 
 def list_trip_ids(session):
@@ -84,7 +80,7 @@ def test_invalid_earlier_token_is_ignored():
 @pytest.mark.parametrize(
     "typed_code", ["ab01-cd23", " AB01 CD23\n", "abOl\u2013cd23", "\uff21B0ICD23"]
 )
-def test_code_is_read_as_people_type_it(typed_code):
+def test_typed_code_is_normalized(typed_code):
     create_owner_invite()
     Invite.objects.update(code_hash=hash_code("AB01CD23"))
 
