@@ -12,7 +12,13 @@ from trips.models import ShareLink
 from uploads.tests.client import create_processed_media
 from uploads.tests.media_files import create_photo
 
-hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
 hypothesis.settings.load_profile("seeded")
 
 

@@ -14,8 +14,8 @@ from system_tests.support.deployment import (
     run_deployment,
     run_management_command,
 )
-from system_tests.support.processes import wait_until
 from system_tests.support.services import run_s3_server
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
 from uploads.tests.media_files import create_noisy_photo
 
 MIN_UPLOAD_COUNT = 3
@@ -45,6 +45,7 @@ def follow_trip(author):
     response = httpx.post(
         f"{author.url}/follow",
         json={"shareToken": author.get_share_link()["shareToken"], "name": "Mia"},
+        timeout=TIMEOUT_SECONDS,
     )
     return response.raise_for_status().json()["followerToken"]
 
@@ -113,7 +114,7 @@ def test_unfinished_upload_completes(restored_server):
 
 
 def test_existing_link_works(restored_server):
-    assert httpx.get(restored_server.share_url).status_code == 200
+    assert httpx.get(restored_server.share_url, timeout=TIMEOUT_SECONDS).status_code == 200
 
 
 def test_existing_follower_token_works(restored_server):

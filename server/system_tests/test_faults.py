@@ -6,7 +6,8 @@ import psutil
 import pytest
 
 from system_tests.support.author import CHUNK_BYTES
-from system_tests.support.processes import HOST, wait_until
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.ports import HOST
 from uploads.tests.media_files import create_video
 
 
@@ -107,10 +108,10 @@ def test_no_token_reaches_the_log(deployment, author, partial_upload, postgres):
     with author.open_socket():
         author.finish_upload(partial_upload)
     postgres.stop()
-    httpx.get(f"{author.url}/t/{share_token}{partial_upload.path}/icon", timeout=60)
+    httpx.get(f"{author.url}/t/{share_token}{partial_upload.path}/icon", timeout=TIMEOUT_SECONDS)
     postgres.start()
 
+    wait_until(lambda: f"{partial_upload.path}/icon" in deployment.read_log(), "the logged error")
     log = deployment.read_log()
-    assert f"{partial_upload.path}/icon" in log
     assert share_token not in log
     assert author.token not in log

@@ -6,7 +6,8 @@ import pytest
 
 from system_tests.support.author import CHUNK_BYTES
 from system_tests.support.deployment import START_SCRIPT, build_environment, run_deployment
-from system_tests.support.processes import find_program, wait_until
+from system_tests.support.processes import find_program
+from tests.concurrency import wait_until
 
 DISK_BYTES = 40_000_000
 

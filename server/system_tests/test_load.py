@@ -5,7 +5,8 @@ from collections import Counter
 import httpx
 
 from system_tests.support.author import CHUNK_BYTES, TUS_HEADERS
-from system_tests.support.processes import HOST
+from tests.concurrency import TIMEOUT_SECONDS
+from tests.ports import HOST
 from uploads.tests.media_files import create_padded_video
 
 CLIENT_COUNT = 200
@@ -43,7 +44,7 @@ async def count_statuses(author, video, uploads):
         base_url=author.url,
         headers={"Authorization": f"Bearer {author.token}"},
         limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
-        timeout=120,
+        timeout=TIMEOUT_SECONDS,
     ) as client:
         slow_clients = asyncio.gather(
             *(upload_slowly(client, upload, is_finished) for upload in uploads),
@@ -70,7 +71,7 @@ def test_200_clients_are_served_beside_slow_uploads_and_readers(author, photo_co
 def test_500_mb_body_without_a_token_is_refused_before_it_is_sent(deployment, author):
     upload = author.start_upload(b"x")
 
-    with socket.create_connection((HOST, deployment.port), timeout=30) as connection:
+    with socket.create_connection((HOST, deployment.port), timeout=TIMEOUT_SECONDS) as connection:
         connection.sendall(
             f"PATCH {upload.path}/upload HTTP/1.1\r\nHost: {HOST}\r\n"
             "Content-Length: 500000000\r\n\r\n".encode()

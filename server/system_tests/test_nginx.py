@@ -5,8 +5,9 @@ import httpx
 import pytest
 
 from system_tests.support.deployment import build_environment, run_deployment
-from system_tests.support.processes import HOST, find_free_port
 from system_tests.support.services import run_nginx
+from tests.concurrency import TIMEOUT_SECONDS
+from tests.ports import HOST, find_free_port
 from uploads.tests.media_files import create_video
 
 
@@ -22,6 +23,13 @@ def deployment(directory, postgres):
         yield running_deployment
 
 
+@pytest.fixture
+def reader():
+    """A client without a credential."""
+    with httpx.Client(timeout=TIMEOUT_SECONDS) as client:
+        yield client
+
+
 def test_upload_passes_the_default_body_limit_in_chunks(author, photo_content):
     upload = author.start_upload(photo_content)
     assert author.send_chunk(upload, 0, chunk_bytes=2_000_000).status_code == 413
@@ -31,21 +39,21 @@ def test_upload_passes_the_default_body_limit_in_chunks(author, photo_content):
     author.assert_intact(upload)
 
 
-def test_link_reader_seeks_in_a_video(author, tmp_path):
+def test_link_reader_seeks_in_a_video(author, reader, tmp_path):
     upload = author.upload_media(create_video(tmp_path, duration_sec=3).read_bytes(), "video")
     author.wait_until_ready(upload)
     url = f"{author.get_share_link()['url']}{upload.path}/playback"
 
-    response = httpx.get(url, headers={"Range": "bytes=5000-5999"})
+    response = reader.get(url, headers={"Range": "bytes=5000-5999"})
 
     assert response.status_code == 206
-    assert response.content == httpx.get(url).content[5000:6000]
+    assert response.content == reader.get(url).content[5000:6000]
 
 
-def test_reader_page_keeps_the_path(author):
+def test_reader_page_keeps_the_path(author, reader):
     share_url = author.get_share_link()["url"]
 
-    response = httpx.get(share_url)
+    response = reader.get(share_url)
 
     assert response.status_code == 200
     assert f'property="og:url" content="{share_url}"' in response.text
@@ -56,28 +64,28 @@ def test_live_updates_arrive(author):
     with author.open_socket() as socket:
         step = author.create_step()
 
-        assert socket.receive(timeout=30) == [
+        assert socket.receive(timeout=TIMEOUT_SECONDS) == [
             "step:new",
             {"tripId": author.trip_id, "revision": step["revision"]},
         ]
 
 
-def test_reader_page_loads_its_files_under_the_sub_path(author, photo_content):
+def test_reader_page_loads_its_files_under_the_sub_path(author, reader, photo_content):
     author.wait_until_ready(author.upload_media(photo_content))
     page_url = author.get_share_link()["url"]
 
-    page = httpx.get(page_url).raise_for_status().text
+    page = reader.get(page_url).raise_for_status().text
 
     urls = {urljoin(page_url, path) for path in re.findall(r'(?:src|href)="([^"]+)"', page)}
     assert any(url.endswith(".js") for url in urls), "Run `npm run build:reader` first."
     assert [url for url in urls if not url.startswith(f"{author.url}/")] == []
-    assert {url: httpx.get(url).status_code for url in urls} == dict.fromkeys(urls, 200)
+    assert {url: reader.get(url).status_code for url in urls} == dict.fromkeys(urls, 200)
 
 
-def test_share_token_stays_out_of_the_access_log(author, directory):
+def test_share_token_stays_out_of_the_access_log(author, reader, directory):
     share_link = author.get_share_link()
 
-    httpx.get(share_link["url"])
+    reader.get(share_link["url"])
     author.client.get("/health")
 
     assert share_link["shareToken"] not in (directory / "access.log").read_text()

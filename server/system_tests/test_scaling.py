@@ -17,8 +17,9 @@ from system_tests.support.deployment import (
     build_environment,
     run_deployment,
 )
-from system_tests.support.processes import find_free_port
 from system_tests.support.services import run_redis, run_s3_server
+from tests.concurrency import TIMEOUT_SECONDS
+from tests.ports import find_free_port
 
 REDIS_NAMESPACE = "family"
 
@@ -61,7 +62,7 @@ def test_event_reaches_a_client_of_the_other_process(author, second_author):
     with second_author.open_socket() as socket:
         author.create_step()
 
-        assert socket.receive(timeout=30)[0] == "step:new"
+        assert socket.receive(timeout=TIMEOUT_SECONDS)[0] == "step:new"
 
 
 def test_upload_continues_on_the_other_process(deployment, author, second_author, photo_content):

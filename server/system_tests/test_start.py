@@ -5,6 +5,7 @@ import pytest
 
 from system_tests.support.author import Author
 from system_tests.support.deployment import START_SCRIPT, build_environment, run_deployment
+from tests.concurrency import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -36,7 +37,11 @@ def test_sigterm_ends_every_process(tmp_path, environment):
 @pytest.mark.parametrize("name", ["PUBLIC_URL", "DATABASE_URL"])
 def test_missing_setting_is_named(environment, name):
     result = subprocess.run(
-        [START_SCRIPT], env=environment | {name: ""}, capture_output=True, text=True, timeout=60
+        [START_SCRIPT],
+        env=environment | {name: ""},
+        capture_output=True,
+        text=True,
+        timeout=TIMEOUT_SECONDS,
     )
 
     assert result.returncode == 1

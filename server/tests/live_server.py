@@ -13,6 +13,7 @@ from redis import Redis
 from config.routing import create_application
 from realtime.events import get_channel_name
 from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.ports import HOST
 
 
 class RecordingSocket:
@@ -36,10 +37,16 @@ class RecordingSocket:
 class LiveServer:
     def __init__(self, *, wait_for_relay=True):
         self.wait_for_relay = wait_for_relay
-        self.listener = socket.create_server(("127.0.0.1", 0))
+        self.listener = socket.create_server((HOST, 0))
         self.port = self.listener.getsockname()[1]
-        self.url = f"http://127.0.0.1:{self.port}"
-        self.http = httpx.Client(base_url=self.url, timeout=TIMEOUT_SECONDS, trust_env=False)
+        self.url = f"http://{HOST}:{self.port}"
+        self.http = httpx.Client(
+            base_url=self.url,
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
+            # uvicorn may close an idle connection just as the client reuses it.
+            limits=httpx.Limits(max_keepalive_connections=0),
+        )
         self.sockets = []
         config = uvicorn.Config(
             create_application(ASGIHandler()), log_config=None, proxy_headers=False, lifespan="on"

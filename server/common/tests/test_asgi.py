@@ -9,7 +9,9 @@ import pytest
 from django.db import connection
 
 from tests import factories
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.live_server import LiveServer
+from tests.ports import HOST
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -18,7 +20,7 @@ UPLOAD_PATH = f"/media/{uuid.uuid4()}/upload"
 
 def send_headers(server, request_line, content_length):
     """Open a request and send none of its body."""
-    client = socket.create_connection(("127.0.0.1", server.port), timeout=20)
+    client = socket.create_connection((HOST, server.port), timeout=TIMEOUT_SECONDS)
     head = f"{request_line} HTTP/1.1\r\nHost: test\r\nContent-Length: {content_length}\r\n\r\n"
     client.sendall(head.encode())
     return client
@@ -67,9 +69,21 @@ def test_many_clients_beside_slow_uploads_get_no_error(asgi_server, trip, step, 
         assert set(executor.map(get_sync_status, range(50))) == {200}
 
 
+@pytest.fixture
+def full_connection_pool(transactional_db):
+    # Open the pool, and return this thread's connection, without which it never fills.
+    connection.ensure_connection()
+    connection.close()
+    pool = connection.pool
+    min_size, max_size = pool.min_size, pool.max_size
+    pool.resize(max_size, max_size)
+    pool.wait(TIMEOUT_SECONDS)
+    yield
+    pool.resize(min_size, max_size)
+
+
+@pytest.mark.usefixtures("full_connection_pool")
 def test_request_succeeds_after_postgresql_drops_every_connection(asgi_server):
-    connection.pool.resize(min_size=8, max_size=8)
-    connection.pool.wait()
     with connection.cursor() as cursor:
         cursor.execute(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"

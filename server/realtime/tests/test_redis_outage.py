@@ -1,4 +1,3 @@
-import socket
 import subprocess
 import uuid
 
@@ -7,25 +6,21 @@ import pytest
 from tests import factories
 from tests.concurrency import wait_until
 from tests.live_server import LiveServer, is_relay_subscribed
+from tests.ports import HOST, find_free_port, is_port_open
 from trips.services import revoke_share_link
 
 
 @pytest.fixture
 def start_redis(settings, tmp_path):
     """Point the server at a private Redis, which is down until this function is called."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    settings.REDIS_URL = f"redis://127.0.0.1:{port}"
+    port = find_free_port()
+    settings.REDIS_URL = f"redis://{HOST}:{port}"
     processes = []
 
-    def is_listening():
-        with socket.socket() as probe:
-            return probe.connect_ex(("127.0.0.1", port)) == 0
-
     def start_process():
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+        command = ["redis-server", "--bind", HOST, "--port", str(port), "--save", ""]
         processes.append(subprocess.Popen(command, cwd=tmp_path, stdout=subprocess.DEVNULL))
-        wait_until(is_listening)
+        wait_until(lambda: is_port_open(port))
         wait_until(is_relay_subscribed)
 
     yield start_process

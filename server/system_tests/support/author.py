@@ -9,7 +9,7 @@ from urllib.parse import urlsplit
 import httpx
 import socketio
 
-from system_tests.support.processes import wait_until
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
 
 CHUNK_BYTES = 1_000_000
 TUS_HEADERS = {"Tus-Resumable": "1.0.0", "Content-Type": "application/offset+octet-stream"}
@@ -35,7 +35,7 @@ class Author:
         self.client = httpx.Client(
             base_url=url,
             headers={"Authorization": f"Bearer {token}"},
-            timeout=120,
+            timeout=TIMEOUT_SECONDS,
             # A kept connection would outlive the processes that the tests kill.
             limits=httpx.Limits(max_keepalive_connections=0),
         )
@@ -93,11 +93,8 @@ class Author:
 
     def get_processing_state(self, upload):
         steps = self.client.get(f"/trips/{self.trip_id}/sync").raise_for_status().json()["steps"]
-        for step in steps:
-            if step["id"] == upload.fields["stepId"]:
-                return step["media"][0]["processingState"]
-        # A step that changes during a sync arrives with the next one.
-        return None
+        [step] = [step for step in steps if step["id"] == upload.fields["stepId"]]
+        return step["media"][0]["processingState"]
 
     def wait_until_ready(self, upload):
         wait_until(lambda: self.get_processing_state(upload) in ("ready", "failed"), "the job")
@@ -121,7 +118,7 @@ class Author:
                 auth={"token": self.token},
                 transports=["websocket"],
                 socketio_path=f"{urlsplit(self.url).path}/socket.io",
-                wait_timeout=30,
+                wait_timeout=TIMEOUT_SECONDS,
             )
             socket.call("trip:join", {"tripId": self.trip_id})
             yield socket

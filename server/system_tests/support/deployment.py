@@ -9,7 +9,9 @@ import httpx
 import psutil
 
 from system_tests.support.author import Author
-from system_tests.support.processes import HOST, find_free_port, run_process, wait_until
+from system_tests.support.processes import run_process
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.ports import HOST, find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 START_SCRIPT = SERVER_DIRECTORY / "start.sh"
@@ -55,13 +57,15 @@ class Deployment:
     def sign_in_as_owner(self):
         url = self.environment["PUBLIC_URL"]
         fields = {"code": self.find_owner_codes()[-1], "deviceName": "Phone"}
-        response = httpx.post(f"{url}/auth", json=fields, timeout=60).raise_for_status()
+        response = httpx.post(
+            f"{url}/auth", json=fields, timeout=TIMEOUT_SECONDS
+        ).raise_for_status()
         return Author(url, response.json()["sessionToken"])
 
     def is_healthy(self):
         assert self.process.poll() is None, self.read_log()
         try:
-            return httpx.get(f"{self.url}/health", timeout=30).is_success
+            return httpx.get(f"{self.url}/health", timeout=TIMEOUT_SECONDS).is_success
         except httpx.TransportError:
             return False
 

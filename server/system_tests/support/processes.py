@@ -1,41 +1,17 @@
 import os
 import shutil
 import signal
-import socket
 import subprocess
 import threading
-import time
 from contextlib import contextmanager, suppress
 
 import psutil
 import pytest
 
-HOST = "127.0.0.1"
-
 
 def find_program(name, extra_directory=""):
     path = shutil.which(name, path=os.pathsep.join([os.environ["PATH"], extra_directory]))
     return path or pytest.fail(f"The system tests need {name} on PATH.", pytrace=False)
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as server:
-        return server.getsockname()[1]
-
-
-def is_port_open(port):
-    with socket.socket() as client:
-        return client.connect_ex((HOST, port)) == 0
-
-
-def wait_until(predicate, description, timeout_sec=120):
-    """Return the first truthy result of `predicate`."""
-    deadline = time.monotonic() + timeout_sec
-    while not (result := predicate()):
-        if time.monotonic() > deadline:
-            pytest.fail(f"Timed out after {timeout_sec} s waiting for {description}.")
-        time.sleep(0.05)
-    return result
 
 
 @contextmanager

@@ -14,14 +14,9 @@ import boto3
 import psycopg
 from botocore.exceptions import BotoCoreError, ClientError
 
-from system_tests.support.processes import (
-    HOST,
-    find_free_port,
-    find_program,
-    is_port_open,
-    run_process,
-    wait_until,
-)
+from system_tests.support.processes import find_program, run_process
+from tests.concurrency import wait_until
+from tests.ports import HOST, find_free_port, is_port_open
 
 SELF_HOSTING_GUIDE_PATH = Path(__file__).parents[3] / "docs" / "self-hosting.md"
 

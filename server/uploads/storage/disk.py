@@ -3,7 +3,7 @@
 import errno
 import shutil
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -25,8 +25,10 @@ def delete_stale_work_directories() -> None:
     """Delete what killed processes have left behind."""
     cutoff = (timezone.now() - STALE_WORK_DIRECTORY_AGE).timestamp()
     for directory in settings.MEDIA_WORK_DIR.glob("*"):
-        if directory.stat().st_mtime < cutoff:
-            shutil.rmtree(directory)
+        # A request or job may delete its directory after the listing.
+        with suppress(FileNotFoundError):
+            if directory.stat().st_mtime < cutoff:
+                shutil.rmtree(directory)
 
 
 def require_free_space(byte_count: int) -> None:
