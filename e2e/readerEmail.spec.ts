@@ -70,6 +70,21 @@ test('a reader confirms an address by the link in the mail', async ({
   await expect(page.getByText('Email updates are on')).toBeVisible();
 });
 
+test('changing the address starts from the previous one', async ({
+  page,
+  ownerApi,
+  trip,
+}) => {
+  await openReader(page, await ownerApi.getShareUrl(trip.id));
+  await followInReader(page);
+  await page.getByLabel('Email address').fill(ADDRESS);
+  await clickButton(page, 'Email me updates');
+
+  await clickButton(page, 'Change address');
+
+  await expect(page.getByLabel('Email address')).toHaveValue(ADDRESS);
+});
+
 test('the digest shows a picture and links to the step', async ({
   page,
   server,

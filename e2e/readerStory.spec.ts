@@ -1,4 +1,5 @@
 import { deleteStep, getTripStats, removeFollower } from '../src/api';
+import { MAX_TEXT_LENGTH } from '../src/domain/limits';
 import {
   clickButton,
   createDailySteps,
@@ -21,12 +22,26 @@ const test = baseTest.extend({
     await ownerApi.createStep(trip.id, { placeName: 'Stop 2' });
     await provide(`${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`);
   },
+  videoUrl: async ({ ownerApi, trip }, provide) => {
+    const step = await ownerApi.createStep(trip.id, {
+      media: [await createVideo()],
+    });
+    await provide(`${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`);
+  },
 });
 
 test.use(PHONE);
 
 function getProgress(page, name) {
   return page.getByRole('dialog').getByRole('img', { name, exact: true });
+}
+
+function expectVideoToPlay(page) {
+  return expect
+    .poll(() =>
+      page.locator('video').evaluate(({ currentTime }) => currentTime),
+    )
+    .toBeGreaterThan(0);
 }
 
 const INPUT_METHODS = [
@@ -75,25 +90,84 @@ for (const method of INPUT_METHODS) {
 
 test('a video plays without sound until it is unmuted', async ({
   page,
-  ownerApi,
-  trip,
+  videoUrl,
 }) => {
-  const step = await ownerApi.createStep(trip.id, {
-    media: [await createVideo()],
-  });
-  await openReader(
-    page,
-    `${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`,
-  );
+  await openReader(page, videoUrl);
   const video = page.locator('video');
 
-  await expect
-    .poll(() => video.evaluate(({ currentTime }) => currentTime))
-    .toBeGreaterThan(0);
+  await expectVideoToPlay(page);
   await expect(video).toHaveJSProperty('muted', true);
   await clickButton(page, 'Turn sound on');
 
   await expect(video).toHaveJSProperty('muted', false);
+});
+
+test('a video pauses under the comments', async ({ page, videoUrl }) => {
+  await openReader(page, videoUrl);
+  await expectVideoToPlay(page);
+
+  await page
+    .getByRole('dialog')
+    .getByRole('link', { name: 'Write a comment' })
+    .click();
+
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+});
+
+test('a video that failed to load plays after a retry', async ({
+  page,
+  monitor,
+  videoUrl,
+}) => {
+  monitor.allowFailedRequests();
+  await page.route('**/playback', route => route.abort());
+  await openReader(page, videoUrl);
+  await page.getByText('This video could not be played.').waitFor();
+  await page.unroute('**/playback');
+
+  await clickButton(page, 'Retry');
+
+  await expectVideoToPlay(page);
+});
+
+test('the longest text stays below the header on a small phone', async ({
+  page,
+  ownerApi,
+  trip,
+}) => {
+  const step = await ownerApi.createStep(trip.id, {
+    placeName: 'W'.repeat(MAX_TEXT_LENGTH.placeName),
+    text: 'W'.repeat(MAX_TEXT_LENGTH.stepText),
+  });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openReader(
+    page,
+    `${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`,
+  );
+
+  const header = await page.locator('.story-header').boundingBox();
+  const caption = await page.locator('.story-caption').boundingBox();
+  expect(caption.y).toBeGreaterThanOrEqual(header.y + header.height);
+});
+
+test('opening a step from its card marks its notification as read', async ({
+  page,
+  ownerApi,
+  trip,
+}) => {
+  await openReader(page, await ownerApi.getShareUrl(trip.id));
+  await followInReader(page);
+  await clickButton(page, 'Close');
+  await ownerApi.createStep(trip.id, { placeName: 'Florence' });
+  await page.getByRole('button', { name: 'Updates, 1 unread' }).waitFor();
+
+  await page.getByRole('link', { name: 'Florence', exact: true }).click();
+  await clickButton(page, 'Close');
+
+  await expect(
+    page.getByRole('button', { name: 'Updates', exact: true }),
+  ).toBeVisible();
 });
 
 test('closing a linked step shows its card', async ({

@@ -27,7 +27,7 @@
 }
 
 .sheet--panel {
-  height: min(92%, 560px);
+  height: min(92%, 35rem);
 }
 
 .sheet__header {
@@ -37,6 +37,16 @@
   gap: var(--space-sm);
   padding: var(--space-md) var(--space-sm) var(--space-md) 20px;
   border-bottom: var(--border);
+}
+
+.sheet__header > div {
+  min-width: 0;
+}
+
+.sheet__header :is(h2, p) {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .sheet__header h2 {
@@ -52,7 +62,7 @@
 .sheet__body {
   flex: auto;
   overflow-y: auto;
-  min-height: 0;
+  min-height: 5rem;
   padding: 20px;
   outline-offset: -4px;
   overscroll-behavior: contain;
@@ -124,7 +134,8 @@
   position: relative;
   display: grid;
   gap: 6px;
-  padding-top: var(--space-sm);
+  /* Half the label's height. */
+  padding-top: 0.5rem;
 }
 
 .field label {
@@ -141,7 +152,7 @@
 .field input {
   width: 100%;
   min-height: 52px;
-  padding: 0 var(--space-lg);
+  padding: 0.5rem var(--space-lg);
   border: 1px solid var(--color-border-strong);
   border-radius: var(--radius-control);
   outline-offset: -1px;

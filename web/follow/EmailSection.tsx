@@ -15,14 +15,15 @@ import { createFollowerApi } from '../data/api';
 import { t } from '../strings';
 
 interface EmailFormProps {
+  defaultEmail: string;
   isBusy: boolean;
   onSubmit(email: string): void;
 }
 
-function EmailForm({ isBusy, onSubmit }: EmailFormProps) {
+function EmailForm({ defaultEmail, isBusy, onSubmit }: EmailFormProps) {
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: defaultEmail },
   });
   return (
     <form
@@ -32,6 +33,7 @@ function EmailForm({ isBusy, onSubmit }: EmailFormProps) {
     >
       <TextField
         label={t('email:address')}
+        hint={t('email:addressHint')}
         error={formState.errors.email?.message}
         inputMode="email"
         autoComplete="email"
@@ -50,6 +52,7 @@ export function EmailSection({ followerId }: { followerId: string }) {
   const [api] = useState(createFollowerApi);
   const { state, error, isBusy, subscribe, unsubscribe, reload } =
     useEmailSubscription(api, followerId);
+  const [previousEmail, setPreviousEmail] = useState('');
 
   if (state.status === 'loading') {
     return <div className="skeleton email-section" />;
@@ -66,6 +69,12 @@ export function EmailSection({ followerId }: { followerId: string }) {
   }
 
   const email = state.status === 'off' ? '' : state.email;
+
+  function changeAddress(): void {
+    setPreviousEmail(email);
+    unsubscribe();
+  }
+
   return (
     <div className="email-section">
       <div className="email-section__summary" role="status">
@@ -76,11 +85,15 @@ export function EmailSection({ followerId }: { followerId: string }) {
         </div>
       </div>
       {state.status === 'off' && (
-        <EmailForm isBusy={isBusy} onSubmit={subscribe} />
+        <EmailForm
+          defaultEmail={previousEmail}
+          isBusy={isBusy}
+          onSubmit={subscribe}
+        />
       )}
       {state.status === 'pending' && (
         <div className="form__actions">
-          <Button variant="secondary" disabled={isBusy} onClick={unsubscribe}>
+          <Button variant="secondary" disabled={isBusy} onClick={changeAddress}>
             {t('email:changeAddress')}
           </Button>
           <Button

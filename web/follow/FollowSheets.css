@@ -13,6 +13,7 @@
 
 .updates__actions {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
   margin: calc(-1 * var(--space-xs));
 }
@@ -82,7 +83,12 @@
 
 .email-section__summary {
   display: flex;
+  flex-wrap: wrap;
   gap: var(--space-md);
+}
+
+.email-section__summary > div {
+  flex: 1 1 9rem;
 }
 
 .email-section__summary svg {

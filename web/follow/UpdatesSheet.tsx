@@ -83,11 +83,6 @@ export function UpdatesSheet({ follower, onClose }: UpdatesSheetProps) {
     .filter(({ read }) => !read)
     .map(({ id }) => id);
 
-  function openNotification({ id }: AppNotification): void {
-    void markRead([id]);
-    onClose();
-  }
-
   async function confirmStop(): Promise<void> {
     await stopFollowing(follower.id);
     onClose();
@@ -124,7 +119,7 @@ export function UpdatesSheet({ follower, onClose }: UpdatesSheetProps) {
               <NotificationRow
                 key={notification.id}
                 notification={notification}
-                onOpen={() => openNotification(notification)}
+                onOpen={onClose}
               />
             ))}
           </ol>

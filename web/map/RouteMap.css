@@ -6,9 +6,12 @@
   transition: opacity var(--duration-slow) ease-out;
 }
 
-.route-map[data-tiles='loading'] {
-  visibility: hidden;
-  opacity: 0;
+/* On a phone the cover shows until the tiles have loaded. */
+@media (max-width: 899px) {
+  .route-map[data-tiles='loading'] {
+    visibility: hidden;
+    opacity: 0;
+  }
 }
 
 .route-map .route-map__canvas {
@@ -49,7 +52,7 @@
   background: var(--color-on-dark-secondary);
   color: var(--color-text);
   font: var(--font-caption);
-  font-size: 0.6875rem;
+  font-size: min(0.6875rem, 13px);
 }
 
 .pin {
@@ -97,6 +100,7 @@
 .pin .count {
   top: -11px;
   right: -11px;
+  font-size: min(0.75rem, 14px);
 }
 
 @media (min-width: 900px) {

@@ -6,7 +6,9 @@ import type { Bounds, Position } from '../../src/domain/types';
 const WORLD_CENTER: L.LatLngTuple = [10, 10];
 const FLIGHT_DURATION_SEC = 0.7;
 const PADDING_FRACTION = 0.13;
+const ATTRIBUTION_HEIGHT_PX = 20;
 const MAX_CLUSTER_ZOOM = 16;
+const TILE_SIZE_PX = 256;
 
 export interface Viewport {
   bounds: Bounds;
@@ -51,13 +53,14 @@ export function showRoute(
 ): void {
   if (!bounds) {
     const worldZoom = Math.log2(
-      Math.max(map.getSize().x, map.getSize().y) / 256,
+      Math.max(map.getSize().x, map.getSize().y) / TILE_SIZE_PX,
     );
     map.setView(WORLD_CENTER, Math.ceil(worldZoom));
     return;
   }
   map.flyToBounds(toLatLngBounds(bounds), {
-    padding: getPadding(map),
+    paddingTopLeft: getPadding(map),
+    paddingBottomRight: getPadding(map).add([0, ATTRIBUTION_HEIGHT_PX]),
     maxZoom: MAX_FOCUS_ZOOM,
     ...getFlightOptions(isAnimated),
   });

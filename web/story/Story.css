@@ -70,6 +70,9 @@
   position: absolute;
   top: 50%;
   left: 50%;
+  z-index: 1;
+  display: grid;
+  gap: var(--space-md);
   padding: var(--space-md) var(--space-lg);
   border-radius: var(--radius-control);
   background: var(--color-photo-control);
@@ -101,6 +104,7 @@
 
 .story-header {
   top: 0;
+  z-index: 1;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -114,10 +118,19 @@
   opacity: 0.6;
 }
 
+.story-header p,
+.story-caption > h2 {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .story-header p {
   flex: 1;
   font: var(--font-secondary);
   text-shadow: 0 1px 6px var(--color-backdrop);
+  -webkit-line-clamp: 3;
 }
 
 .story-header b {
@@ -145,7 +158,6 @@
 .story .story-arrow {
   position: absolute;
   top: calc(50% - var(--touch-size) / 2);
-  z-index: 1;
 }
 
 .story .story-arrow[aria-disabled='true']:not(:focus-visible) {
@@ -169,8 +181,11 @@
 
 .story-caption {
   bottom: 0;
-  display: grid;
+  display: flex;
+  flex-direction: column;
   gap: var(--space-sm);
+  /* Leaves the header uncovered. */
+  max-height: calc(100% - 5.5rem);
   padding-bottom: max(var(--story-padding), env(safe-area-inset-bottom));
   text-shadow: 0 1px 6px var(--color-backdrop);
 }
@@ -182,7 +197,20 @@
 }
 
 .story-caption > :not(dialog) {
+  flex: none;
   max-width: 40rem;
+}
+
+.story-caption > small,
+.story-caption__comments span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.story-caption > small {
+  margin-bottom: calc(-1 * var(--space-xs));
+  font: 500 var(--font-secondary);
 }
 
 .story-caption > h2 {
@@ -191,6 +219,11 @@
 }
 
 .story-caption > p {
+  flex: initial;
+  overflow-y: auto;
+  /* Room for the touch target of "more", which would otherwise cause scrolling. */
+  margin-bottom: calc(-1 * var(--space-md));
+  padding: 0 var(--space-md) var(--space-md) 0;
   line-height: 1.5;
 }
 
@@ -214,6 +247,7 @@
   flex: 1;
   align-items: center;
   gap: var(--space-sm);
+  min-width: 0;
   min-height: var(--touch-size);
   padding: 0 var(--space-lg);
   border-radius: var(--radius-pill);
@@ -222,6 +256,17 @@
 
 .story-caption__comments:is(:hover, :active) {
   background: var(--color-on-dark-track);
+}
+
+/* In a low window or with large text, the text scrolls instead of passing swipes through. */
+@media (max-height: 32em) {
+  .story-caption > h2 {
+    -webkit-line-clamp: 1;
+  }
+
+  .story-caption > p {
+    pointer-events: auto;
+  }
 }
 
 @media (min-width: 900px) {

@@ -14,6 +14,7 @@ import { useTripStore } from '../data/tripStore';
 import { MissingStep } from './MissingStep';
 import { findStoryPosition } from './storyNavigation';
 import { StoryViewer } from './StoryViewer';
+import { useNotificationReadMarks } from './useNotificationReadMarks';
 
 interface StoryProps {
   trip: Trip;
@@ -40,6 +41,7 @@ export function Story({ trip, timeline, route }: StoryProps) {
     [allComments, stepId],
   );
   const hasStep = position !== null;
+  useNotificationReadMarks(route);
 
   useEffect(() => {
     if (hasStep) {
@@ -58,6 +60,7 @@ export function Story({ trip, timeline, route }: StoryProps) {
         position={position}
         authorName={getStepAuthorName(trip, step)}
         commentCount={comments.length}
+        isCovered={Boolean(route.hasComments)}
         onClose={closeStory}
       />
       {route.hasComments && (

@@ -14,6 +14,7 @@ const EXCERPT_LENGTH = { withMedia: 130, textOnly: 280 };
 interface StoryCaptionProps {
   position: StoryPosition;
   title: string;
+  authorName: string | null;
   commentCount: number;
   onMove(direction: Direction): void;
 }
@@ -21,6 +22,7 @@ interface StoryCaptionProps {
 export function StoryCaption({
   position: { page, day, previousDay, nextDay },
   title,
+  authorName,
   commentCount,
   onMove,
 }: StoryCaptionProps) {
@@ -37,6 +39,7 @@ export function StoryCaption({
 
   return (
     <div className="story-caption" data-text-only={!media}>
+      {authorName && <small>{t('story:byAuthor', { name: authorName })}</small>}
       <h2 dir="auto" aria-live="polite">
         {title}
       </h2>
@@ -63,7 +66,7 @@ export function StoryCaption({
           route={{ stepId: step.id, mediaId: page.id, hasComments: true }}
         >
           <MessageCircle size={20} />
-          {t('story:commentCount', { count: commentCount })}
+          <span>{t('story:commentCount', { count: commentCount })}</span>
         </StoryLink>
         {dayButtons.map(({ direction, target, icon }) => (
           <IconButton

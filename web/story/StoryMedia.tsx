@@ -1,7 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import {
+  type MouseEvent,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { chooseResizeMode } from '../../src/domain/storyPages';
 import type { Media } from '../../src/domain/types';
+import { Button } from '../components/Button';
 import { buildMediaUrl } from '../data/pageData';
 import { t } from '../strings';
 
@@ -37,9 +44,12 @@ function StoryVideo({
     video.play().catch((error: DOMException) => {
       if (error.name === 'NotAllowedError') {
         onPlayRefused();
+      } else if (error.name === 'NotSupportedError') {
+        // React drops an error event that fires before the element is mounted.
+        onError();
       }
     });
-  }, [isPaused, onPlayRefused]);
+  }, [isPaused, onPlayRefused, onError]);
 
   return (
     <video
@@ -54,6 +64,34 @@ function StoryVideo({
   );
 }
 
+interface MediaFailureProps {
+  kind: Media['kind'];
+  onRetry(): void;
+}
+
+function MediaFailure({ kind, onRetry }: MediaFailureProps) {
+  function handleClick(event: MouseEvent): void {
+    // The button unmounts, and the arrow keys need the focus inside the dialog.
+    event.currentTarget.closest('dialog')?.focus();
+    onRetry();
+  }
+
+  return (
+    <div className="story-media__failure" role="alert">
+      <p>
+        {t(kind === 'video' ? 'story:videoFailed' : 'reader:story.photoFailed')}
+      </p>
+      <Button
+        // The stage would capture the pointer, and with it the click.
+        onPointerDown={event => event.stopPropagation()}
+        onClick={handleClick}
+      >
+        {t('actions.retry')}
+      </Button>
+    </div>
+  );
+}
+
 interface StoryMediaProps {
   media: Media;
   label: string;
@@ -63,6 +101,7 @@ interface StoryMediaProps {
 
 export function StoryMedia({ media, label, playback }: StoryMediaProps) {
   const [hasFailed, setHasFailed] = useState(false);
+  const markFailed = useCallback(() => setHasFailed(true), []);
   const resizeMode = chooseResizeMode(media, {
     width: window.innerWidth,
     height: window.innerHeight,
@@ -79,25 +118,22 @@ export function StoryMedia({ media, label, playback }: StoryMediaProps) {
       />
       {/* The timeline has usually cached this, so it shows while the preview loads. */}
       <img src={buildMediaUrl(media.id, 'thumbnail')} alt="" />
-      {hasFailed ? (
-        <p className="story-media__failure" role="alert">
-          {media.kind === 'video'
-            ? t('story:videoFailed')
-            : t('reader:story.photoFailed')}
-        </p>
-      ) : (
+      {hasFailed && playback && (
+        <MediaFailure kind={media.kind} onRetry={() => setHasFailed(false)} />
+      )}
+      {!hasFailed && (
         <img
           src={buildMediaUrl(media.id, 'preview')}
           alt={media.kind === 'photo' ? label : ''}
           fetchPriority={playback ? 'high' : 'low'}
-          onError={() => setHasFailed(true)}
+          onError={markFailed}
         />
       )}
       {media.kind === 'video' && playback && !hasFailed && (
         <StoryVideo
           mediaId={media.id}
           label={label}
-          onError={() => setHasFailed(true)}
+          onError={markFailed}
           {...playback}
         />
       )}

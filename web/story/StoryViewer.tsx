@@ -21,6 +21,7 @@ import { replaceRoute } from '../data/routeStore';
 import { t } from '../strings';
 import { StoryCaption } from './StoryCaption';
 import type { Direction, StoryPosition } from './storyNavigation';
+import { StoryProgress } from './StoryProgress';
 import { StoryStage } from './StoryStage';
 
 const DIRECTIONS_BY_KEY: Record<string, Direction | undefined> = {
@@ -33,28 +34,13 @@ const ARROW_BUTTONS = [
   { direction: 'previous', icon: ChevronLeft },
   { direction: 'next', icon: ChevronRight },
 ] as const;
-const MAX_SEGMENT_COUNT = 30;
-
-function StoryProgress({ current, total }: { current: number; total: number }) {
-  const segmentCount = Math.min(total, MAX_SEGMENT_COUNT);
-  const filledCount = Math.ceil((current / total) * segmentCount);
-  return (
-    <div
-      className="story-progress"
-      role="img"
-      aria-label={t('story:position', { current, total })}
-    >
-      {Array.from({ length: segmentCount }, (_, index) => (
-        <span key={index} data-filled={index < filledCount} />
-      ))}
-    </div>
-  );
-}
 
 interface StoryViewerProps {
   position: StoryPosition;
   authorName: string | null;
   commentCount: number;
+  /** A video pauses while the comments cover it. */
+  isCovered: boolean;
   onClose(): void;
 }
 
@@ -62,6 +48,7 @@ export function StoryViewer({
   position,
   authorName,
   commentCount,
+  isCovered,
   onClose,
 }: StoryViewerProps) {
   const { day, pages, page, neighbors } = position;
@@ -98,7 +85,11 @@ export function StoryViewer({
       <StoryStage
         position={position}
         title={title}
-        playback={{ isMuted, isPaused, onPlayRefused: pauseVideo }}
+        playback={{
+          isMuted,
+          isPaused: isPaused || isCovered,
+          onPlayRefused: pauseVideo,
+        }}
         onMove={moveToNeighbor}
         onCenterTap={() => isVideo && setIsMuted(!isMuted)}
       />
@@ -109,7 +100,6 @@ export function StoryViewer({
           {joinLabels(
             formatDate(day.date, 'longWeekday'),
             formatClockTime(page.step),
-            authorName,
           )}
         </p>
         {isVideo && (
@@ -150,6 +140,7 @@ export function StoryViewer({
       <StoryCaption
         position={position}
         title={title}
+        authorName={authorName}
         commentCount={commentCount}
         onMove={moveToNeighbor}
       />

@@ -10,13 +10,14 @@
 
 .step-card__meta {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: var(--space-sm);
   margin-bottom: 2px;
 }
 
 .step-card__date {
-  flex: auto;
+  flex: 1 1 7rem;
   color: var(--color-text-muted);
   font: var(--font-secondary);
 }
@@ -28,10 +29,11 @@
 
 .step-card__comments {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-sm);
+  gap: 0 var(--space-sm);
   min-height: 52px;
-  padding: 0 var(--card-padding);
+  padding: var(--space-sm) var(--card-padding);
   outline-offset: -4px;
   color: var(--color-text-secondary);
   font: var(--font-secondary);

@@ -55,7 +55,12 @@
   font-weight: inherit;
 }
 
+.totals span {
+  white-space: nowrap;
+}
+
 .totals span + span::before {
+  white-space: normal;
   content: ' · ';
 }
 
@@ -63,6 +68,14 @@
   display: flex;
   grid-area: actions;
   gap: var(--space-sm);
+}
+
+/* Large text leaves no room for the title beside the button. */
+@media (max-width: 18em) {
+  .trip-header {
+    grid-template: 'title' 'totals' 'actions' / 1fr;
+    row-gap: var(--space-sm);
+  }
 }
 
 @media (min-width: 900px) {

@@ -8,7 +8,8 @@ import { Landscape } from '../components/Landscape';
 import { buildMediaUrl } from '../data/pageData';
 import { FollowButton } from '../follow/FollowButton';
 import { t } from '../strings';
-import { formatAuthorNames, OpenInAppLink } from './TripIntro';
+import { formatAuthorNames } from './formatAuthorNames';
+import { OpenInAppLink } from './OpenInAppLink';
 
 function TripTotals({ trip }: { trip: Trip }) {
   const { stepCount } = trip;
@@ -63,7 +64,7 @@ export function TripHeader({ trip }: { trip: Trip }) {
       </div>
       <TripTotals trip={trip} />
       <div className="trip-header__actions">
-        <OpenInAppLink className="button button--secondary" />
+        <OpenInAppLink variant="secondary" />
         <FollowButton />
       </div>
     </header>

@@ -1,28 +1,11 @@
 import { getDeviceDate } from '../../src/domain/days';
-import { buildFollowAppLink } from '../../src/domain/links';
 import type { Trip } from '../../src/domain/types';
 import { formatTripDates } from '../../src/i18n/journalLabels';
-import { shareUrl } from '../data/pageData';
-import { t } from '../strings';
 import { ExpandableText } from './ExpandableText';
+import { formatAuthorNames } from './formatAuthorNames';
+import { OpenInAppLink } from './OpenInAppLink';
 
 const DESCRIPTION_EXCERPT_LENGTH = 120;
-
-/** "Lea and Jonas" */
-export function formatAuthorNames(trip: Trip): string {
-  const names = trip.authors
-    .filter(author => author.isActive)
-    .map(author => author.name);
-  return new Intl.ListFormat(document.documentElement.lang).format(names);
-}
-
-export function OpenInAppLink({ className }: { className: string }) {
-  return (
-    <a className={className} href={buildFollowAppLink(shareUrl)}>
-      {t('reader:openInApp')}
-    </a>
-  );
-}
 
 /** In a wide window the names, dates and link are in the header instead. */
 export function TripIntro({ trip }: { trip: Trip }) {
@@ -33,7 +16,7 @@ export function TripIntro({ trip }: { trip: Trip }) {
           <b>{formatAuthorNames(trip)}</b>
           {formatTripDates(trip, getDeviceDate())}
         </p>
-        <OpenInAppLink className="button button--text" />
+        <OpenInAppLink variant="text" />
       </div>
       {trip.description && (
         <ExpandableText

@@ -28,6 +28,7 @@
 
 .intro {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: var(--space-sm);
@@ -35,6 +36,10 @@
   padding: var(--space-md) 0 var(--space-md) var(--space-xs);
   color: var(--color-text-secondary);
   font: var(--font-secondary);
+}
+
+.intro p {
+  flex: 1 1 9rem;
 }
 
 .intro b {
@@ -110,9 +115,9 @@
 
 @media (min-width: 900px) {
   :root {
-    --cover-height: 248px;
-    --bar-height: 80px;
-    --journal-width: clamp(480px, 46vw, 720px);
+    --cover-height: 15.5rem;
+    --bar-height: 5rem;
+    --journal-width: clamp(min(30rem, 70vw), 46vw, 45rem);
     --journal-padding: 30px;
     scroll-padding-top: calc(var(--bar-height) + var(--space-lg));
   }
