@@ -11,6 +11,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./panel/main.tsx"></script>
+    <script type="module" src="./entry.ts"></script>
   </body>
 </html>

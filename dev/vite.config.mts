@@ -28,8 +28,5 @@ export default defineConfig({
     emptyOutDir: true,
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: {
-      input: [path.join(root, 'index.html'), path.join(root, 'phone.html')],
-    },
   },
 });

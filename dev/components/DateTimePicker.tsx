@@ -1,9 +1,9 @@
-import { MS_PER_MINUTE } from '../../src/domain/days';
 import './DateTimePicker.css';
 
 import { useEffect, useRef, useState, type FormEvent } from 'react';
 import { createPortal } from 'react-dom';
 
+import { MS_PER_MINUTE } from '../../src/domain/days';
 import type { DateTimePickerProps } from '../../src/platform/components';
 
 /** Returns `YYYY-MM-DDTHH:mm` in the browser's time zone. */

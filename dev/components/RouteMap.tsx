@@ -10,7 +10,7 @@ import type {
   MapViewport,
   RouteMapProps,
 } from '../../src/platform/components';
-import { colors } from '../../src/theme/tokens';
+import { useRouteLine } from '../../web/map/useRouteLine';
 import { CachedTileLayer } from './CachedTileLayer';
 import { RouteMapMarker } from './RouteMapMarker';
 
@@ -133,23 +133,7 @@ export function RouteMap(props: RouteMapProps) {
     };
   }, [map, tileUrl, isOffline]);
 
-  useEffect(() => {
-    if (!map) {
-      return;
-    }
-    const points = route.map(({ lat, lon }) => L.latLng(lat, lon));
-    const layer = L.layerGroup([
-      L.polyline(points, { color: colors.card, weight: 7, interactive: false }),
-      L.polyline(points, {
-        color: colors.primary,
-        weight: 3.5,
-        interactive: false,
-      }),
-    ]).addTo(map);
-    return () => {
-      layer.remove();
-    };
-  }, [map, route]);
+  useRouteLine(map, route);
 
   return (
     <View style={props.style}>

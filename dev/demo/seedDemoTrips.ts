@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import * as requests from '../../src/api';
+import { MS_PER_MINUTE } from '../../src/domain/days';
 import type { ApiAuthor, MediaFile, NewStep } from '../api/ApiAuthor';
 import type { ApiUser } from '../api/ApiUser';
 import { ICELAND, ITALY, JAPAN, type Itinerary } from '../fixtures/itineraries';
@@ -56,7 +57,7 @@ async function createStepFields(
   const localMinutes = 8 * 60 + stepIndex * 73;
   const takenAt = new Date(
     Date.parse(addDays(startDate, day - 1)) +
-      (localMinutes - utcOffsetMinutes) * 60_000,
+      (localMinutes - utcOffsetMinutes) * MS_PER_MINUTE,
   ).toISOString();
 
   const media: MediaFile[] = [];

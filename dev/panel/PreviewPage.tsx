@@ -28,8 +28,9 @@ export function PreviewPage({ phoneUrl }: { phoneUrl: string }) {
   }, []);
 
   function restartApp(loginRole?: LoginRole) {
-    const query = loginRole ? `?login=${loginRole}` : '';
-    frameRef.current!.contentWindow!.location.replace(`phone.html${query}`);
+    frameRef.current!.contentWindow!.location.replace(
+      `/?login=${loginRole ?? ''}`,
+    );
   }
 
   return (

@@ -4,15 +4,12 @@ import { createRoot } from 'react-dom/client';
 
 import { PreviewPage } from './PreviewPage';
 
-const MAX_PHONE_WIDTH = 600;
+const phoneUrl = new URL(location.href);
+// A frame may not load the exact URL of its parent.
+phoneUrl.searchParams.set('framed', 'true');
+// The query signs the phone in, which a reload must not repeat.
+history.replaceState(null, '', location.pathname);
 
-const phoneUrl = `phone.html${location.search}`;
-
-if (window.innerWidth <= MAX_PHONE_WIDTH) {
-  location.replace(phoneUrl);
-} else {
-  history.replaceState(null, '', location.pathname);
-  createRoot(document.getElementById('root')!).render(
-    <PreviewPage phoneUrl={phoneUrl} />,
-  );
-}
+createRoot(document.getElementById('root')!).render(
+  <PreviewPage phoneUrl={phoneUrl.href} />,
+);

@@ -1,6 +1,5 @@
-import type { City } from './mapData';
+import { type City, TILE_SIZE } from './mapData';
 
-const TILE_SIZE = 256;
 const CELL_WIDTH = 96;
 const CELL_HEIGHT = 60;
 

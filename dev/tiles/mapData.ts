@@ -11,6 +11,7 @@ import { projectPosition, type WorldPoint } from '../../src/domain/mercator';
 import { PROJECT_DIRECTORY, PYTHON_PATH } from '../paths';
 
 export const LABEL_FONT = 'Pretendard-SemiBold';
+export const TILE_SIZE = 256;
 const MAX_LONGITUDE = 179.9999;
 
 /** A line or ring with its bounding box, in world coordinates. */

@@ -2,9 +2,8 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
 import type { WorldPoint } from '../../src/domain/mercator';
 import { selectLabels } from './labels';
-import { LABEL_FONT, type MapData, type Shape } from './mapData';
+import { LABEL_FONT, type MapData, type Shape, TILE_SIZE } from './mapData';
 
-const TILE_SIZE = 256;
 const PIXEL_RATIO = 2;
 const LAND_COLOR = '#E4EAD8';
 const WATER_COLOR = '#B1D7E9';

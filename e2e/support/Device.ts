@@ -32,7 +32,7 @@ export class Device {
     const query = new URLSearchParams(
       login && { credentials: JSON.stringify(login) },
     );
-    await this.page.goto(`${previewUrl}/phone.html?${query}`);
+    await this.page.goto(`${previewUrl}/?${query}`);
     await this.waitForApp();
   }
 
