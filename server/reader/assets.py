@@ -40,10 +40,11 @@ def find_reader_build() -> ReaderBuild | None:
 
 @lru_cache(maxsize=1)
 def _load_build(build_directory: Path, manifest_mtime_ns: int) -> ReaderBuild:
+    """`manifest_mtime_ns` is only part of the cache key."""
     manifest = orjson.loads((build_directory / MANIFEST_NAME).read_bytes())
     entry = manifest["main.tsx"]
     files = WhiteNoise(
-        _answer_not_found,
+        _send_not_found,
         root=build_directory / "assets",
         prefix=f"{ASSET_PREFIX}assets",
         allow_all_origins=False,
@@ -59,7 +60,7 @@ def _load_build(build_directory: Path, manifest_mtime_ns: int) -> ReaderBuild:
     )
 
 
-def _answer_not_found(environ: dict[str, Any], start_response: Callable[..., Any]) -> list[bytes]:
+def _send_not_found(environ: dict[str, Any], start_response: Callable[..., Any]) -> list[bytes]:
     start_response("404 Not Found", [("Content-Length", "0")])
     return []
 

@@ -1,7 +1,5 @@
-import json
 import uuid
 from datetime import UTC, datetime, timedelta
-from html.parser import HTMLParser
 
 import pytest
 from django.db import connection
@@ -9,39 +7,12 @@ from django.test.utils import CaptureQueriesContext
 
 from followers.models import Follower, StepView
 from reader.selectors import FIRST_STEP_COUNT
+from reader.tests.page import Page
 from tests import factories
 from trips.services import delete_trip, revoke_share_link, update_trip
 from trips.step_services import delete_step
 
 MARKUP = '"></title></script><img src=x onerror=alert(1)>'
-
-
-class Page(HTMLParser):
-    """The elements of a response, as (tag, attributes, first text) lists."""
-
-    def __init__(self, response):
-        super().__init__()
-        self.elements = []
-        self.feed(response.text)
-
-    def handle_starttag(self, tag, attributes):
-        self.elements.append([tag, dict(attributes), None])
-
-    def handle_data(self, data):
-        if self.elements and self.elements[-1][2] is None:
-            self.elements[-1][2] = data
-
-    def list_attributes(self, tag, name):
-        return [item[1][name] for item in self.elements if item[0] == tag and name in item[1]]
-
-    def get_text(self, tag):
-        return next(text for name, _, text in self.elements if name == tag)
-
-    def get_meta(self, name):
-        return next(item[1]["content"] for item in self.elements if item[1].get("property") == name)
-
-    def get_first_page(self):
-        return json.loads(self.get_text("script"))["firstPage"]
 
 
 @pytest.fixture
@@ -153,7 +124,7 @@ def test_every_page_is_private(client, path, page_path):
     assert "default-src 'none'; script-src 'self';" in headers["Content-Security-Policy"]
 
 
-def test_policy_admits_images_from_the_tile_subdomains(client, path, settings):
+def test_policy_allows_images_from_the_tile_subdomains(client, path, settings):
     settings.TILE_URL = "https://{s}.tiles.example.org/{z}/{x}/{y}.png?key=1"
 
     policy = client.get(path).headers["Content-Security-Policy"]
@@ -196,7 +167,7 @@ def test_ended_link_shows_nothing_of_the_trip(client, path, trip, end_access):
     "unknown_path",
     ["/t", "/t/", "/t/0123", "/t/%00", "/t/0123/ste", f"/t/x/steps/{uuid.UUID(int=1)}"],
 )
-def test_unknown_link_gets_its_own_page(client, db, unknown_path):
+def test_unknown_link_returns_the_not_found_page(client, db, unknown_path):
     response = client.get(unknown_path)
 
     assert response.status_code == 404
