@@ -1,5 +1,6 @@
 import os
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from django.core.files.storage import default_storage
@@ -75,3 +76,13 @@ def test_only_stale_work_directories_are_deleted(db, settings, tmp_path):
     delete_expired_media()
 
     assert [path.name for path in tmp_path.iterdir()] == ["current"]
+
+
+def test_work_directory_that_vanishes_after_the_listing_is_skipped(db, settings, tmp_path):
+    settings.MEDIA_WORK_DIR = Mock(glob=lambda pattern: [tmp_path / "vanished", tmp_path / "stale"])
+    (tmp_path / "stale").mkdir()
+    os.utime(tmp_path / "stale", (0, 0))
+
+    delete_expired_media()
+
+    assert not (tmp_path / "stale").exists()
