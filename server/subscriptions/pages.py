@@ -35,9 +35,14 @@ def show_confirmation_page(request: HttpRequest, token: str) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 def show_unsubscribe_page(request: HttpRequest, token: str) -> HttpResponse:
     """The POST comes from the page's button or, following RFC 8058, from a mail provider."""
-    if request.method == "POST":
-        services.unsubscribe_token(token=token)
     subscription = EmailSubscription.objects.filter(token=token).first()
     if subscription is None:
         return render_page("subscriptions/unsubscribed_page.html")
-    return render_page("subscriptions/unsubscribe_page.html", {"trip": subscription.follower.trip})
+    follower = subscription.follower
+    if request.method != "POST":
+        return render_page("subscriptions/unsubscribe_page.html", {"trip": follower.trip})
+
+    services.unsubscribe_follower(follower=follower)
+    has_access = subscription.is_confirmed and follower.is_active
+    share_url = build_share_url(follower.share_link.token) if has_access else None
+    return render_page("subscriptions/unsubscribed_page.html", {"share_url": share_url})

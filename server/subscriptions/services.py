@@ -52,10 +52,6 @@ def unsubscribe_follower(*, follower: Follower) -> None:
     EmailSubscription.objects.filter(follower=follower).delete()
 
 
-def unsubscribe_token(*, token: str) -> None:
-    EmailSubscription.objects.filter(token=token).delete()
-
-
 def _count_confirmation_request(*, follower: Follower, email: str) -> None:
     lock_trip(follower.trip_id)
     window_start = timezone.now() - CONFIRMATION_LIMIT_WINDOW

@@ -4,6 +4,7 @@ import pytest
 from django.test import Client
 from django.utils import timezone
 
+from followers.services import remove_follower
 from subscriptions.models import EmailSubscription
 from tests import factories
 from trips.services import revoke_share_link
@@ -73,3 +74,21 @@ def test_repeated_unsubscribe_succeeds(client, subscription):
     client.post(path)
 
     assert "unsubscribed" in client.post(path).text
+
+
+def test_unsubscribed_page_links_to_the_trip(client, subscription, share_link):
+    page = client.post(f"/email/{subscription.token}/unsubscribe").text
+
+    assert f'href="http://testserver/t/{share_link.token}"' in page
+
+
+def test_unconfirmed_address_gets_no_link(client, pending_subscription, share_link):
+    page = client.post(f"/email/{pending_subscription.token}/unsubscribe").text
+
+    assert share_link.token not in page
+
+
+def test_removed_follower_gets_no_link(client, follower, subscription, share_link):
+    remove_follower(follower=follower)
+
+    assert share_link.token not in client.post(f"/email/{subscription.token}/unsubscribe").text
