@@ -18,8 +18,8 @@ export default defineConfig({
     // The Content-Security-Policy allows no data: font.
     assetsInlineLimit: 0,
     reportCompressedSize: false,
-    // The oldest browsers with the <dialog> element.
-    target: ['chrome87', 'firefox98', 'safari15.4'],
+    // The oldest browsers with the <dialog> element and CSS aspect-ratio.
+    target: ['chrome88', 'firefox98', 'safari15.4'],
     rolldownOptions: {
       input: `${import.meta.dirname}/main.tsx`,
       checks: {
