@@ -28,7 +28,7 @@ export const linkApi = createApi({
   },
 });
 
-/** Throws `invalid_token` while the visitor is no follower. */
+/** Throws `invalid_token` while the visitor is not a follower. */
 export function createFollowerApi(): AxiosInstance {
   const follower = getFollower();
   if (!follower) {

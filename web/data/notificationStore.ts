@@ -46,7 +46,9 @@ export function selectUnreadCount(state: NotificationState): number {
 }
 
 /** Never rejects; after a failure the notifications stay unread. */
-export async function markRead(notificationIds: string[]): Promise<void> {
+export async function markNotificationsAsRead(
+  notificationIds: string[],
+): Promise<void> {
   try {
     await markNotificationsRead(createFollowerApi(), notificationIds);
     useNotificationStore.setState(({ notifications }) => ({

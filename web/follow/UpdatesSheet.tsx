@@ -11,7 +11,10 @@ import { Message } from '../components/Message';
 import { Sheet } from '../components/Sheet';
 import { StoryLink } from '../components/StoryLink';
 import { stopFollowing } from '../data/following';
-import { markRead, useNotificationStore } from '../data/notificationStore';
+import {
+  markNotificationsAsRead,
+  useNotificationStore,
+} from '../data/notificationStore';
 import { buildMediaUrl, pageData } from '../data/pageData';
 import type { Follower } from '../data/visitorStore';
 import { t } from '../strings';
@@ -99,7 +102,10 @@ export function UpdatesSheet({ follower, onClose }: UpdatesSheetProps) {
             {t('reader:follow.stop')}
           </Button>
           {unreadIds.length > 0 && (
-            <Button variant="text" onClick={() => markRead(unreadIds)}>
+            <Button
+              variant="text"
+              onClick={() => markNotificationsAsRead(unreadIds)}
+            >
               {t('reader:updates.markAllRead')}
             </Button>
           )}

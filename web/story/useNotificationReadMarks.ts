@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 
-import { markRead, useNotificationStore } from '../data/notificationStore';
+import {
+  markNotificationsAsRead,
+  useNotificationStore,
+} from '../data/notificationStore';
 import type { StoryRoute } from '../data/routeStore';
 
 /** Marks the notifications of the open step as read, and those of its open comments. */
@@ -16,7 +19,7 @@ export function useNotificationReadMarks({
       .filter(entry => entry.type === 'new_step' || hasComments)
       .map(entry => entry.id);
     if (shownIds.length > 0 && document.visibilityState === 'visible') {
-      void markRead(shownIds);
+      void markNotificationsAsRead(shownIds);
     }
   }, [notifications, stepId, hasComments]);
 }
