@@ -2,14 +2,6 @@ import type { Trip } from '../../src/domain/types';
 import type { SyncSummary, TripListEntry } from '../../src/sync';
 import { createTripFixture } from '../fixtures';
 
-export const LONG_TITLE =
-  'From the glaciers of the Bernese Oberland to the volcanoes of Sicily, by bicycle';
-
-export const LONG_TEXT =
-  'We left before dawn and followed the river until the road turned to gravel. '
-    .repeat(66)
-    .slice(0, 5000);
-
 export function createTripEntryFixture(overrides: {
   trip?: Partial<Trip>;
   sync?: Partial<SyncSummary>;

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { createTripFixture } from '../../../../dev/fixtures';
+import { createTripFixture, LONGEST_TEXT } from '../../../../dev/fixtures';
 import { i18n } from '../../../i18n';
 import { SignInCodeSheet } from '../../devices';
 import { CoauthorsView } from './CoauthorsScreen.view';
@@ -48,8 +48,8 @@ export const Empty: Story = { args: { entry: createEntry([]) } };
 export const Busy: Story = { args: { isInviting: true, busyAuthorId: 'Noor' } };
 export const Offline: Story = { args: { isOffline: true } };
 export const TripMissing: Story = { args: { entry: null } };
-export const LongName: Story = {
-  args: { entry: createEntry(['Maximiliane von Hohenberg-Schwarzenfeld']) },
+export const LongContent: Story = {
+  args: { entry: createEntry([LONGEST_TEXT.displayName]) },
 };
 export const Invite: Story = {
   render: args => (

@@ -1,7 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { createCommentFixture } from '../../../../dev/fixtures';
-import { LONG_TEXT } from '../../../../dev/testing/journalFixtures';
+import { createCommentFixture, LONGEST_TEXT } from '../../../../dev/fixtures';
 import { CommentsView } from './CommentsSheet.view';
 
 const COMMENTS = [
@@ -63,12 +62,12 @@ export const LinkRevoked: Story = { args: { restriction: 'ended' } };
 export const ServerOutdated: Story = { args: { restriction: 'outdated' } };
 export const LongContent: Story = {
   args: {
-    draft: LONG_TEXT.slice(0, 1000),
+    draft: LONGEST_TEXT.comment,
     comments: [
       createCommentFixture({
         authorKind: 'user',
-        authorName: 'Maximiliane Rosalinde von Hohenberg-Lind',
-        text: LONG_TEXT.slice(0, 1000),
+        authorName: LONGEST_TEXT.displayName,
+        text: LONGEST_TEXT.comment,
       }),
     ],
   },

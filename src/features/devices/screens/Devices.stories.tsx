@@ -78,7 +78,7 @@ export const OfflineWithDevices: Story = { args: { problem: 'offline' } };
 export const Unreachable: Story = {
   args: { devices: undefined, problem: 'server_error' },
 };
-export const LongNames: Story = {
+export const LongContent: Story = {
   args: {
     devices: [phone, tablet].map(device => ({
       ...device,

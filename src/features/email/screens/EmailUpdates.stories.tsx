@@ -1,5 +1,6 @@
 import type { Meta } from '@storybook/react-native-web-vite';
 
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { ApiError } from '../../../api';
 import { EmailUpdatesView } from './EmailUpdatesScreen.view';
 
@@ -43,8 +44,7 @@ export const LoadFailed = {
 export const LongContent = {
   args: {
     trip: {
-      title:
-        'From the Bernese Oberland to the southern tip of Sicily by train, bus and ferry',
+      title: LONGEST_TEXT.tripTitle,
     },
     state: {
       ...pendingState,

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { SAMPLE_STEPS } from '../../../../dev/fixtures';
+import { LONGEST_TEXT, SAMPLE_STEPS } from '../../../../dev/fixtures';
 import type { ExportItem } from '../components/ExportItemRow';
 import type { LibraryAlbumModel } from '../components/LibraryAlbumRow';
 import type { OfflineAlbumModel } from '../components/OfflineAlbumCard';
@@ -186,15 +186,14 @@ export const LongContent: Story = {
     },
     photoServer: {
       ...photoServer,
-      albumName:
-        'From the North Cape to the Cape of Good Hope, by bicycle, ferry and slow train',
+      albumName: LONGEST_TEXT.tripTitle,
       items: createItems([
         { status: 'inTrash', assetId: 'asset' },
         { status: 'withoutDetails', assetId: 'asset' },
         { status: 'failed', failure: { code: 'tooLarge' } },
       ]).map(item => ({
         ...item,
-        title: `${item.title}, on the long road down to the harbour`,
+        title: LONGEST_TEXT.placeName,
       })),
     },
   },

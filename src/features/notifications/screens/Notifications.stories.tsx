@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { LONG_TEXT, LONG_TITLE } from '../../../../dev/testing/journalFixtures';
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { createNotificationFixture } from '../../../../dev/testing/notificationFixtures';
 import type { AppNotification } from '../../../sync';
 import { NotificationOfferView } from '../components/NotificationOffer';
@@ -79,14 +79,14 @@ export const LongContent: Story = {
     notifications: [
       createNotificationFixture({
         type: 'new_comment',
-        actorName: 'Maximiliane von Hohenberg-Schwarzenfeld',
-        placeName: LONG_TITLE,
-        commentText: LONG_TEXT.slice(0, 1000),
+        actorName: LONGEST_TEXT.displayName,
+        placeName: LONGEST_TEXT.placeName,
+        commentText: LONGEST_TEXT.comment,
         coverMediaId: 'media-1-0',
       }),
       createNotificationFixture({
         id: 'notification-2',
-        tripTitle: LONG_TITLE,
+        tripTitle: LONGEST_TEXT.tripTitle,
         placeName: null,
       }),
     ],

@@ -2,7 +2,11 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import type { ComponentProps } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
-import { createTripFixture, getPictureUri } from '../../../../dev/fixtures';
+import {
+  createTripFixture,
+  getPictureUri,
+  LONGEST_TEXT,
+} from '../../../../dev/fixtures';
 import { common } from '../../../i18n/en/common';
 import type { FollowFields, FollowValues } from '../formRules';
 import { LinkEntryView } from './LinkEntryScreen.view';
@@ -61,12 +65,11 @@ export const Offline: Story = {
 };
 export const LongContentWithoutCover: Story = {
   args: {
-    values: { link, name: 'Maximiliane Alexandra von Hohenberg-Roth' },
+    values: { link, name: LONGEST_TEXT.displayName },
     preview: {
       coverUri: null,
       trip: createTripFixture({
-        title:
-          'From the North Cape to the Cape of Good Hope, by bicycle, ferry and slow train',
+        title: LONGEST_TEXT.tripTitle,
         stepCount: 3000,
       }),
     },

@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import type { ComponentProps } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
+import { LONG_SERVER_URL } from '../../../../dev/fixtures';
 import { common } from '../../../i18n/en/common';
 import { onboarding } from '../../../i18n/en/onboarding';
 import type { ConnectFields, ConnectValues } from '../formRules';
@@ -80,8 +81,7 @@ export const SignedOutWithLongValues: Story = {
     mode: 'expired',
     server,
     values: {
-      serverUrl:
-        'https://our-family-travel-journal.home.example.org:8443/roampost',
+      serverUrl: LONG_SERVER_URL,
       code: 'K7QM-2XWD-9RTA-4HNE-6BZC',
       name: '',
     },

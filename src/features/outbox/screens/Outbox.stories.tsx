@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { createOutboxEntryFixture as createEntry } from '../../../../dev/testing/outboxFixtures';
 import { ProgressBar } from '../../../components';
 import type { OutboxEntry, OutboxStatus } from '../../../sync';
@@ -128,9 +129,8 @@ export const LongContent: Story = {
   args: {
     entries: Array.from({ length: 300 }, (_, index) =>
       createUpload(`photo-${index}`, {
-        tripTitle:
-          'From the North Cape to the Cape of Good Hope, by bicycle, ferry and slow train',
-        text: 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch railway station',
+        tripTitle: LONGEST_TEXT.tripTitle,
+        text: LONGEST_TEXT.placeName,
       }),
     ),
   },

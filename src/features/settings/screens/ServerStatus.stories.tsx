@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
+import { LONG_SERVER_URL } from '../../../../dev/fixtures';
 import { ServerStatusView } from './ServerStatusScreen.view';
 
 const server = {
@@ -42,7 +43,7 @@ export const LowSpaceWithLongAddress: Story = {
   args: {
     server: {
       ...server,
-      url: 'https://our-family-travel-journal.home.example.org:8443/roampost',
+      url: LONG_SERVER_URL,
     },
     status: { ...status, freeBytes: 1.4e9, lastBackupAt: null },
   },

@@ -1,6 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { createTripFixture } from '../../../../dev/fixtures';
+import {
+  createTripFixture,
+  LONG_SERVER_URL,
+  LONGEST_TEXT,
+} from '../../../../dev/fixtures';
 import { RenameSheet } from '../components/RenameSheet';
 import { SettingsView } from './SettingsScreen.view';
 
@@ -96,9 +100,8 @@ export const LongContent: Story = {
       session: {
         ...session,
         role: 'coauthor',
-        name: 'Maximiliane Alexandra von Hohenberg-Roth',
-        serverUrl:
-          'https://our-family-travel-journal.home.example.org:8443/roampost',
+        name: LONGEST_TEXT.displayName,
+        serverUrl: LONG_SERVER_URL,
       },
     },
     followedTrips: [
@@ -107,8 +110,7 @@ export const LongContent: Story = {
         isEnded: true,
         trip: createTripFixture({
           id: 'trip-2',
-          title:
-            'From the North Cape to the Cape of Good Hope, by bicycle, ferry and slow train',
+          title: LONGEST_TEXT.tripTitle,
           coverMediaId: 'cape',
         }),
       },

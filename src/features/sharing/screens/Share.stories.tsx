@@ -1,7 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { createTripFixture } from '../../../../dev/fixtures';
-import { LONG_TITLE } from '../../../../dev/testing/journalFixtures';
+import { createTripFixture, LONGEST_TEXT } from '../../../../dev/fixtures';
 import { ShareView } from './ShareScreen.view';
 
 export default {
@@ -44,7 +43,7 @@ export const TripUnsent: Story = {
 };
 export const LongTitleWithPrivateAddress: Story = {
   args: {
-    trip: createTripFixture({ title: LONG_TITLE }),
+    trip: createTripFixture({ title: LONGEST_TEXT.tripTitle }),
     url: 'http://192.168.1.20:8000/t/7fK2mQx9LbT4wZp8RcV1ns',
   },
 };

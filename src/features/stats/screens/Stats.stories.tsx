@@ -1,7 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { createStepSeries, SAMPLE_STEPS } from '../../../../dev/fixtures';
-import { LONG_TITLE } from '../../../../dev/testing/journalFixtures';
+import {
+  createStepSeries,
+  LONGEST_TEXT,
+  SAMPLE_STEPS,
+} from '../../../../dev/fixtures';
 import { FollowerRemovalSheet } from '../components/FollowerRemovalSheet';
 import { StatsView } from './StatsScreen.view';
 
@@ -55,20 +58,18 @@ export const OfflineWithFigures: Story = {
 export const Unreachable: Story = {
   args: { summary: null, problem: 'network' },
 };
-export const LongTrip: Story = {
+export const LongContent: Story = {
   args: {
     summary: {
       ...summary,
       commentCount: 12_480,
       steps: createStepSeries(3000).map((step, index) => ({
-        step: index === 0 ? { ...step, placeName: LONG_TITLE } : step,
+        step:
+          index === 0 ? { ...step, placeName: LONGEST_TEXT.placeName } : step,
         viewCount: Math.floor(2400 / (index + 1)),
       })),
       followers: [
-        createFollower(
-          'Maximiliane von Hohenberg-Schwarzenfeld',
-          '2026-06-02T12:00:00Z',
-        ),
+        createFollower(LONGEST_TEXT.displayName, '2026-06-02T12:00:00Z'),
       ],
     },
   },

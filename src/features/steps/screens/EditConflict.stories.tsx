@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { EditConflictView } from './EditConflictScreen.view';
 
 const LOCAL_TEXT = '463 steps up the dome, and worth every one of them.';
@@ -34,7 +35,7 @@ export const LongContent: Story = {
   args: {
     versions: [
       { source: 'local', text: '' },
-      { source: 'server', text: `${SERVER_TEXT} `.repeat(60) },
+      { source: 'server', text: LONGEST_TEXT.stepText },
     ],
   },
 };

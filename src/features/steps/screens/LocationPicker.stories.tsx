@@ -3,6 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import {
   createMediaFixture,
   createStepFixture,
+  LONGEST_TEXT,
   STORY_TILES,
 } from '../../../../dev/fixtures';
 import { LocationPickerView } from './LocationPickerScreen.view';
@@ -57,7 +58,7 @@ export const LongContent: Story = {
   args: {
     mediaPosition: FLORENCE,
     previousStep: {
-      placeName: 'The little beach behind the old watchtower, '.repeat(3),
+      placeName: LONGEST_TEXT.placeName,
       position: VENICE,
     },
   },

@@ -4,6 +4,7 @@ import {
   createMediaFixture,
   createStepFixture,
   createTripFixture,
+  LONGEST_TEXT,
   STORY_TILES,
 } from '../../../../dev/fixtures';
 import type { EditorMedia } from '../components/MediaTile';
@@ -151,10 +152,8 @@ export const LongContent: Story = {
   args: {
     media: createMedia(30),
     values: {
-      placeName: 'Llanfairpwllgwyngyllgogerychwyrndrobwll '.repeat(3),
-      text: 'We took the early ferry and the whole town came into view. '.repeat(
-        90,
-      ),
+      placeName: LONGEST_TEXT.placeName,
+      text: `${LONGEST_TEXT.stepText}!`,
     },
     errors: { text: 'Use at most 5,000 characters.' },
     rejections: [

@@ -5,10 +5,10 @@ import {
   createMediaFixture,
   createStepFixture,
   createTripFixture,
+  LONGEST_TEXT,
   SAMPLE_STEPS,
   STORY_VIDEO_URI,
 } from '../../../../dev/fixtures';
-import { LONG_TEXT, LONG_TITLE } from '../../../../dev/testing/journalFixtures';
 import { buildTimeline, findEntryIndex } from '../../../domain/timeline';
 import type { Step } from '../../../domain/types';
 import type { StoryPosition } from '../components/StoryDay';
@@ -107,8 +107,8 @@ export const LongContent: Story = {
     commentCount: 1204,
     step: {
       ...STEP,
-      placeName: LONG_TITLE,
-      text: LONG_TEXT,
+      placeName: LONGEST_TEXT.placeName,
+      text: LONGEST_TEXT.stepText,
       media: Array.from({ length: 30 }, (_, order) =>
         createMediaFixture({ id: `long-${order}` }),
       ),
@@ -117,7 +117,12 @@ export const LongContent: Story = {
 };
 export const LongTextOnly: Story = {
   args: {
-    step: { ...STEP, placeName: LONG_TITLE, text: LONG_TEXT, media: [] },
+    step: {
+      ...STEP,
+      placeName: LONGEST_TEXT.placeName,
+      text: LONGEST_TEXT.stepText,
+      media: [],
+    },
   },
 };
 

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { SAMPLE_TRIP_ENTRIES } from '../../../../dev/testing/journalFixtures';
 import { FollowingView } from './FollowingScreen.view';
 
@@ -30,4 +31,12 @@ export const Default: Story = {};
 export const Empty: Story = { args: { entries: [] } };
 export const Offline: Story = {
   args: { notice: { type: 'offline', unsentStepCount: 0 } },
+};
+export const LongContent: Story = {
+  args: {
+    entries: meta.args.entries.map(entry => ({
+      ...entry,
+      trip: { ...entry.trip, title: LONGEST_TEXT.tripTitle, stepCount: 3000 },
+    })),
+  },
 };

@@ -6,10 +6,10 @@ import {
   createStepFixture,
   createStepSeries,
   createTripFixture,
+  LONGEST_TEXT,
   SAMPLE_STEPS,
   STORY_TILES,
 } from '../../../../dev/fixtures';
-import { LONG_TEXT, LONG_TITLE } from '../../../../dev/testing/journalFixtures';
 import { SyncBadge } from '../../../components';
 import { buildTimeline } from '../../../domain/timeline';
 import type { Step } from '../../../domain/types';
@@ -21,7 +21,6 @@ import { TripView, type TripViewProps } from './TripScreen.view';
 const TRIP = createTripFixture({
   description: 'Three weeks southbound, by train, ferry and on foot.',
 });
-const STEPS = SAMPLE_STEPS.slice(0, 9);
 const FOLLOWER_ARGS = {
   isAuthor: false,
   onAddStep: undefined,
@@ -45,7 +44,7 @@ const meta = {
   component: InteractiveTripView,
   args: {
     trip: TRIP,
-    timeline: createTimeline(STEPS),
+    timeline: createTimeline(SAMPLE_STEPS),
     today: '2026-06-14',
     tiles: STORY_TILES,
     notice: null,
@@ -108,7 +107,7 @@ export const ServerOutdated: Story = {
 export const NeedsLocation: Story = {
   args: {
     timeline: createTimeline([
-      ...STEPS,
+      ...SAMPLE_STEPS,
       createStepFixture({
         id: 'note',
         position: null,
@@ -138,28 +137,38 @@ export const AcrossThePacific: Story = {
 };
 export const LongContent: Story = {
   args: {
-    trip: { ...TRIP, title: LONG_TITLE, endDate: null },
+    trip: { ...TRIP, title: LONGEST_TEXT.tripTitle, endDate: null },
     today: '2026-09-10',
     timeline: createTimeline(
       createStepSeries(300).map(step => ({
         ...step,
-        placeName: LONG_TITLE,
-        text: LONG_TEXT,
+        placeName: LONGEST_TEXT.placeName,
+        text: LONGEST_TEXT.stepText,
       })),
     ),
   },
 };
 export const Menu: Story = {
-  render: ({ menuItems }) => (
+  render: ({ trip, menuItems }) => (
     <TripMenu
       isOpen
-      trip={TRIP}
+      trip={trip}
       subtitle="1 – 20 June · 12 days · 9 steps · 1,140 km"
       items={menuItems}
       onSelect={() => {}}
       onClose={() => {}}
     />
   ),
+};
+export const MenuWithLongContent: Story = {
+  ...Menu,
+  args: {
+    trip: {
+      ...TRIP,
+      title: LONGEST_TEXT.tripTitle,
+      description: LONGEST_TEXT.tripDescription,
+    },
+  },
 };
 
 function createPlaceholderStory(

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { useEffect } from 'react';
 
-import { LONG_TEXT, LONG_TITLE } from '../../../../dev/testing/journalFixtures';
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { type TripFormValues, useTripForm } from '../hooks/useTripForm';
 import {
   TripEditorView,
@@ -67,8 +67,8 @@ export const LongContent: Story = {
   args: {
     values: {
       ...VALUES,
-      title: LONG_TITLE,
-      description: LONG_TEXT.slice(0, 2000),
+      title: LONGEST_TEXT.tripTitle,
+      description: LONGEST_TEXT.tripDescription,
     },
   },
 };

@@ -1,8 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
+import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import {
   createTripEntryFixture,
-  LONG_TITLE,
   SAMPLE_TRIP_ENTRIES,
 } from '../../../../dev/testing/journalFixtures';
 import { TripsView } from './TripsScreen.view';
@@ -57,7 +57,11 @@ export const LongContent: Story = {
   args: {
     entries: [
       createTripEntryFixture({
-        trip: { title: LONG_TITLE, stepCount: 3000, coverMediaId: 'long' },
+        trip: {
+          title: LONGEST_TEXT.tripTitle,
+          stepCount: 3000,
+          coverMediaId: 'long',
+        },
         sync: {
           state: 'uploading',
           uploadedMediaCount: 1199,
