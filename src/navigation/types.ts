@@ -39,7 +39,7 @@ export type RootStackParamList = {
   Devices: undefined;
   ServerStatus: undefined;
   OfflineCache: undefined;
-  PhotoServer: undefined;
+  PhotoServer: { closesOnSave: boolean } | undefined;
   EmailUpdates: { tripId: string };
 };
 

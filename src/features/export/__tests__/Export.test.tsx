@@ -6,6 +6,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   openTab,
   pressButton,
+  runAndSettle,
   setUpFakeTimers,
   typeText,
 } from '../../../../dev/testing/screenActions';
@@ -31,6 +32,34 @@ async function submitSettings(url, apiKey) {
   await typeText('API key', apiKey);
   await pressButton('Test and save');
 }
+
+function setIsConnected(isConnected) {
+  return runAndSettle(() =>
+    scenario.services.network.setState({ isConnected }),
+  );
+}
+
+describe('an export that lost its connection', () => {
+  beforeEach(async () => {
+    await scenario.connection.saveConfig(scenario.config);
+    scenario.photoServer.getFault = () => 'drop';
+    await openExport();
+    await pressButton('Send to photo server');
+    await setIsConnected(false);
+  });
+
+  test('does not blame the photo server while the phone is offline', () => {
+    expect(screen.queryByText(/Can’t reach the photo server/)).toBeNull();
+  });
+
+  test('continues when the phone is online again', async () => {
+    scenario.photoServer.getFault = null;
+
+    await setIsConnected(true);
+
+    expect(screen.getByText('3 of 3 done')).toBeOnTheScreen();
+  });
+});
 
 describe('offline album', () => {
   test('its size shows before the download', async () => {
@@ -118,6 +147,19 @@ describe('photo server', () => {
     await submitSettings(url, apiKey);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('setting it up from Export returns there', async () => {
+    await openExport();
+    await pressButton('Set up photo server');
+    await typeText('Address', scenario.config.url);
+    await typeText('API key', scenario.config.apiKey);
+
+    await pressButton('Test and save');
+
+    expect(
+      screen.getByRole('button', { name: 'Send to photo server' }),
+    ).toBeOnTheScreen();
   });
 
   test('leaving with unsaved text asks first', async () => {

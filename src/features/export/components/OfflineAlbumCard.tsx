@@ -84,7 +84,7 @@ export function OfflineAlbumCard(props: OfflineAlbumCardProps) {
     }
     return (
       <>
-        {job.status === 'failed' && (
+        {job.status === 'failed' && props.isServerAvailable && (
           <InlineMessage tone="danger" message={formatFailure(job.failure)} />
         )}
         <Button

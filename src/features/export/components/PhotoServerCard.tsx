@@ -110,7 +110,7 @@ export function PhotoServerCard(props: PhotoServerCardProps) {
           accessibilityLabel={title}
         />
       )}
-      {failure && (
+      {failure && props.isServerAvailable && (
         <InlineMessage tone="danger" message={formatFailure(failure)} />
       )}
       {!isRunning && (

@@ -17,6 +17,7 @@ import type { OfflineAlbumModel } from '../components/OfflineAlbumCard';
 import { getExporter } from '../Exporter';
 import type { TripMedia } from '../jobs/tripMedia';
 import { useLibraryAlbum } from './useLibraryAlbum';
+import { useResumeOnReconnect } from './useResumeOnReconnect';
 
 /** Null until the album's directory has been read. */
 export function useOfflineAlbum(
@@ -31,6 +32,8 @@ export function useOfflineAlbum(
   const { files } = useStore(offlineAlbum.store);
   const job = useStore(offlineAlbum.job.store);
   const hasOriginals = entry !== null && isAuthor(entry.viewer);
+
+  useResumeOnReconnect(job, () => offlineAlbum.downloadAlbum());
 
   // A sync that deletes one of `tripMedia` also removes its files.
   useEffect(() => {

@@ -11,6 +11,7 @@ import type { PhotoServerModel } from '../components/PhotoServerCard';
 import { getExporter } from '../Exporter';
 import type { TripMedia } from '../jobs/tripMedia';
 import { usePhotoServerConnection } from './usePhotoServerConnection';
+import { useResumeOnReconnect } from './useResumeOnReconnect';
 
 /** Null until the trip and the keychain have been read. */
 export function usePhotoServerExport(
@@ -25,6 +26,8 @@ export function usePhotoServerExport(
   const { results } = useStore(photoServerExport.store);
   const job = useStore(photoServerExport.job.store);
   const config = 'config' in state ? state.config : null;
+
+  useResumeOnReconnect(job, () => photoServerExport.exportTrip());
 
   useEffect(() => {
     if (config) {
@@ -62,6 +65,7 @@ export function usePhotoServerExport(
     onSend: () => photoServerExport.exportTrip(),
     onStop: () => photoServerExport.job.stopTask(),
     onRetryItem: mediaId => photoServerExport.retryMedia(mediaId),
-    onOpenSettings: () => navigation.navigate('PhotoServer'),
+    onOpenSettings: () =>
+      navigation.navigate('PhotoServer', { closesOnSave: true }),
   };
 }

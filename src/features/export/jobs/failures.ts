@@ -49,3 +49,9 @@ export function isSettingsFailure({ code }: Failure): boolean {
     'missingPermission',
   ].includes(code);
 }
+
+export function isConnectionFailure(failure: Failure): boolean {
+  return failure.code === 'tripServer'
+    ? ['network', 'timeout'].includes(failure.apiCode)
+    : failure.code === 'unreachable';
+}

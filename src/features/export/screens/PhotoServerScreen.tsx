@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast, useConfirm } from '../../../components';
@@ -12,6 +13,7 @@ import { PhotoServerView } from './PhotoServerScreen.view';
 
 export function PhotoServerScreen({
   navigation,
+  route,
 }: RootScreenProps<'PhotoServer'>) {
   const { t } = useTranslation(['export', 'common']);
   const confirm = useConfirm();
@@ -31,6 +33,16 @@ export function PhotoServerScreen({
       navigation.dispatch(data.action);
     }
   });
+
+  // A key without the optional permission keeps the screen open for its warning.
+  const { connectionInfo } = form;
+  const closesOnSave = route.params?.closesOnSave;
+  useEffect(() => {
+    if (closesOnSave && connectionInfo?.canUpdateAssets) {
+      showToast(t('settings.connected', connectionInfo.version), 'success');
+      navigation.goBack();
+    }
+  }, [closesOnSave, connectionInfo, navigation, t]);
 
   async function removeServer() {
     const isConfirmed = await confirm({
