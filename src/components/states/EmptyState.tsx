@@ -1,24 +1,17 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
+import { useIsShort } from '../layout/useIsShort';
 import type { Action } from '../types';
 import { Illustration, type IllustrationName } from './Illustration';
-
-/** Below this window height in points, divided by the font scale, the picture shrinks. */
-const MIN_REGULAR_HEIGHT = 700;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
   message?: string;
-  action?: Action;
+  action?: Action & { isBusy?: boolean };
   /** Shown only with `action`. */
   secondaryAction?: Action;
   /** Smaller, for a sheet or a part of a screen. */
@@ -33,8 +26,7 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const hasSmallPicture = isCompact || height / fontScale < MIN_REGULAR_HEIGHT;
+  const hasSmallPicture = useIsShort() || isCompact;
 
   return (
     <ScrollView

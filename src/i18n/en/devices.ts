@@ -28,7 +28,8 @@ export const devices = {
     server: 'Server: {{host}}',
     validity: 'Works once, until {{time}}',
     expiredTitle: 'This code has expired',
-    expiredMessage: 'Close this and create a new one.',
+    expiredMessage: 'It no longer signs anyone in.',
+    renew: 'Create a new code',
     copy: 'Copy code',
     send: 'Send',
     message:

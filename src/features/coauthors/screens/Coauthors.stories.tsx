@@ -65,6 +65,8 @@ export const Invite: Story = {
         messageIntro={i18n.t('coauthors:invite.intro', {
           title: entry.trip.title,
         })}
+        isRenewing={false}
+        onRenew={() => {}}
         onClose={() => {}}
       />
     </>

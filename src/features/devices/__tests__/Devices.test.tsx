@@ -65,15 +65,26 @@ describe('the device list', () => {
     expect(owner.services.clipboard.text).toMatch(DEVICE_CODE_PATTERN);
   });
 
-  test('hides a code once it has expired', async () => {
+  async function openExpiredCode() {
     await openDevices();
     await pressButton('Add a device');
-
     jest.setSystemTime(Date.now() + MAX_CODE_LIFETIME_MS);
     await runAndSettle(() => jest.advanceTimersByTimeAsync(60_000));
+  }
+
+  test('hides a code once it has expired', async () => {
+    await openExpiredCode();
 
     expect(screen.getByText('This code has expired')).toBeOnTheScreen();
     expect(screen.queryByText(DEVICE_CODE_PATTERN)).toBeNull();
+  });
+
+  test('replaces an expired code in the open sheet', async () => {
+    await openExpiredCode();
+
+    await pressButton('Create a new code');
+
+    expect(screen.getByText(DEVICE_CODE_PATTERN)).toBeOnTheScreen();
   });
 
   test('says that it needs a connection', async () => {

@@ -29,6 +29,8 @@ interface SignInCodeSheetProps extends ExpiringCode {
   /** The first line of the shared message. Without it, "Send" is not offered. */
   messageIntro?: string;
   isOpen: boolean;
+  isRenewing: boolean;
+  onRenew(): void;
   onClose(): void;
 }
 
@@ -108,6 +110,11 @@ export function SignInCodeSheet(props: SignInCodeSheetProps) {
           illustration="link"
           title={t('code.expiredTitle')}
           message={t('code.expiredMessage')}
+          action={{
+            label: t('code.renew'),
+            isBusy: props.isRenewing,
+            onPress: props.onRenew,
+          }}
         />
       ) : (
         <CodeDetails {...props} />

@@ -14,9 +14,14 @@ export function useCodeSheet<Reply extends object, Input = void>(
   const api = useSessionApi();
   const session = useSession();
   const [isOpen, setIsOpen] = useState(false);
-  const { data, variables, isPending, mutate } = useMutation({
+  // Outlives the mutation's data, so that the sheet stays open during a renewal.
+  const [reply, setReply] = useState<Reply>();
+  const { variables, isPending, mutate } = useMutation({
     mutationFn: (input: Input) => requestCode(requireApi(api), input),
-    onSuccess: () => setIsOpen(true),
+    onSuccess: data => {
+      setReply(data);
+      setIsOpen(true);
+    },
     onError: showErrorToast,
     gcTime: 0,
   });
@@ -31,8 +36,15 @@ export function useCodeSheet<Reply extends object, Input = void>(
     isPending,
     input: variables,
     sheetProps:
-      data && session
-        ? { ...data, serverUrl: session.serverUrl, isOpen, onClose }
+      reply && session
+        ? {
+            ...reply,
+            serverUrl: session.serverUrl,
+            isOpen,
+            isRenewing: isPending,
+            onRenew: () => mutate(variables as Input),
+            onClose,
+          }
         : null,
   };
 }

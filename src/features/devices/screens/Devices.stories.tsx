@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
-import { LargeTitle, Screen } from '../../../components';
+import { ConfirmDialog, LargeTitle, Screen } from '../../../components';
 import { i18n } from '../../../i18n';
 import { RecoveryCodeSheet } from '../components/RecoveryCodeSheet';
 import { RecoveryOfferView } from '../components/RecoveryOffer.view';
@@ -56,6 +56,8 @@ function createDeviceCodeStory(remainingMs: number): Story {
         <SignInCodeSheet
           {...sheetProps}
           code="7KQ2M9XD"
+          isRenewing={false}
+          onRenew={() => {}}
           expiresAt={new Date(Date.now() + remainingMs).toISOString()}
           title={i18n.t('devices:add.action')}
           instructions={i18n.t('devices:add.instructions')}
@@ -85,6 +87,21 @@ export const LongContent: Story = {
       name: 'Maximiliane’s Samsung Galaxy S24 Ultra (work)',
     })),
   },
+};
+export const SignOutDialog: Story = {
+  render: args => (
+    <>
+      <DevicesView {...args} />
+      <ConfirmDialog
+        isDestructive
+        title={i18n.t('devices:revoke.title', { name: tablet.name })}
+        message={i18n.t('devices:revoke.message')}
+        confirmLabel={i18n.t('devices:list.signOut')}
+        onConfirm={() => {}}
+        onCancel={() => {}}
+      />
+    </>
+  ),
 };
 export const DeviceCode = createDeviceCodeStory(15 * 60_000);
 export const ExpiredDeviceCode = createDeviceCodeStory(-60_000);
