@@ -165,7 +165,7 @@ export const steps = {
       title: 'Could not find you',
       message: 'Check that location is on, or tap the map instead.',
     },
-    offline: 'Map areas you have not seen stay blank.',
+    offline: 'You can still tap the map to place the pin.',
   },
   conflict: {
     title: 'Two versions',

@@ -10,6 +10,7 @@ import { LocationPickerView } from './LocationPickerScreen.view';
 
 const FLORENCE = { lat: 43.773, lon: 11.256 };
 const VENICE = { lat: 45.434, lon: 12.339 };
+const BOLOGNA = { lat: 44.494, lon: 11.343 };
 
 const meta = {
   title: 'Steps/Location picker',
@@ -17,6 +18,7 @@ const meta = {
   args: {
     step: createStepFixture({ media: [createMediaFixture()] }),
     pin: FLORENCE,
+    route: [VENICE, BOLOGNA],
     camera: { type: 'center', center: FLORENCE, zoom: 8 },
     tiles: STORY_TILES,
     previousStep: { placeName: 'Venice', position: VENICE },

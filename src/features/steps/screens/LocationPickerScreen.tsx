@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTileSource } from '../../../components/map';
-import { normalizeLongitude } from '../../../domain/geometry';
+import { normalizeLongitude, unwrapRoute } from '../../../domain/geometry';
 import { findPreviousLocatedStep } from '../../../domain/placement';
 import {
   approximatePosition,
   isApproximatePosition,
   isSamePosition,
 } from '../../../domain/positions';
+import { sortSteps } from '../../../domain/stepOrder';
 import type { Position, Step } from '../../../domain/types';
 import { useNetworkState, useSyncClient } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -50,6 +51,10 @@ function LocationPicker({ step, tripSteps, onClose }: LocationPickerProps) {
   const currentPosition = useCurrentPosition();
   const { isSaving, runSave } = useSaveAction();
   const previousStep = findPreviousLocatedStep(tripSteps, stepId);
+  const route = useMemo(() => {
+    const otherSteps = sortSteps(tripSteps).filter(({ id }) => id !== stepId);
+    return unwrapRoute(otherSteps.flatMap(({ position }) => position ?? []));
+  }, [tripSteps, stepId]);
 
   const [chosen, setChosen] = useState(step.position);
   const [isApproximate, setIsApproximate] = useState(
@@ -83,7 +88,7 @@ function LocationPicker({ step, tripSteps, onClose }: LocationPickerProps) {
 
   return (
     <LocationPickerView
-      {...{ step, pin, camera, tiles, previousStep, mediaPosition }}
+      {...{ step, pin, route, camera, tiles, previousStep, mediaPosition }}
       locatingStatus={currentPosition.status}
       isApproximate={isApproximate}
       isOffline={!isConnected}

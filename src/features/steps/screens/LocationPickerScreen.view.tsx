@@ -31,9 +31,14 @@ import { colors } from '../../../theme/tokens';
 import type { LocatingStatus } from '../hooks/useCurrentPosition';
 import { styles } from './LocationPickerScreen.styles';
 
+/** Centres the pin in the area below the notice. */
+const MAP_PADDING = { top: 56, right: 0, bottom: 0, left: 0 };
+
 interface LocationPickerViewProps {
   step: Step;
   pin: Position | null;
+  /** The trip's other steps, for orientation where tiles are missing. */
+  route: Position[];
   camera: MapCamera;
   tiles: TileSource | null;
   previousStep: Pick<Step, 'placeName' | 'position'> | null;
@@ -124,6 +129,8 @@ export function LocationPickerView(props: LocationPickerViewProps) {
         <TileMap
           tiles={props.tiles}
           camera={props.camera}
+          padding={MAP_PADDING}
+          route={props.route}
           markers={marker ? [marker] : []}
           isOffline={props.isOffline}
           onMapPress={props.onMapPress}
