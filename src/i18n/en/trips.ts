@@ -65,6 +65,7 @@ export const trips = {
     },
     orphanedWork:
       '“{{title}}” is no longer here. Tap to see what is still on this phone.',
+    shortTitles: { failed: 'Upload failed', refreshFailed: 'Refresh failed' },
     refreshFailed: 'Could not check for news',
     signedOut: {
       title: 'You were signed out',
@@ -98,7 +99,7 @@ export const trips = {
     missing: {
       title: 'This trip is no longer here',
       message: 'It was deleted, or you no longer have access to it.',
-      action: 'Back to my trips',
+      action: 'Go back',
     },
     notCached:
       'This trip is not saved on this phone yet. It opens once you are back online.',

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -17,21 +17,24 @@ interface DayChipsProps {
 export function DayChips({ days, selectedIndex, onSelect }: DayChipsProps) {
   const listRef = useRef<FlashListRef<Day>>(null);
   const [initialIndex] = useState(selectedIndex);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const isLoaded = useRef(false);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => {
-    if (isLoaded) {
+  const centerSelectedChip = useCallback(() => {
+    if (isLoaded.current) {
       void listRef.current?.scrollToIndex({
         index: selectedIndex,
         viewPosition: 0.5,
         animated: !isMotionReduced,
       });
     }
-  }, [isLoaded, selectedIndex, isMotionReduced]);
+  }, [selectedIndex, isMotionReduced]);
+
+  useEffect(centerSelectedChip, [centerSelectedChip]);
 
   return (
-    <View>
+    // A covered screen cannot scroll, and gets a new layout when it is shown.
+    <View onLayout={centerSelectedChip}>
       <FlashList
         ref={listRef}
         horizontal
@@ -54,7 +57,10 @@ export function DayChips({ days, selectedIndex, onSelect }: DayChipsProps) {
           </View>
         )}
         initialScrollIndex={initialIndex}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={() => {
+          isLoaded.current = true;
+          centerSelectedChip();
+        }}
         showsHorizontalScrollIndicator={false}
       />
     </View>

@@ -4,7 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, CoverImage, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  CoverImage,
+  Text,
+  Touchable,
+  useFontScale,
+} from '../../../components';
 import {
   formatClockTime,
   formatDuration,
@@ -21,7 +27,7 @@ interface StepCardProps {
   entry: TimelineEntry;
   authorName: string | null;
   photoHeight: number;
-  /** The counts or the sync badge, shown beside the title. */
+  /** The counts or the sync badge, shown beside the title, or beside the text when text is large. */
   status: ReactNode;
   onOpen(stepId: string): void;
 }
@@ -35,6 +41,8 @@ export function StepCard({
 }: StepCardProps) {
   const { t } = useTranslation('trips');
   const [statusWidth, setStatusWidth] = useState(0);
+  const hasLargeText = useFontScale() > 1;
+  const statusMargin = { marginRight: statusWidth };
   const cover = getCoverMedia(step);
 
   return (
@@ -70,7 +78,7 @@ export function StepCard({
           <Text
             numberOfLines={1}
             weight="bold"
-            style={{ marginRight: statusWidth }}
+            style={!hasLargeText && statusMargin}
           >
             {formatStepTitle(step, day)}
           </Text>
@@ -86,6 +94,7 @@ export function StepCard({
             numberOfLines={1}
             variant="secondary"
             color={colors.textSecondary}
+            style={hasLargeText && statusMargin}
           >
             {step.text || '\u00A0'}
           </Text>
@@ -94,7 +103,10 @@ export function StepCard({
       {/* Outside the card's button, so that a screen reader reaches the sync badge. */}
       <View
         onLayout={event => setStatusWidth(event.nativeEvent.layout.width)}
-        style={[styles.status, { top: photoHeight }]}
+        style={[
+          styles.status,
+          hasLargeText ? styles.bottomStatus : { top: photoHeight },
+        ]}
       >
         {status}
       </View>
@@ -130,4 +142,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     pointerEvents: 'box-none',
   },
+  bottomStatus: { bottom: spacing.xs },
 });

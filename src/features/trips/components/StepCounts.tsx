@@ -31,13 +31,8 @@ export function StepCounts(counts: StepCountsProps) {
           style={styles.count}
         >
           <Icon size={15} color={colors.textMuted} />
-          <Text
-            variant="caption"
-            weight="medium"
-            color={colors.textMuted}
-            maxFontSizeMultiplier={1.4}
-          >
-            {counts[name]}
+          <Text variant="caption" weight="medium" color={colors.textMuted}>
+            {counts[name].toLocaleString()}
           </Text>
         </View>
       ))}

@@ -20,8 +20,8 @@ const APPEARANCES = {
 interface TripBannerProps {
   notice: TripNotice;
   isFloating?: boolean;
-  /** For a small map, where the message would cover pins. */
-  isTitleOnly?: boolean;
+  /** One short line, for a small map where more would cover pins. */
+  isCompact?: boolean;
   onRetry?(): void;
   onOpenUpdateGuide?(): void;
 }
@@ -29,7 +29,7 @@ interface TripBannerProps {
 export function TripBanner({
   notice,
   isFloating,
-  isTitleOnly = false,
+  isCompact = false,
   onRetry,
   onOpenUpdateGuide,
 }: TripBannerProps) {
@@ -59,13 +59,17 @@ export function TripBanner({
     }
   }
 
-  const { title, message } = getLabels();
+  function getCompactLabels() {
+    // The retry button takes a part of the line.
+    return isRetryable
+      ? { title: t(`banner.shortTitles.${notice.type}`) }
+      : { title: getLabels().title };
+  }
 
   return (
     <Banner
       {...APPEARANCES[notice.type]}
-      title={title}
-      message={isTitleOnly ? undefined : message}
+      {...(isCompact ? getCompactLabels() : getLabels())}
       isFloating={isFloating}
       onPress={notice.type === 'outdated' ? onOpenUpdateGuide : undefined}
       action={

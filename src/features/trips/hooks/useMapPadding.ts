@@ -6,9 +6,9 @@ import type { MapPadding } from '../../../platform/components';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 
 /** Distances in points from an overlay to the centre of the nearest pin. */
-const CLEARANCES = { pin: 44, banner: 100, addButton: 88 };
+const CLEARANCES = { edge: 44, banner: 100, attribution: 54, addButton: 88 };
 /** On a small phone, no clearance takes more of the free height than this. */
-const MAX_CLEARANCE_FRACTION = 0.3;
+const MAX_CLEARANCE_FRACTION = 0.35;
 
 /**
  * Always leaves room for a banner: if going offline changed the frame, the map
@@ -26,12 +26,12 @@ export function useMapPadding(
     const maxClearance = freeHeight * MAX_CLEARANCE_FRACTION;
     const bottomClearance = hasAddButton
       ? CLEARANCES.addButton
-      : CLEARANCES.pin;
+      : CLEARANCES.attribution;
     return {
       top: headerHeight + Math.min(CLEARANCES.banner, maxClearance),
       bottom: bottomHeight + Math.min(bottomClearance, maxClearance),
-      left: CLEARANCES.pin,
-      right: CLEARANCES.pin,
+      left: CLEARANCES.edge,
+      right: CLEARANCES.edge,
     };
   }, [screenHeight, headerHeight, bottomHeight, hasAddButton]);
 }
