@@ -81,12 +81,12 @@ function drawPeak(
   );
   context.fill();
 
-  const arete: [number, number][] = [[peakX, 0]];
+  const shadowEdge: [number, number][] = [[peakX, 0]];
   for (let y = peakY; y < height; y += 3) {
     const sway = Math.min((y - peakY) / 2, 50 * unit);
-    arete.push([peakX + getRoughness(y / height + 7) * sway, y]);
+    shadowEdge.push([peakX + getRoughness(y / height + 7) * sway, y]);
   }
-  tracePolygon(painter, [...arete, [width, height], [width, 0]]);
+  tracePolygon(painter, [...shadowEdge, [width, height], [width, 0]]);
   context.fillStyle = formatColor(
     mixColors(palette.terrain, palette.shadow, 0.3),
     0.58,

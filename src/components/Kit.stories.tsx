@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -28,6 +29,7 @@ import {
   ProgressBar,
   Screen,
   ScreenScroll,
+  showToast,
   SplashScreen,
   SyncBadge,
   TextField,
@@ -193,6 +195,17 @@ export const Crash: StoryObj = {
 };
 
 export const Splash: StoryObj = { render: () => <SplashScreen /> };
+
+function ScreenWithToast() {
+  useEffect(() => showToast('Link copied', 'success'), []);
+  return (
+    <Screen>
+      <Header title="Toast" onBack={noop} />
+    </Screen>
+  );
+}
+
+export const Toast: StoryObj = { render: () => <ScreenWithToast /> };
 
 export const Dialog: StoryObj = {
   render: () => (

@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme/tokens';
 import { Button } from '../basics/Button';
+import { FontScaleLimit } from '../basics/FontScaleLimit';
 import { Text } from '../basics/Text';
 
 export interface ConfirmOptions {
@@ -49,16 +50,18 @@ export function ConfirmDialog({
             <Text color={colors.textSecondary}>{message}</Text>
           </ScrollView>
           <View style={styles.group}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('actions.cancel')}
-              variant="secondary"
-              onPress={onCancel}
-            />
+            <FontScaleLimit>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel ?? t('actions.cancel')}
+                variant="secondary"
+                onPress={onCancel}
+              />
+            </FontScaleLimit>
           </View>
         </View>
       </View>
@@ -71,14 +74,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    padding: spacing.lg,
     backgroundColor: colors.backdrop,
   },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 344,
     maxHeight: '85%',
-    gap: spacing.xl,
+    gap: spacing.lg,
     padding: spacing.xl,
     borderRadius: radii.photoCard,
     backgroundColor: colors.card,

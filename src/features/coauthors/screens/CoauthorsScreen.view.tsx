@@ -14,6 +14,7 @@ import {
   ListSection,
   Screen,
   ScreenScroll,
+  TripMissingState,
 } from '../../../components';
 import {
   PersonRow,
@@ -145,12 +146,7 @@ export function CoauthorsView(props: CoauthorsViewProps) {
       {entry ? (
         <AuthorList {...props} trip={entry.trip} viewer={entry.viewer} />
       ) : (
-        <EmptyState
-          illustration="route"
-          title={t('trips:view.missing.title')}
-          message={t('trips:view.missing.message')}
-          action={{ label: t('common:actions.back'), onPress: onBack }}
-        />
+        <TripMissingState onBack={onBack} />
       )}
     </Screen>
   );

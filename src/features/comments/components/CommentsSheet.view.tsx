@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   EmptyState,
+  FontScaleLimit,
   InlineMessage,
   Sheet,
   useIsNarrow,
@@ -105,7 +106,9 @@ export function CommentsView(props: CommentsViewProps) {
         ]}
       >
         {restriction && (
-          <InlineMessage tone="neutral" message={t(restriction)} />
+          <FontScaleLimit>
+            <InlineMessage tone="neutral" message={t(restriction)} />
+          </FontScaleLimit>
         )}
         {canWrite && (
           <CommentComposer

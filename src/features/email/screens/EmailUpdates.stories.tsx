@@ -1,4 +1,4 @@
-import type { Meta } from '@storybook/react-native-web-vite';
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 
 import { LONGEST_TEXT } from '../../../../dev/fixtures';
 import { ApiError } from '../../../api';
@@ -19,29 +19,31 @@ export default {
   },
 } satisfies Meta<typeof EmailUpdatesView>;
 
+type Story = StoryObj<typeof EmailUpdatesView>;
+
 const pendingState = {
   status: 'pending',
   email: 'mia@example.org',
   wasResent: false,
-};
+} as const;
 
-export const Off = {};
-export const Busy = { args: { isBusy: true } };
-export const Pending = { args: { state: pendingState } };
-export const RateLimited = {
+export const Off: Story = {};
+export const Busy: Story = { args: { isBusy: true } };
+export const Pending: Story = { args: { state: pendingState } };
+export const RateLimited: Story = {
   args: { state: pendingState, error: new ApiError('rate_limited') },
 };
-export const Confirmed = {
+export const Confirmed: Story = {
   args: { state: { status: 'confirmed', email: 'mia@example.org' } },
 };
-export const Loading = { args: { state: { status: 'loading' } } };
-export const Offline = {
+export const Loading: Story = { args: { state: { status: 'loading' } } };
+export const Offline: Story = {
   args: { state: { status: 'error', error: new ApiError('network') } },
 };
-export const LoadFailed = {
+export const LoadFailed: Story = {
   args: { state: { status: 'error', error: new ApiError('server_error') } },
 };
-export const LongContent = {
+export const LongContent: Story = {
   args: {
     trip: {
       title: LONGEST_TEXT.tripTitle,

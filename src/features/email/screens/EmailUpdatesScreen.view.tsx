@@ -17,6 +17,7 @@ import {
   Skeleton,
   SkeletonGroup,
   Text,
+  useIsShort,
 } from '../../../components';
 import type { Trip } from '../../../domain/types';
 import { colors, radii } from '../../../theme/tokens';
@@ -63,6 +64,7 @@ export function EmailUpdatesView({
   onBack,
 }: EmailUpdatesViewProps) {
   const { t } = useTranslation('email');
+  const isShort = useIsShort();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
@@ -127,7 +129,10 @@ export function EmailUpdatesView({
     <FormScreen title={t('title')} onBack={onBack} footer={footer}>
       <View style={styles.summary} aria-live="polite">
         <View style={styles.illustration}>
-          <Illustration name={ILLUSTRATIONS[state.status]} scale={0.8} />
+          <Illustration
+            name={ILLUSTRATIONS[state.status]}
+            scale={isShort ? 0.6 : 0.8}
+          />
         </View>
         {trip && (
           <Text

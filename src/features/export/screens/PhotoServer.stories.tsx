@@ -28,7 +28,7 @@ const values = { url: 'https://photos.example.org', apiKey: 'k'.repeat(24) };
 const version = { major: 4, minor: 0, patch: 1 };
 
 export default {
-  title: 'Export/PhotoServer',
+  title: 'Export/Photo server',
   component: PhotoServerStory,
   args: {
     values,

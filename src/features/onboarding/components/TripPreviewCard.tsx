@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { Landscape, Scrim, Text } from '../../../components';
+import { CoverCaption, Landscape, Text } from '../../../components';
 import { listActiveAuthors } from '../../../domain/tripSummary';
 import type { Trip } from '../../../domain/types';
 import { joinLabels } from '../../../i18n/journalLabels';
@@ -36,13 +36,11 @@ export function TripPreviewCard({ trip, coverUri }: TripPreview) {
       ) : (
         <Image source={{ uri: coverUri }} style={StyleSheet.absoluteFill} />
       )}
-      <Scrim edge="bottom" height="85%" />
-      <Text variant="heading" color={colors.onDark} numberOfLines={2}>
-        {trip.title}
-      </Text>
-      <Text variant="secondary" color={colors.onDark} numberOfLines={2}>
-        {details}
-      </Text>
+      <CoverCaption title={trip.title}>
+        <Text variant="secondary" color={colors.onDark} numberOfLines={2}>
+          {details}
+        </Text>
+      </CoverCaption>
     </View>
   );
 }
@@ -51,8 +49,7 @@ const styles = StyleSheet.create({
   card: {
     minHeight: PREVIEW_HEIGHT,
     justifyContent: 'flex-end',
-    gap: 2,
-    padding: spacing.lg,
+    paddingTop: spacing.xxl,
     overflow: 'hidden',
     borderRadius: radii.photoCard,
   },

@@ -3,7 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { HostingGuideView } from './HostingGuideScreen.view';
 
 export default {
-  title: 'Onboarding/HostingGuide',
+  title: 'Onboarding/Hosting guide',
   component: HostingGuideView,
   args: { onBack() {}, onCopy() {}, onConnect() {} },
 } satisfies Meta<typeof HostingGuideView>;

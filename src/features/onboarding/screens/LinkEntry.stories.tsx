@@ -29,7 +29,7 @@ const link = 'https://trips.example.org/t/7fK2mQx9LwD4sVb8RnT1cA';
 const preview = { trip: createTripFixture(), coverUri: getPictureUri('cover') };
 
 export default {
-  title: 'Onboarding/LinkEntry',
+  title: 'Onboarding/Link entry',
   component: LinkEntryForm,
   args: {
     values: { link, name: 'Mia' },

@@ -5,7 +5,7 @@ import { MediaImage } from '../../../components';
 import { QrScanView } from './QrScanScreen.view';
 
 export default {
-  title: 'Onboarding/QrScan',
+  title: 'Onboarding/QR scan',
   component: QrScanView,
   args: {
     permissionStatus: 'granted',

@@ -31,7 +31,7 @@ const server = { version: '1.0.0', isOutdated: false };
 const { unreachable, notRoampost } = onboarding.connect.serverUrlErrors;
 
 export default {
-  title: 'Onboarding/ServerConnect',
+  title: 'Onboarding/Server connect',
   component: ServerConnectForm,
   args: {
     mode: 'first',

@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenScroll,
   Text,
+  useIsShort,
 } from '../../../components';
 import { REQUIRED_SERVER_VERSION } from '../../../domain/version';
 import { colors } from '../../../theme/tokens';
@@ -28,13 +29,14 @@ export function UpdateServerView({
   onCopy,
 }: UpdateServerViewProps) {
   const { t } = useTranslation('onboarding');
+  const isShort = useIsShort();
 
   return (
     <Screen>
       <Header onBack={onBack} />
       <ScreenScroll>
         <View style={styles.summary}>
-          <Illustration name="server" scale={0.9} />
+          <Illustration name="server" scale={isShort ? 0.6 : 0.9} />
           <Text
             variant="heading"
             align="center"

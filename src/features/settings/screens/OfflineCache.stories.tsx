@@ -3,7 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { OfflineCacheView } from './OfflineCacheScreen.view';
 
 export default {
-  title: 'Settings/OfflineCache',
+  title: 'Settings/Offline cache',
   component: OfflineCacheView,
   args: {
     byteSize: 184e6,

@@ -16,7 +16,7 @@ const status = {
 };
 
 export default {
-  title: 'Settings/ServerStatus',
+  title: 'Settings/Server status',
   component: ServerStatusView,
   args: {
     server,

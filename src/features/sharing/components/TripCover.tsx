@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CoverImage, Scrim, Text } from '../../../components';
+import { CoverCaption, CoverImage } from '../../../components';
 import type { Trip } from '../../../domain/types';
-import { colors, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 
 export const TRIP_COVER_HEIGHT = 120;
 
@@ -15,10 +15,7 @@ export function TripCover({ trip }: { trip: Trip }) {
         variant="thumbnail"
         dominantColor={trip.coverColor}
       />
-      <Scrim edge="bottom" height="85%" />
-      <Text variant="heading" color={colors.onDark} numberOfLines={2}>
-        {trip.title}
-      </Text>
+      <CoverCaption title={trip.title} />
     </View>
   );
 }
@@ -27,7 +24,7 @@ const styles = StyleSheet.create({
   cover: {
     minHeight: TRIP_COVER_HEIGHT,
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    overflow: 'hidden',
   },
 });

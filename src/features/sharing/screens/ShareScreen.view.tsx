@@ -144,11 +144,13 @@ export function ShareView(props: ShareViewProps) {
           onRetry={onRetry}
         />
       ) : (
-        <ShareSkeleton />
+        <ScreenScroll>
+          <ShareSkeleton />
+        </ScreenScroll>
       );
     }
     return (
-      <>
+      <ScreenScroll contentStyle={styles.content}>
         {problem && (
           <RequestBanner
             problem={problem}
@@ -163,16 +165,14 @@ export function ShareView(props: ShareViewProps) {
         ) : (
           <RevokedLink {...props} trip={trip} />
         )}
-      </>
+      </ScreenScroll>
     );
   }
 
   return (
     <Screen>
       <Header title={t('title')} onBack={props.onBack} />
-      <ScreenScroll contentStyle={styles.content}>
-        {renderContent()}
-      </ScreenScroll>
+      {renderContent()}
     </Screen>
   );
 }

@@ -113,7 +113,7 @@ function LibraryBrowser(props: LibraryPickerViewProps) {
   const { t } = useTranslation('steps');
   const hasFooter =
     props.status === 'loading' ||
-    props.rows.length > 0 ||
+    (props.status === 'ready' && props.rows.length > 0) ||
     selection.length > 0 ||
     props.isBusy;
 

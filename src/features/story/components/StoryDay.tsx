@@ -18,12 +18,12 @@ import { StoryPageContent } from './StoryPageContent';
 import { StoryProgress } from './StoryProgress';
 import type { PlaybackProps } from './StoryVideo';
 
-/** Without `pageId`, or once that page is gone, the step's first page is meant. */
 const BOTTOM_SCRIMS = {
   media: { height: 460, opacity: 0.85 },
   text: { height: 240, opacity: 0.5 },
 };
 
+/** Without `pageId`, or once that page is gone, the step's first page is meant. */
 export interface StoryPosition {
   stepId: string;
   pageId?: string;

@@ -10,6 +10,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  TripMissingState,
 } from '../../../components';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/tokens';
 
@@ -75,14 +76,7 @@ export function StoryPlaceholder({
           action={{ label: t('missing.action'), onPress: onOpenTrip }}
         />
       )}
-      {status === 'tripMissing' && (
-        <EmptyState
-          illustration="route"
-          title={t('trips:view.missing.title')}
-          message={t('trips:view.missing.message')}
-          action={{ label: t('common:actions.back'), onPress: onClose }}
-        />
-      )}
+      {status === 'tripMissing' && <TripMissingState onBack={onClose} />}
       {status === 'linkRevoked' && (
         <EmptyState
           illustration="link"

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Badge,
+  CoverCaption,
   CoverImage,
-  Scrim,
   SyncSummaryBadge,
   Text,
   Touchable,
-  useFontScale,
 } from '../../../components';
 import { isAuthor } from '../../../domain/permissions';
 import { getTripPhase, listActiveAuthors } from '../../../domain/tripSummary';
@@ -34,7 +33,6 @@ export function TripCard({
   onOpenOutbox,
 }: TripCardProps) {
   const { t } = useTranslation('trips');
-  const hasLargeText = useFontScale() > 1;
   const { trip, viewer, sync, isEnded } = entry;
   const phase = isEnded ? 'ended' : getTripPhase(trip, today);
   const authorNames = listActiveAuthors(trip).map(author => author.name);
@@ -52,25 +50,23 @@ export function TripCard({
           variant="preview"
           dominantColor={trip.coverColor}
         />
-        <Scrim edge="bottom" height={hasLargeText ? '100%' : '70%'} />
-        <Text variant="heading" color={colors.onDark} numberOfLines={2}>
-          {trip.title}
-        </Text>
-        <Text variant="secondary" weight="medium" color={colors.onDark}>
-          {joinLabels(
-            formatTripDates(trip, today),
-            t('stepCount', { count: trip.stepCount }),
-          )}
-        </Text>
-        {!isAuthor(viewer) && (
-          <Text
-            variant="secondary"
-            color={colors.onDarkSecondary}
-            numberOfLines={1}
-          >
-            {authorNames.join(', ')}
+        <CoverCaption title={trip.title}>
+          <Text variant="secondary" weight="medium" color={colors.onDark}>
+            {joinLabels(
+              formatTripDates(trip, today),
+              t('stepCount', { count: trip.stepCount }),
+            )}
           </Text>
-        )}
+          {!isAuthor(viewer) && (
+            <Text
+              variant="secondary"
+              color={colors.onDarkSecondary}
+              numberOfLines={1}
+            >
+              {authorNames.join(', ')}
+            </Text>
+          )}
+        </CoverCaption>
       </Touchable>
       {/* Outside the card's button, so that a screen reader reaches the sync badge. */}
       <View style={styles.badges}>
@@ -100,8 +96,6 @@ const styles = StyleSheet.create({
   card: {
     minHeight: TRIP_CARD_HEIGHT,
     justifyContent: 'flex-end',
-    gap: 2,
-    padding: spacing.lg,
     paddingTop: 80,
     borderRadius: radii.photoCard,
     overflow: 'hidden',

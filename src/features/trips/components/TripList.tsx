@@ -6,7 +6,7 @@ import { Skeleton, SkeletonGroup } from '../../../components';
 import type { Refresh } from '../../../components/remote';
 import { compareTrips } from '../../../domain/tripSummary';
 import type { TripListEntry } from '../../../sync';
-import { radii, spacing } from '../../../theme/tokens';
+import { colors, radii, spacing } from '../../../theme/tokens';
 import {
   RUNNING_TRIP_CARD_HEIGHT,
   TRIP_CARD_HEIGHT,
@@ -58,12 +58,21 @@ export function TripList({
   );
 }
 
+function TripCardSkeleton({ height }: { height: number }) {
+  return (
+    <View style={[styles.skeletonCard, { height }]}>
+      <Skeleton width="55%" height={22} style={styles.skeletonLine} />
+      <Skeleton width="40%" height={14} style={styles.skeletonLine} />
+    </View>
+  );
+}
+
 export function TripListSkeleton() {
   return (
     <SkeletonGroup style={[styles.content, styles.skeleton]}>
-      <Skeleton height={RUNNING_TRIP_CARD_HEIGHT} radius={radii.photoCard} />
-      <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.photoCard} />
-      <Skeleton height={TRIP_CARD_HEIGHT} radius={radii.photoCard} />
+      <TripCardSkeleton height={RUNNING_TRIP_CARD_HEIGHT} />
+      <TripCardSkeleton height={TRIP_CARD_HEIGHT} />
+      <TripCardSkeleton height={TRIP_CARD_HEIGHT} />
     </SkeletonGroup>
   );
 }
@@ -73,4 +82,12 @@ const styles = StyleSheet.create({
   separator: { height: spacing.md },
   header: { paddingBottom: spacing.md },
   skeleton: { flex: 1, gap: spacing.md, overflow: 'hidden' },
+  skeletonCard: {
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.photoCard,
+    backgroundColor: colors.border,
+  },
+  skeletonLine: { backgroundColor: colors.borderStrong },
 });

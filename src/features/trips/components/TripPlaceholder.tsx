@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  EmptyState,
   ErrorState,
   Header,
   IconButton,
@@ -12,10 +11,13 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  TripMissingState,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/tokens';
 import { useStepCardSize } from './StepCarousel';
+
+const CHIP_COUNT = 4;
 
 interface TripPlaceholderProps {
   status: 'loading' | 'missing' | 'offline' | 'error';
@@ -30,7 +32,12 @@ function TripSkeleton({ onBack }: Pick<TripPlaceholderProps, 'onBack'>) {
   const { cardWidth, photoHeight } = useStepCardSize();
 
   return (
-    <View style={[styles.map, { paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      style={[
+        styles.map,
+        { paddingTop: top, paddingBottom: Math.max(bottom, spacing.md) },
+      ]}
+    >
       <View style={styles.header}>
         <IconButton
           variant="floating"
@@ -44,15 +51,28 @@ function TripSkeleton({ onBack }: Pick<TripPlaceholderProps, 'onBack'>) {
           style={styles.title}
         />
       </View>
-      <View style={[styles.card, { width: cardWidth }]}>
-        <SkeletonGroup>
-          <Skeleton height={photoHeight} radius={0} />
-          <View style={styles.lines}>
-            <Skeleton width="45%" />
-            <Skeleton width="60%" height={10} />
-            <Skeleton width="90%" height={12} />
-          </View>
-        </SkeletonGroup>
+      <View>
+        <View style={styles.chips}>
+          {Array.from({ length: CHIP_COUNT }, (_chip, index) => (
+            <Skeleton
+              key={index}
+              width={62}
+              height={32}
+              radius={radii.pill}
+              style={styles.chip}
+            />
+          ))}
+        </View>
+        <View style={[styles.card, { width: cardWidth }]}>
+          <SkeletonGroup>
+            <Skeleton height={photoHeight} radius={0} />
+            <View style={styles.lines}>
+              <Skeleton width="45%" />
+              <Skeleton width="60%" height={10} />
+              <Skeleton width="90%" height={12} />
+            </View>
+          </SkeletonGroup>
+        </View>
       </View>
     </View>
   );
@@ -77,14 +97,7 @@ export function TripPlaceholder({
   return (
     <Screen>
       <Header onBack={onBack} />
-      {status === 'missing' && (
-        <EmptyState
-          illustration="route"
-          title={t('view.missing.title')}
-          message={t('view.missing.message')}
-          action={{ label: t('view.missing.action'), onPress: onBack }}
-        />
-      )}
+      {status === 'missing' && <TripMissingState onBack={onBack} />}
       {status === 'offline' && (
         <OfflineState message={t('view.notCached')} onRetry={onRetry} />
       )}
@@ -108,9 +121,15 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   title: { flex: 1, backgroundColor: colors.card },
+  chips: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingBottom: 10,
+  },
+  chip: { backgroundColor: colors.card },
   card: {
     alignSelf: 'center',
-    marginBottom: spacing.md,
     borderRadius: radii.photoCard,
     backgroundColor: colors.card,
     overflow: 'hidden',

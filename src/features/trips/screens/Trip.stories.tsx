@@ -40,7 +40,7 @@ function InteractiveTripView(props: TripViewProps) {
 }
 
 const meta = {
-  title: 'Trips/Trip View',
+  title: 'Trips/Trip view',
   component: InteractiveTripView,
   args: {
     trip: TRIP,

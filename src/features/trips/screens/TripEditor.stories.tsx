@@ -31,7 +31,7 @@ const VALUES = {
 };
 
 const meta = {
-  title: 'Trips/Trip Editor',
+  title: 'Trips/Trip editor',
   component: TripEditorForm,
   args: {
     values: VALUES,
