@@ -1,4 +1,5 @@
 import { listTrips } from '../src/api';
+import { openTripMenuItem } from './flows/social';
 import { startStep, waitForSteps } from './flows/steps';
 import { getStepCard, openTrip } from './flows/trips';
 import { createPhoto, expect, test } from './support';
@@ -144,4 +145,31 @@ test('swiping the cards selects the next step and centres its pin', async ({
       return box && box.x + box.width / 2;
     })
     .toBeCloseTo(ownerDevice.page.viewportSize()!.width / 2, -1);
+});
+
+test('the day chips show a day that arrived while the trip was covered', async ({
+  ownerApi,
+  ownerDevice,
+}) => {
+  const trip = await ownerApi.createTrip({
+    title: 'Open road',
+    startDate: '2020-06-01',
+    endDate: null,
+  });
+  const createStepOnDay = (day: number) =>
+    ownerApi.createStep(trip.id, {
+      placeName: `Camp ${day}`,
+      takenAt: new Date(Date.UTC(2020, 5, day, 10)).toISOString(),
+    });
+  for (let day = 1; day <= 9; day++) {
+    await createStepOnDay(day);
+  }
+  await ownerDevice.restart();
+  await openTripMenuItem(ownerDevice, trip, 'Co-authors');
+
+  await createStepOnDay(10);
+  await ownerDevice.page.getByText('Camp 10').waitFor({ state: 'attached' });
+  await ownerDevice.tapButton('Back');
+
+  await expect(ownerDevice.getButton('Day 10')).toBeInViewport({ ratio: 0.5 });
 });
