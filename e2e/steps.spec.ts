@@ -3,6 +3,7 @@ import { updateStep, type TripRecord } from '../src/api';
 import { createPhoto, createVideo, expect, test, type Device } from './support';
 import { openEditor, startStep, TEXT_LABEL, waitForSteps } from './flows/steps';
 
+const MAP_NOTICE_HEIGHT = 56;
 const FLORENCE = {
   lat: expect.closeTo(43.773, 4),
   lon: expect.closeTo(11.256, 4),
@@ -44,13 +45,16 @@ test('a photo without GPS syncs once it has a pin and a time', async ({
   await expect(ownerDevice.getText('Needs location')).toBeVisible();
 
   await ownerDevice.tapButton('Set pin');
-  await ownerDevice.map.tap();
+  const { width, height } = await ownerDevice.map.boundingBox();
+  await ownerDevice.map.tap({
+    position: { x: width / 2, y: (MAP_NOTICE_HEIGHT + height) / 2 },
+  });
   await ownerDevice.tapButton('Use this location');
   await ownerDevice.tapButton(/^Time/);
   await ownerDevice.pickDateTime('2026-06-10T18:45');
   await ownerDevice.tapButton('Done');
 
-  // The map opens centred on the previous step.
+  // The map opens with the previous step centred below its notice.
   const [, step] = await waitForSteps(ownerApi, trip, [0, 1]);
   expect(step).toMatchObject({
     lat: expect.closeTo(43.773, 1),
