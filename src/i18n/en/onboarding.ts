@@ -80,6 +80,7 @@ export const onboarding = {
     serverUrl: 'Server address',
     serverUrlPlaceholder: 'https://trips.example.org',
     code: 'Invite code',
+    signInCode: 'Recovery or sign-in code',
     codePlaceholder: 'XXXX-XXXX',
     checking: 'Looking for your server…',
     found: 'Server found, version {{version}}',

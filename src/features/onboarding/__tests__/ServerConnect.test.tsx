@@ -149,7 +149,8 @@ test('a code for another account says whose unsent work waits', async () => {
   await renderApp(services);
   await pressButton(/You were signed out/);
 
-  await submitForm(server.url, server.createOwnerCode());
+  await typeText('Recovery or sign-in code', server.createOwnerCode());
+  await pressButton('Connect');
 
   expect(screen.getByText(/waits until Lea signs in/)).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ export function ServerConnectView({
       <FormTextField
         control={control}
         name="code"
-        label={t('connect.code')}
+        label={t(mode === 'expired' ? 'connect.signInCode' : 'connect.code')}
         placeholder={t('connect.codePlaceholder')}
         autoCapitalize="characters"
         autoComplete="off"
