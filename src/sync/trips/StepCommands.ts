@@ -3,7 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import { getDeviceDate } from '../../domain/days';
 import { SerialQueue } from '../../store';
 import { queueDeletion } from '../outbox/deletion';
-import type { DraftFlags, StepDraft, StepFields } from '../types';
+import type { Write } from '../outbox/items';
+import type { DraftFlags, NewMedia, StepDraft, StepFields } from '../types';
 import { getItemOwner } from './getItemOwner';
 import { buildStepUpdate, type StepInput } from './stepEdits';
 import { StepMediaCommands } from './StepMediaCommands';
@@ -19,14 +20,20 @@ export class StepCommands extends StepMediaCommands {
     return this.outboxSelectors.getStepDraft(stepId);
   }
 
+  /** Stores the step and `media` in one batch. */
   async createStep(
     tripId: string,
     input: StepFields & Partial<DraftFlags>,
-    { stepId = createUuid() }: { stepId?: string } = {},
+    {
+      stepId = createUuid(),
+      media = [],
+    }: { stepId?: string; media?: NewMedia[] } = {},
   ): Promise<string> {
     const { position, placeName, takenAt, utcOffsetMinutes, text } = input;
     const { isPositionManual = false, isTimeManual = false } = input;
-    await this.context.outbox.addItem(getItemOwner(this.context, tripId), {
+    const { outbox } = this.context;
+    const owner = getItemOwner(this.context, tripId);
+    const stepWrite: Write = {
       operation: 'createStep',
       tripId,
       stepId,
@@ -39,7 +46,13 @@ export class StepCommands extends StepMediaCommands {
         text,
       },
       flags: { isPositionManual, isTimeManual },
-    });
+    };
+    const uploads = this.createUploadWrites(tripId, stepId, media);
+    await outbox.applyChange(() => ({
+      save: [stepWrite, ...uploads].map(write =>
+        outbox.createItem(owner, write),
+      ),
+    }));
     return stepId;
   }
 

@@ -5,7 +5,7 @@ import type { SyncContext } from '../context';
 import type { MediaImporter } from '../media/MediaImporter';
 import { getPendingPath } from '../media/paths';
 import { queueDeletion } from '../outbox/deletion';
-import type { OutboxItem } from '../outbox/items';
+import type { OutboxItem, Write } from '../outbox/items';
 import type { OutboxSelectors } from '../outbox/OutboxSelectors';
 import type { MediaInspector, NewMedia, PendingMedia } from '../types';
 import { buildAssetId } from './findLibraryAssets';
@@ -34,38 +34,19 @@ export class StepMediaCommands {
     stepId: string,
     newMedia: NewMedia[],
   ): Promise<string[]> {
-    const { device, outbox, tripCache } = this.context;
+    const { outbox, tripCache } = this.context;
     const owner = getItemOwner(this.context, tripId);
-    const { installationId } = device.getState();
-    const uploads = newMedia.map(({ source, details = null }) => {
-      const recordId = createUuid();
-      const assetId =
-        source.type === 'library'
-          ? buildAssetId(installationId, source.asset.id)
-          : null;
-      return {
-        recordId,
-        source,
-        details,
-        assetId,
-        path: getPendingPath(recordId, source),
-        byteSize: null,
-        sha256: null,
-      };
-    });
+    const uploads = this.createUploadWrites(tripId, stepId, newMedia);
     await tripCache.loadContent(tripId);
     await outbox.applyChange(() => {
       const step = this.getExistingStep(tripId, stepId);
       const firstOrder =
         Math.max(-1, ...step.media.map(media => media.order)) + 1;
       return {
-        save: uploads.map((upload, index) =>
+        save: uploads.map(upload =>
           outbox.createItem(owner, {
             ...upload,
-            operation: 'uploadMedia',
-            tripId,
-            stepId,
-            order: firstOrder + index,
+            order: firstOrder + upload.order,
           }),
         ),
       };
@@ -124,6 +105,35 @@ export class StepMediaCommands {
             ];
       });
       return { save };
+    });
+  }
+
+  /** Each `order` is the medium's index in `newMedia`. */
+  protected createUploadWrites(
+    tripId: string,
+    stepId: string,
+    newMedia: NewMedia[],
+  ): Extract<Write, { operation: 'uploadMedia' }>[] {
+    const { installationId } = this.context.device.getState();
+    return newMedia.map(({ source, details = null }, order) => {
+      const recordId = createUuid();
+      const assetId =
+        source.type === 'library'
+          ? buildAssetId(installationId, source.asset.id)
+          : null;
+      return {
+        operation: 'uploadMedia',
+        tripId,
+        stepId,
+        recordId,
+        order,
+        source,
+        details,
+        assetId,
+        path: getPendingPath(recordId, source),
+        byteSize: null,
+        sha256: null,
+      };
     });
   }
 

@@ -87,6 +87,21 @@ describe('with two trips', () => {
     expect(screen.queryByText(/taken\.jpg/)).toBeNull();
   });
 
+  test('an import that ends with the process after its first write gives one step', async () => {
+    const { storage } = app.services;
+    await app.start();
+    jest.spyOn(storage, 'setMany').mockImplementationOnce(async entries => {
+      await storage.setMany(entries);
+      await new Promise(() => {});
+    });
+    shareFiles({ 'dome.jpg': JUNE_PHOTO });
+    await runAndSettle(() => app.services.lifecycle.setForeground(true));
+
+    await app.restart();
+
+    expect(app.listSteps()).toMatchObject([{ media: [{}] }]);
+  });
+
   test('the step moves to another trip with its text', async () => {
     shareFiles({ 'dome.jpg': JUNE_PHOTO });
     await app.start();

@@ -22,8 +22,7 @@ async function storeStep(
   });
   const placeName = findStopPlaceName({ id: stepId, ...placement }, otherSteps);
   const fields = { ...placement, placeName, text: '' };
-  await client.steps.createStep(tripId, fields, { stepId });
-  await client.steps.addMedia(tripId, stepId, items);
+  await client.steps.createStep(tripId, fields, { stepId, media: items });
 }
 
 /**
