@@ -81,13 +81,16 @@ dialog:focus-visible {
   background: var(--color-card);
 }
 
+/* Its own background keeps it legible on any picture. */
 .brand {
   display: flex;
   align-items: center;
   gap: var(--space-sm);
-  color: var(--color-on-dark);
+  padding: var(--space-xs) var(--space-md) var(--space-xs) var(--space-xs);
+  border-radius: var(--space-md);
+  background: var(--color-card);
+  color: var(--color-text);
   font-weight: 700;
-  text-shadow: 0 1px 6px var(--color-backdrop);
 }
 
 .brand::before {
@@ -95,15 +98,6 @@ dialog:focus-visible {
   height: 30px;
   background: url('./logo.svg');
   content: '';
-}
-
-/* White text would lack contrast on the drawn sky. */
-.landscape + .brand {
-  padding: var(--space-xs) var(--space-md) var(--space-xs) var(--space-xs);
-  border-radius: var(--space-md);
-  background: var(--color-card);
-  color: var(--color-text);
-  text-shadow: none;
 }
 
 .skeleton {
