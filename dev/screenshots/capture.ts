@@ -79,6 +79,8 @@ async function captureAppFrames(device: Device): Promise<string[]> {
 
 async function captureReader(page: Page, shareUrl: string): Promise<Buffer> {
   await openReader(page, shareUrl);
+  // The tile server takes seconds to draw its first tile.
+  await page.locator('.leaflet-tile-loaded').first().waitFor();
   const png = await captureStablePage(page);
   await page.close();
   return png;
