@@ -123,7 +123,7 @@ function createTiff(options: PhotoOptions): Buffer {
 }
 
 /** Has no `xpacket` header, like the XMP of an iPhone screenshot. */
-function createXmp(properties: string): string {
+export function createXmp(properties: string): string {
   return `<x:xmpmeta xmlns:x="adobe:ns:meta/">
     <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
       <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/"

@@ -4,17 +4,23 @@ import { load } from 'exifreader';
 import { parseTimestamp } from './timestamps';
 import type { CaptureTime } from './types';
 
-/** exifreader recognises bare XMP only by this header, which is optional in a picture. */
-const PACKET_HEADER = Uint8Array.from('<?xpacket begin=""?>', character =>
-  character.charCodeAt(0),
-);
+const toByte = (character: string): number => character.charCodeAt(0);
 
-/**
- * `xmpBlock` may begin with its container's label. `xmp:CreateDate` is not read,
- * since an editor may set it to the time of the export.
- */
+/** exifreader recognises bare XMP only by this header, which is optional in a picture. */
+const PACKET_HEADER = Uint8Array.from('<?xpacket begin=""?>', toByte);
+
+/** Drops the container's label, leading `<?…?>` declarations and trailing padding. */
+function trimToMarkup(xmpBlock: Uint8Array): Uint8Array {
+  const startIndex = xmpBlock.findIndex(
+    (byte, index) =>
+      byte === toByte('<') && xmpBlock[index + 1] !== toByte('?'),
+  );
+  return xmpBlock.subarray(startIndex, xmpBlock.lastIndexOf(toByte('>')) + 1);
+}
+
+/** `xmp:CreateDate` is not read, since an editor may set it to the time of the export. */
 export function readXmpTime(xmpBlock: Uint8Array): CaptureTime | null {
-  const markup = xmpBlock.subarray(xmpBlock.indexOf('<'.charCodeAt(0)));
+  const markup = trimToMarkup(xmpBlock);
   const packet = new Uint8Array(PACKET_HEADER.length + markup.length);
   packet.set(PACKET_HEADER);
   packet.set(markup, PACKET_HEADER.length);

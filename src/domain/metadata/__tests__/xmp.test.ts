@@ -3,8 +3,10 @@ import {
   createJpeg,
   createPng,
   createWebp,
+  createXmp,
 } from '../../../../dev/testing/mediaFiles';
 import { inspectMedia } from '..';
+import { readXmpTime } from '../xmp';
 
 const DATE_CREATED =
   '<photoshop:DateCreated>2026-06-09T11:20:00</photoshop:DateCreated>';
@@ -40,6 +42,18 @@ test('an XMP date keeps its UTC offset', async () => {
     instantMs: Date.parse('2026-06-09T14:20:00Z'),
     utcOffsetMinutes: -180,
   });
+});
+
+test.each([
+  ['an XML declaration', '<?xml version="1.0" encoding="UTF-8"?>', ''],
+  ['a packet wrapper', '<?xpacket begin="" id="W5M0"?>', '<?xpacket end="w"?>'],
+  ['a trailing NUL', '', '\0'],
+])('XMP with %s gives its date', (_name, prefix, suffix) => {
+  const xmpBlock = Buffer.from(prefix + createXmp(DATE_CREATED) + suffix);
+
+  expect(readXmpTime(xmpBlock).clockMs).toBe(
+    Date.parse('2026-06-09T11:20:00Z'),
+  );
 });
 
 test('the Exif date takes precedence', async () => {
