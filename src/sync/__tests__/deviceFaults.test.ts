@@ -6,6 +6,7 @@ import {
   createScenario,
   isStepRequest,
 } from './scenario';
+import { CACHE_DIRECTORY } from '../media/paths';
 import { POLL_INTERVAL_MS } from '../SyncEngine';
 
 setUpFakeTimers();
@@ -116,4 +117,28 @@ it('ends a backoff when the clock is set back', async () => {
   await advanceTime(10_000);
 
   expect(server.database.steps.has(stepId)).toBe(true);
+});
+
+it('loads images after the cache could not be listed at start', async () => {
+  const { owner, addFollower, tripId } = await createScenario();
+  const { mediaIds } = await owner.addStep({}, [{ bytes: BYTES }]);
+  const follower = await addFollower();
+  const { fileSystem } = follower.services;
+  const listFiles = fileSystem.listFiles.bind(fileSystem);
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const listSpy = jest
+    .spyOn(fileSystem, 'listFiles')
+    .mockImplementation(directory =>
+      directory === CACHE_DIRECTORY
+        ? Promise.reject(new Error('EIO'))
+        : listFiles(directory),
+    );
+  await follower.restartApp();
+  listSpy.mockRestore();
+  logError.mockRestore();
+
+  const isLoaded = follower.client.media.loadImage(tripId, mediaIds[0], 'icon');
+  await advanceTime();
+
+  expect(await isLoaded).toBe(true);
 });

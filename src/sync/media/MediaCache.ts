@@ -53,7 +53,11 @@ export class MediaCache {
   }
 
   loadIndex(): Promise<void> {
-    this.indexLoad ??= this.readIndex();
+    this.indexLoad ??= this.readIndex().catch(error => {
+      // The next call reads again.
+      this.indexLoad = null;
+      throw error;
+    });
     return this.indexLoad;
   }
 
