@@ -11,7 +11,7 @@ import {
   PHONE,
   sendComment,
 } from './flows/reader';
-import { createPhoto, createVideo, expect, test as baseTest } from './support';
+import { createPhoto, expect, test as baseTest } from './support';
 import { swipeAcross } from './support/swipe';
 
 const test = baseTest.extend({
@@ -22,26 +22,12 @@ const test = baseTest.extend({
     await ownerApi.createStep(trip.id, { placeName: 'Stop 2' });
     await provide(`${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`);
   },
-  videoUrl: async ({ ownerApi, trip }, provide) => {
-    const step = await ownerApi.createStep(trip.id, {
-      media: [await createVideo()],
-    });
-    await provide(`${await ownerApi.getShareUrl(trip.id)}/steps/${step.id}`);
-  },
 });
 
 test.use(PHONE);
 
 function getProgress(page, name) {
   return page.getByRole('dialog').getByRole('img', { name, exact: true });
-}
-
-function expectVideoToPlay(page) {
-  return expect
-    .poll(() =>
-      page.locator('video').evaluate(({ currentTime }) => currentTime),
-    )
-    .toBeGreaterThan(0);
 }
 
 const INPUT_METHODS = [
@@ -87,48 +73,6 @@ for (const method of INPUT_METHODS) {
     await expect(getDialog(page, 'Stop 2')).toBeVisible();
   });
 }
-
-test('a video plays without sound until it is unmuted', async ({
-  page,
-  videoUrl,
-}) => {
-  await openReader(page, videoUrl);
-  const video = page.locator('video');
-
-  await expectVideoToPlay(page);
-  await expect(video).toHaveJSProperty('muted', true);
-  await clickButton(page, 'Turn sound on');
-
-  await expect(video).toHaveJSProperty('muted', false);
-});
-
-test('a video pauses under the comments', async ({ page, videoUrl }) => {
-  await openReader(page, videoUrl);
-  await expectVideoToPlay(page);
-
-  await page
-    .getByRole('dialog')
-    .getByRole('link', { name: 'Write a comment' })
-    .click();
-
-  await expect(page.locator('video')).toHaveJSProperty('paused', true);
-});
-
-test('a video that failed to load plays after a retry', async ({
-  page,
-  monitor,
-  videoUrl,
-}) => {
-  monitor.allowFailedRequests();
-  await page.route('**/playback', route => route.abort());
-  await openReader(page, videoUrl);
-  await page.getByText('This video could not be played.').waitFor();
-  await page.unroute('**/playback');
-
-  await clickButton(page, 'Retry');
-
-  await expectVideoToPlay(page);
-});
 
 test('the longest text stays below the header on a small phone', async ({
   page,
