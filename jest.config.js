@@ -48,6 +48,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default keeps one core idle, which is half of a small machine.
   maxWorkers: '100%',
+  // A larger worker can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
