@@ -1,10 +1,11 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { ActionSheet, Button } from '..';
 import {
   pressButton,
+  runAndSettle,
   setUpFakeTimers,
 } from '../../../dev/testing/screenActions';
 import { StoryProviders } from '../../../dev/testing/StoryProviders';
@@ -50,4 +51,17 @@ test('takes the Android back button only while open', async () => {
   await act(async () => expect(onBackPress()).toBe(true));
 
   expect(remove).toHaveBeenCalledTimes(addListener.mock.calls.length);
+});
+
+test('keeps its rows while it closes', async () => {
+  const props = { title: 'Photo 2 of 2', onClose() {} };
+  const actions = [{ label: 'Make it the cover', onPress() {} }];
+  render(<ActionSheet {...props} isOpen actions={actions} />, {
+    wrapper: StoryProviders,
+  });
+  await runAndSettle();
+
+  screen.rerender(<ActionSheet {...props} isOpen={false} actions={[]} />);
+
+  expect(screen.getByText('Make it the cover')).toBeOnTheScreen();
 });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ListRow } from '../lists/ListRow';
 import type { Action } from '../types';
 import { Sheet, type SheetProps } from './Sheet';
@@ -11,9 +13,15 @@ interface ActionSheetProps extends Omit<SheetProps, 'snapPoints' | 'children'> {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  // The chosen action may change `actions`, and a closing sheet must keep its height.
+  const [shownActions, setShownActions] = useState(actions);
+  if (sheetProps.isOpen && shownActions !== actions) {
+    setShownActions(actions);
+  }
+
   return (
     <Sheet {...sheetProps}>
-      {actions.map((action, index) => (
+      {shownActions.map((action, index) => (
         <ListRow
           key={index}
           title={action.label}
